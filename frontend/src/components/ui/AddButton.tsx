@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface AddButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+}
+
+export function AddButton({
+  label,
+  icon = 'add',
+  className = '',
+  ...props
+}: AddButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} className={`flex-row items-center gap-3 ${className}`} {...props}>
+      <View className="h-touch w-touch items-center justify-center rounded-full bg-accent">
+        <Icon name={icon} color="screen" />
+      </View>
+      <Text variant="row" className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  /** The next action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  return (
+    <View className="w-full max-w-[400px] grow items-center justify-center gap-2 self-center p-6">
+      <Icon name={icon} size={48} color="secondary" />
+      <Text role="heading" variant="button" className="text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="small" tone="secondary" className="text-center">
+          {hint}
+        </Text>
+      ) : null}
+      {children ? <View className="gap-3 self-stretch pt-3">{children}</View> : null}
+    </View>
+  );
+}

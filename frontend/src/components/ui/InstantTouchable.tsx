@@ -1,0 +1,30 @@
+import { useRef, type ReactElement } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+import { Touchable, type TouchableProps } from './Touchable';
+
+// react-native-web delays onPressIn by 50 ms unless it gets this prop.
+const NO_PRESS_DELAY = { delayPressIn: 0 };
+
+interface InstantTouchableProps extends Omit<TouchableProps, 'onPress' | 'onPressIn'> {
+  onActivate: (event: GestureResponderEvent) => void;
+}
+
+/** Activates on touch-down. Screen readers send a press without one, which activates it too. */
+export function InstantTouchable({ onActivate, ...props }: InstantTouchableProps): ReactElement {
+  const hasActivatedRef = useRef(false);
+
+  function handlePressIn(event: GestureResponderEvent): void {
+    hasActivatedRef.current = true;
+    onActivate(event);
+  }
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (!hasActivatedRef.current) onActivate(event);
+    hasActivatedRef.current = false;
+  }
+
+  return (
+    <Touchable {...NO_PRESS_DELAY} {...props} onPressIn={handlePressIn} onPress={handlePress} />
+  );
+}

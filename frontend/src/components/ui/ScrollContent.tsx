@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+// Keeps the focused field's error line visible above the keyboard.
+const KEYBOARD_CLEARANCE = 48;
+
+interface ScrollContentProps {
+  /** Set it for a two-column tablet layout. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+/** A screen's scrolling body: a centred column that keeps the focused field in view. */
+export function ScrollContent({ isWide = false, children }: ScrollContentProps): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View
+        className={`w-full grow gap-4 self-center px-4 pb-6 pt-2 ${isWide ? 'max-w-[1040px]' : 'max-w-[640px]'}`}
+      >
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

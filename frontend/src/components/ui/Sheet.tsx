@@ -1,0 +1,95 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_DURATION_MS = 220;
+const MAX_WIDTH = 560;
+
+interface SheetProps extends OverlayProps {
+  /** Fills the screen's height and leaves scrolling to the children, such as a FlatList. */
+  isFullHeight?: boolean;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+function SheetPanel({
+  title,
+  onClose,
+  isFullHeight = false,
+  footer,
+  testID,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+
+  useEffect(() => {
+    const animation = Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      style={{
+        width: '100%',
+        maxWidth: MAX_WIDTH,
+        marginTop: insets.top + 16,
+        flexShrink: 1,
+        flexGrow: isFullHeight ? 1 : 0,
+        transform: [{ translateY }],
+      }}
+    >
+      <View
+        testID={testID}
+        className="shrink grow rounded-t-sheet bg-card pt-2"
+        style={{ paddingBottom: insets.bottom }}
+      >
+        <View className="h-1 w-10 self-center rounded-full bg-decoration" />
+        <View className="flex-row items-center pl-4 pr-1.5">
+          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          <IconButton
+            testID="sheet-close"
+            icon="close"
+            color="secondary"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {isFullHeight ? (
+          <View className="flex-1 gap-3 px-4">{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-4 pb-4"
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View className="px-4 pb-4 pt-2">{footer}</View> : null}
+      </View>
+    </Animated.View>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay {...props} className="justify-end">
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}

@@ -1,0 +1,90 @@
+import NativeSlider from '@react-native-community/slider';
+import { clampToRange, type NumericRange } from '@steady-set/core/clamp';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+
+import { COLORS, TOUCH_TARGETS } from '../../constants/tokens';
+
+export interface SliderTrackProps {
+  label: string;
+  value: number;
+  /** The value in words, such as "85%". */
+  valueText: string;
+  range: NumericRange;
+  step: number;
+  onChange: (value: number) => void;
+  testID?: string;
+}
+
+const KEY_DIRECTIONS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+export function SliderTrack({
+  label,
+  value,
+  valueText,
+  range,
+  step,
+  onChange,
+  testID,
+}: SliderTrackProps): ReactElement {
+  // Native sliders report single-precision floats such as 0.8500000238.
+  const reportValue = (rawValue: number): void =>
+    onChange(Number(clampToRange(rawValue, range).toFixed(3)));
+
+  const sliderProps = {
+    value,
+    step,
+    minimumValue: range.min,
+    maximumValue: range.max,
+    onValueChange: reportValue,
+    minimumTrackTintColor: COLORS.accent,
+    maximumTrackTintColor: COLORS.decoration,
+    thumbTintColor: COLORS.accent,
+    style: { height: TOUCH_TARGETS.touch },
+  };
+
+  if (Platform.OS !== 'web') {
+    return (
+      <NativeSlider
+        {...sliderProps}
+        testID={testID}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+      />
+    );
+  }
+
+  // The library's web slider has no accessible value and no keys, so a wrapper supplies both.
+  const keyboardProps = {
+    tabIndex: 0 as const,
+    onKeyDown(event: KeyboardEvent): void {
+      const direction = KEY_DIRECTIONS[event.key];
+      if (direction === undefined) return;
+      event.preventDefault();
+      reportValue(value + direction * step);
+    },
+  };
+  return (
+    <View
+      {...keyboardProps}
+      testID={testID}
+      role="slider"
+      aria-label={label}
+      aria-valuemin={range.min}
+      aria-valuemax={range.max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+    >
+      <View aria-hidden>
+        <NativeSlider {...sliderProps} />
+      </View>
+    </View>
+  );
+}

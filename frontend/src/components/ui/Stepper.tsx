@@ -1,0 +1,59 @@
+import { clampToRange, type NumericRange } from '@steady-set/core/clamp';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIntegerInput } from '../../hooks/useIntegerInput';
+import { IconButton } from './IconButton';
+import { Input } from './TextField';
+
+interface StepperProps {
+  /** The accessible name. Wrap the stepper in `Field` to show it. */
+  label: string;
+  value: number;
+  range: NumericRange;
+  step?: number;
+  onChange: (value: number) => void;
+  isOnCard?: boolean;
+  testID?: string;
+}
+
+export function Stepper({
+  label,
+  value,
+  range,
+  step = 1,
+  onChange,
+  isOnCard,
+  testID,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const inputProps = useIntegerInput({ value, range, onChange, commitOn: 'change' });
+  const buttonClasses = `rounded-full ${isOnCard ? 'bg-raised' : 'bg-card'}`;
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        icon="remove"
+        label={t('common.decrease', { label })}
+        disabled={value <= range.min}
+        onPress={() => onChange(clampToRange(value - step, range))}
+        className={buttonClasses}
+      />
+      <Input
+        {...inputProps}
+        testID={testID}
+        label={label}
+        isOnCard={isOnCard}
+        className="w-16 grow"
+        style={{ textAlign: 'center' }}
+      />
+      <IconButton
+        icon="add"
+        label={t('common.increase', { label })}
+        disabled={value >= range.max}
+        onPress={() => onChange(clampToRange(value + step, range))}
+        className={buttonClasses}
+      />
+    </View>
+  );
+}

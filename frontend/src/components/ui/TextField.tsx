@@ -1,0 +1,50 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { COLORS } from '../../constants/tokens';
+import { Field, type FieldProps } from './Field';
+
+interface InputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  /** Set it inside a card, dialog or sheet, where the default fill would not show. */
+  isOnCard?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A filled input without a visible label. */
+export function Input({
+  label,
+  isOnCard = false,
+  multiline,
+  className = '',
+  ...props
+}: InputProps): ReactElement {
+  return (
+    <TextInput
+      aria-label={label}
+      multiline={multiline}
+      keyboardAppearance="dark"
+      placeholderTextColor={COLORS.secondary}
+      selectionColor={COLORS.accent}
+      textAlignVertical={multiline ? 'top' : 'center'}
+      disableFullscreenUI
+      className={`min-w-0 rounded-input px-3.5 py-2.5 text-body text-primary ${multiline ? 'min-h-24' : 'min-h-touch'} ${isOnCard ? 'bg-raised' : 'bg-card'} ${className}`}
+      {...props}
+    />
+  );
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  ...props
+}: InputProps & FieldProps): ReactElement {
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <Input label={label} {...props} />
+    </Field>
+  );
+}

@@ -1,0 +1,48 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Notice, type NoticeStatus } from './Notice';
+
+interface Toast {
+  status: NoticeStatus;
+  message: string;
+}
+
+const DURATIONS_MS: Record<NoticeStatus, number> = { success: 2000, warning: 5000, danger: 5000 };
+
+const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+export function useShowToast(): (toast: Toast) => void {
+  const showToast = use(ShowToastContext);
+  if (!showToast) throw new Error('useShowToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+/** Shows toasts over the header, where they cover neither the beat bar nor the transport. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.status]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={setToast}>
+      {children}
+      {toast && (
+        <View
+          className="absolute inset-x-4 items-center"
+          style={{ top: insets.top + 2, pointerEvents: 'none' }}
+        >
+          <View className="max-w-full">
+            <Notice testID="toast" {...toast} />
+          </View>
+        </View>
+      )}
+    </ShowToastContext>
+  );
+}

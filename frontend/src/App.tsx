@@ -1,0 +1,73 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import notationFont from '../assets/fonts/Bravura.otf';
+import wordmarkFont from '../assets/fonts/Inter-Black.ttf';
+import displayFont from '../assets/fonts/Inter-Bold.ttf';
+import { ToastProvider } from './components/ui/Toast';
+import { COLORS, FONT_FAMILIES } from './constants/tokens';
+import { AppContext } from './hooks/useStores';
+import { Navigator } from './navigation/Navigator';
+import { createI18n } from './services/i18n';
+import type { Services } from './services/types';
+import { createStores, loadStores, type Stores } from './store/createStores';
+import { connectDevice } from './store/device/connectDevice';
+
+const FONTS = {
+  [FONT_FAMILIES.display]: displayFont,
+  [FONT_FAMILIES.wordmark]: wordmarkFont,
+  [FONT_FAMILIES.notation]: notationFont,
+};
+
+interface AppInstance {
+  App: ComponentType;
+  stores: Stores;
+  /** Resolves once stored state has been read. */
+  storesLoaded: Promise<void>;
+}
+
+export function createApp(services: Services): AppInstance {
+  void SplashScreen.preventAutoHideAsync();
+  const stores = createStores(services);
+  const i18n = createI18n();
+  const context = { stores, device: services.device };
+  connectDevice(services.device, stores, i18n);
+  const storesLoaded = loadStores(stores);
+
+  function App(): ReactElement | null {
+    const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+
+    useEffect(() => {
+      void storesLoaded.then(() => setAreStoresLoaded(true));
+    }, []);
+
+    // After a font error the system face takes over; the metronome must still open.
+    if (!areStoresLoaded || !(areFontsLoaded || fontError)) return null;
+
+    return (
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.screen }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <I18nextProvider i18n={i18n}>
+              <AppContext value={context}>
+                <ToastProvider>
+                  <StatusBar style="light" />
+                  <Navigator onReady={SplashScreen.hide} />
+                </ToastProvider>
+              </AppContext>
+            </I18nextProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  }
+
+  return { App, stores, storesLoaded };
+}

@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../components/ui/Toast';
+import type { EditResult } from '../store/library/types';
+
+type CheckEdit = <Value>(result: EditResult<Value>) => result is { ok: true; value: Value };
+
+/** Returns a function that reports whether an edit was accepted, and shows the cause if not. */
+export function useEditFeedback(): CheckEdit {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return useCallback(
+    <Value>(result: EditResult<Value>): result is { ok: true; value: Value } => {
+      if (!result.ok)
+        showToast({ status: 'danger', message: t(`common.editErrors.${result.error}`) });
+      return result.ok;
+    },
+    [showToast, t],
+  );
+}

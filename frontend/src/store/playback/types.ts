@@ -1,0 +1,32 @@
+import type { StoreApi } from 'zustand';
+
+import type { PlaybackRequest } from '../../services/audio/types';
+import type { AudioLossReason } from '../../services/device/types';
+
+/** `preview` is an editor's draft or the calibration click. One source plays at a time. */
+export type PlaybackSource = 'stage' | 'preview';
+
+export type StopReason = AudioLossReason | 'audioUnavailable';
+
+export interface PlaybackState {
+  /** `null` while stopped. */
+  source: PlaybackSource | null;
+  isMuted: boolean;
+  isSegueQueued: boolean;
+  /** Why playback last stopped or failed without a user action. `play` clears it. */
+  stopReason: StopReason | null;
+  prepare: (request: PlaybackRequest) => void;
+  play: (source: PlaybackSource, request: PlaybackRequest) => void;
+  /** Does nothing unless `source` is playing. */
+  update: (source: PlaybackSource, request: PlaybackRequest) => void;
+  stop: () => void;
+  /** `onStart` runs once `request` has reached its downbeat. */
+  queueSegue: (request: PlaybackRequest, onStart: () => void) => void;
+  cancelSegue: () => void;
+  restartBar: () => void;
+  exitVamp: () => void;
+  toggleMute: () => void;
+  clearStopReason: () => void;
+}
+
+export type PlaybackStore = StoreApi<PlaybackState>;

@@ -7,6 +7,7 @@ export { expect };
 /** Adds the app's address, and fails a test on any console error or uncaught exception. */
 export const test = base.extend({
   webUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
     async ({}, provide) => {
       const server = await startWebServer();
       await provide(server.url);

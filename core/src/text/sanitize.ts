@@ -1,5 +1,4 @@
 // PostgreSQL rejects NUL and lone surrogates; other control characters have no glyph.
-// eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F\uD800-\uDFFF]/gu;
 
 export function countCodePoints(text: string): number {

@@ -33,7 +33,7 @@ export function Dialog({
           {children}
           <View className="flex-row flex-wrap gap-3">
             {actions.map((action) => (
-              <Button key={action.label} className="min-w-[45%] grow" {...action} />
+              <Button key={action.label} className="min-w-[47%] grow" {...action} />
             ))}
           </View>
         </ScrollView>

@@ -15,7 +15,12 @@ export interface Haptics {
   trigger(kind: 'tap' | 'detent' | 'next' | 'beat' | 'downbeat'): void;
 }
 
+export interface AppLifecycle {
+  subscribe(listener: (isForeground: boolean) => void): () => void;
+}
+
 export interface DeviceServices {
+  lifecycle: AppLifecycle;
   audioSession: AudioSession;
   haptics: Haptics;
 }

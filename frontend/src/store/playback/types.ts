@@ -1,3 +1,4 @@
+import type { BarStatus } from '@steady-set/core/timeline/types';
 import type { StoreApi } from 'zustand';
 
 import type { PlaybackRequest } from '../../services/audio/types';
@@ -15,6 +16,8 @@ export interface PlaybackState {
   isSegueQueued: boolean;
   /** Why playback last stopped or failed without a user action. `play` clears it. */
   stopReason: StopReason | null;
+  /** `null` while stopped and until the first beat is heard. */
+  barStatus: BarStatus | null;
   prepare: (request: PlaybackRequest) => void;
   play: (source: PlaybackSource, request: PlaybackRequest) => void;
   /** Does nothing unless `source` is playing. */
@@ -27,6 +30,11 @@ export interface PlaybackState {
   exitVamp: () => void;
   toggleMute: () => void;
   clearStopReason: () => void;
+  /**
+   * Returns how long after the nearest beat a touch or key event happened, without the user's
+   * visual delay; negative when it was early, `null` while no beat is playing.
+   */
+  getBeatOffsetMs: (timestampMs: number) => number | null;
 }
 
 export type PlaybackStore = StoreApi<PlaybackState>;

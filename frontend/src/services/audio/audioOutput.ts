@@ -1,0 +1,3 @@
+export function createAudioOutput(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function createFakeFileService() {
+  return {
+    pickFiles: async () => [],
+    subscribeToIncomingFiles: () => () => undefined,
+    shareFile: async () => undefined,
+  };
+}

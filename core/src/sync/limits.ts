@@ -1,0 +1,23 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const MAX_BODY_BYTES = 2 * 1024 * 1024;
+export const MAX_RECORDS_PER_REQUEST = 1000;
+/** Setlists and songs together, tombstones included. */
+export const MAX_RECORDS_PER_ACCOUNT = 100_000;
+/** The content of a tombstone is erased after this duration. */
+export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+// A page is far below the request limits, so that it fits the timeout on a slow connection.
+export const MAX_RECORDS_PER_PAGE = 250;
+const MAX_PAGE_JSON_LENGTH = 256 * 1024;
+
+/** Returns the leading `records` that fit one request or reply, and always at least one. */
+export function takePage<Item>(records: readonly Item[]): Item[] {
+  const page: Item[] = [];
+  let jsonLength = 0;
+  for (const record of records.slice(0, MAX_RECORDS_PER_PAGE)) {
+    jsonLength += JSON.stringify(record).length;
+    if (jsonLength > MAX_PAGE_JSON_LENGTH && page.length > 0) break;
+    page.push(record);
+  }
+  return page;
+}

@@ -1,0 +1,87 @@
+// The app and the server both merge with these functions. For complete records they are
+// commutative, associative and idempotent, so the order of syncs does not affect the result.
+import stringifyCanonically from 'fast-json-stable-stringify';
+
+import type { SetlistRecord, Song, Timestamp } from '../setlist/records';
+import {
+  applySongPatch,
+  DEFAULT_SONG_CONTENT,
+  pickSongContent,
+  type SongContent,
+} from '../setlist/song';
+import { MIN_TIMESTAMP } from './timestamp';
+
+/** Missing fields take defaults on insert and keep their stored values on update. */
+export type SetlistUpdate = Pick<SetlistRecord, 'id' | 'updatedAt'> & Partial<SetlistRecord>;
+
+/** As `SetlistUpdate`. Without `positionUpdatedAt`, `position` dates from `updatedAt`. */
+export type SongUpdate = Pick<Song, 'id' | 'setlistId' | 'updatedAt'> &
+  Partial<Pick<Song, 'position' | 'deleted'> & SongContent> & {
+    positionUpdatedAt?: Timestamp | null;
+  };
+
+type Version = Pick<SetlistRecord, 'name' | 'updatedAt' | 'deleted'>;
+type Placement = Pick<Song, 'position' | 'positionUpdatedAt'>;
+
+/** On equal timestamps, live beats deleted, named beats erased, then canonical content decides. */
+function isLaterVersion<Item extends Version>(
+  candidate: Item,
+  stored: Item,
+  getContent: (record: Item) => unknown,
+): boolean {
+  if (candidate.updatedAt !== stored.updatedAt) return candidate.updatedAt > stored.updatedAt;
+  if (candidate.deleted !== stored.deleted) return stored.deleted;
+  if ((candidate.name === '') !== (stored.name === '')) return stored.name === '';
+  return stringifyCanonically(getContent(candidate)) > stringifyCanonically(getContent(stored));
+}
+
+function isLaterPlacement(candidate: Placement, stored: Placement): boolean {
+  return candidate.positionUpdatedAt === stored.positionUpdatedAt
+    ? candidate.position > stored.position
+    : candidate.positionUpdatedAt > stored.positionUpdatedAt;
+}
+
+function completeSong(stored: Song | undefined, update: SongUpdate): Song {
+  const { id, setlistId, position, positionUpdatedAt, updatedAt, deleted, ...patch } = update;
+  return {
+    ...applySongPatch(stored ?? DEFAULT_SONG_CONTENT, patch),
+    id,
+    // A song never changes setlist; moving one creates a new id.
+    setlistId: stored?.setlistId ?? setlistId,
+    position: position ?? 0,
+    positionUpdatedAt: position === undefined ? MIN_TIMESTAMP : (positionUpdatedAt ?? updatedAt),
+    updatedAt,
+    deleted: deleted ?? stored?.deleted ?? false,
+  };
+}
+
+/** Returns `stored` itself if `update` changes nothing. Timestamps must be normalized. */
+export function mergeSong(stored: Song | undefined, update: SongUpdate): Song {
+  const candidate = completeSong(stored, update);
+  if (!stored) return candidate;
+
+  const version = isLaterVersion(candidate, stored, pickSongContent) ? candidate : stored;
+  const placement = isLaterPlacement(candidate, stored) ? candidate : stored;
+  if (version === placement) return version;
+  const { position, positionUpdatedAt } = placement;
+  return { ...version, position, positionUpdatedAt };
+}
+
+/** Returns `stored` itself if `update` changes nothing. Timestamps must be normalized. */
+export function mergeSetlist(
+  stored: SetlistRecord | undefined,
+  update: SetlistUpdate,
+): SetlistRecord {
+  const candidate = {
+    id: update.id,
+    name: update.name ?? stored?.name ?? '',
+    updatedAt: update.updatedAt,
+    deleted: update.deleted ?? stored?.deleted ?? false,
+  };
+  return !stored || isLaterVersion(candidate, stored, ({ name }) => name) ? candidate : stored;
+}
+
+/** Removes the user's content from a tombstone and keeps its ids and timestamps. */
+export function eraseSongContent(tombstone: Song): Song {
+  return { ...tombstone, ...DEFAULT_SONG_CONTENT };
+}

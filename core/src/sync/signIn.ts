@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
+export const RESEND_INTERVAL_SECONDS = 30;
+
+const MAX_EMAIL_LENGTH = 254;
+
+/** Accepts exactly one address: the mail library would deliver to every address of a list. */
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  /** The language of the email. English is used for a missing or unsupported one. */
+  language: z.string().optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+/** Any string is accepted as `code`, so that a malformed code is answered like a wrong one. */
+export const verifyRequestSchema = z.object({ email: emailSchema, code: z.string().trim() });
+export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+
+export const sessionSchema = z.object({ token: z.string().min(1), userId: z.string().min(1) });
+export type Session = z.infer<typeof sessionSchema>;

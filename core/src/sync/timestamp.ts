@@ -1,0 +1,29 @@
+import type { Timestamp } from '../setlist/records';
+
+export const MIN_TIMESTAMP: Timestamp = new Date(0).toISOString();
+
+// The bounds are constants, not relative to a clock, so that every device and the server clamp
+// alike. Times from OVERFLOW_TIME on become FAR_FUTURE_TIME, which a later edit can still exceed.
+const FAR_FUTURE_TIME = Date.UTC(9000, 0, 1);
+const OVERFLOW_TIME = Date.UTC(9500, 0, 1);
+
+// Date.parse is engine-specific for every other format.
+const ISO_DATE_TIME =
+  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?)(Z|[+-]\d\d:\d\d)?$/;
+
+/** Results have one length, so comparing them as strings compares the instants. */
+export function formatTimestamp(time: number): Timestamp {
+  if (Number.isNaN(time) || time < 0) return MIN_TIMESTAMP;
+  return new Date(time >= OVERFLOW_TIME ? FAR_FUTURE_TIME : time).toISOString();
+}
+
+/** Text without an offset is UTC. Malformed text becomes `MIN_TIMESTAMP`. */
+export function normalizeTimestamp(text: string): Timestamp {
+  const [, dateTime, offset = 'Z'] = ISO_DATE_TIME.exec(text) ?? [];
+  return dateTime ? formatTimestamp(Date.parse(dateTime + offset)) : MIN_TIMESTAMP;
+}
+
+/** Returns `max(now, previous + 1 ms)`, so that an edit wins even if the clock is behind. */
+export function createNextTimestamp(now: number, previous: Timestamp = MIN_TIMESTAMP): Timestamp {
+  return formatTimestamp(Math.max(Date.parse(formatTimestamp(now)), Date.parse(previous) + 1));
+}

@@ -1,0 +1,64 @@
+import { getGridRows } from '@steady-set/core/notation/gridRows';
+import { toggleStep, type DrumVoice, type Pattern } from '@steady-set/core/rhythm/pattern';
+import type { SongContent } from '@steady-set/core/setlist/song';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PlaybackSource } from '../../store/playback/types';
+import { CELL_GAP, GridRow, VOICE_LABEL_WIDTH } from './GridRow';
+import { useMeasuredWidth } from './useMeasuredWidth';
+import { usePlayheadStep } from './usePlayheadStep';
+
+const MIN_COLUMN_WIDTH = 30 + CELL_GAP;
+const MAX_COLUMN_WIDTH = 72 + CELL_GAP;
+
+interface PatternGridProps {
+  song: SongContent;
+  onChange: (pattern: Pattern) => void;
+  /** The playback that the playhead follows. */
+  source: PlaybackSource;
+}
+
+export function PatternGrid({ song, onChange, source }: PatternGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, onLayout } = useMeasuredWidth();
+  const playheadStep = usePlayheadStep(song, source);
+
+  // With a stable callback, a tap renders one cell and a tempo change renders none.
+  const latestPropsRef = useRef({ song, onChange });
+  useLayoutEffect(() => {
+    latestPropsRef.current = { song, onChange };
+  });
+  const toggleCell = useCallback((voice: DrumVoice, stepIndex: number): void => {
+    const props = latestPropsRef.current;
+    props.onChange(toggleStep(props.song.pattern, voice, stepIndex));
+  }, []);
+
+  const columnsWidth = width - VOICE_LABEL_WIDTH;
+  const rows = getGridRows(song, Math.floor(columnsWidth / MIN_COLUMN_WIDTH));
+  const columnCount = Math.max(...rows.map((row) => row.stepCount));
+
+  return (
+    <View
+      testID="pattern-grid"
+      role="group"
+      aria-label={t('pattern.title')}
+      onLayout={onLayout}
+      className="gap-4"
+    >
+      {rows.map((row) => (
+        <GridRow
+          key={row.startStep}
+          {...row}
+          pattern={song.pattern}
+          signature={song.signature}
+          grouping={song.grouping}
+          columnWidth={Math.min(columnsWidth / columnCount, MAX_COLUMN_WIDTH)}
+          playheadStep={playheadStep}
+          onToggle={toggleCell}
+        />
+      ))}
+    </View>
+  );
+}

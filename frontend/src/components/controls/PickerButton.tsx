@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface PickerButtonProps {
+  label: string;
+  valueText: string;
+  onPress: () => void;
+  testID: string;
+}
+
+/** Shows a setting's value and opens the sheet that changes it. */
+export function PickerButton({ label, valueText, ...props }: PickerButtonProps): ReactElement {
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+  return (
+    <Touchable
+      aria-label={`${label}, ${valueText}`}
+      className="min-h-touch flex-row items-center gap-1 rounded-input border border-raised bg-card pl-3 pr-2"
+      {...props}
+    >
+      <Text {...textProps} variant="label" tone="secondary" className="flex-1">
+        {label}
+      </Text>
+      <Text {...textProps} variant="control">
+        {valueText}
+      </Text>
+      <Icon name="chevron-down" size={14} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,43 @@
+import { METERS } from '@steady-set/core/rhythm/signature';
+import type { SongContent } from '@steady-set/core/setlist/song';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+type Tempo = Pick<SongContent, 'bpm' | 'signature' | 'tempoUnit' | 'tempoNotSet'>;
+
+interface TempoText {
+  /** "124", or a dash while the tempo is not set. */
+  number: string;
+  /** "BPM", with the counted note in x/8: "♪ BPM" or "♩. BPM". */
+  unit: string;
+  /** "124 BPM" or "tempo not set". */
+  text: string;
+  /** `text` with the note's name in place of its symbol. */
+  accessibilityLabel: string;
+}
+
+function getCountedNote({ signature, tempoUnit }: Tempo): 'quarter' | 'eighth' | 'dottedQuarter' {
+  if (tempoUnit === 'dottedQuarter') return tempoUnit;
+  return METERS[signature].denominator === 8 ? 'eighth' : 'quarter';
+}
+
+export function useTempoText(): (song: Tempo) => TempoText {
+  const { t } = useTranslation();
+  return useCallback(
+    (song) => {
+      const note = getCountedNote(song);
+      const unit = t(`stage.tempoUnits.${note}`);
+      if (song.tempoNotSet) {
+        const text = t('common.tempoNotSet');
+        return { number: '–', unit, text, accessibilityLabel: text };
+      }
+      return {
+        number: String(song.bpm),
+        unit,
+        text: `${song.bpm} ${unit}`,
+        accessibilityLabel: t(`stage.spokenTempos.${note}`, { bpm: song.bpm }),
+      };
+    },
+    [t],
+  );
+}

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { SyncReply, SyncRequest } from './protocol';
 import type { CodeRequest, Session, VerifyRequest } from './signIn';
 
@@ -20,9 +22,16 @@ export const ERROR_STATUSES = {
   unavailable: 503,
 } as const;
 
-export type ServerErrorCode = keyof typeof ERROR_STATUSES;
+type ServerErrorCode = keyof typeof ERROR_STATUSES;
 /** `noConnection` means that no reply arrived: the request may or may not have been applied. */
 export type BackendErrorCode = ServerErrorCode | 'noConnection';
+
+export const errorReplySchema = z.object({
+  error: z.enum(Object.keys(ERROR_STATUSES) as ServerErrorCode[]),
+  message: z.string(),
+  retryAfterSeconds: z.number().optional(),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 export class BackendError extends Error {
   readonly code: BackendErrorCode;

@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+
+import type { SystemLocale } from './types';
+
+export function createSystemLocale(): SystemLocale {
+  return { getLanguageCodes: () => getLocales().map((locale) => locale.languageCode) };
+}

@@ -36,6 +36,7 @@ export function createApp(services: Services): AppInstance {
   void SplashScreen.preventAutoHideAsync();
   const stores = createStores(services);
   const i18n = createI18n();
+  const KeyListener = services.device.keys.Listener;
   const context = { stores, device: services.device };
   connectDevice(services.device, stores, i18n);
   const storesLoaded = loadStores(stores);
@@ -59,6 +60,7 @@ export function createApp(services: Services): AppInstance {
               <AppContext value={context}>
                 <ToastProvider>
                   <StatusBar style="light" />
+                  <KeyListener />
                   <Navigator onReady={SplashScreen.hide} />
                 </ToastProvider>
               </AppContext>

@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plural keys.
 import 'intl-pluralrules';
 
+import type { Language } from '@steady-set/core/settings/language';
 import { createInstance, type i18n } from 'i18next';
 
 import en from '../../assets/locales/en';
@@ -13,9 +14,6 @@ declare module 'i18next' {
     resources: { translation: typeof en };
   }
 }
-
-export const LANGUAGES = ['en', 'it', 'es', 'fr'] as const;
-export type Language = (typeof LANGUAGES)[number];
 
 // The annotation makes a key that is missing from any language a compile error.
 const RESOURCES: Record<Language, { translation: typeof en }> = {

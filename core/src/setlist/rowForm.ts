@@ -1,0 +1,56 @@
+// The song fields that a setlist row edits inline.
+import { z } from 'zod';
+
+import { SIGNATURES } from '../rhythm/signature';
+import { songNameSchema, songNotesSchema, type FieldErrorCode } from './formSchemas';
+import { songPatchSchema, type SongContent } from './song';
+
+/** Returns the clamped tempo, or `undefined` when `text` is not a number. */
+function parseBpmText(text: string): number | undefined {
+  return songPatchSchema.safeParse({ bpm: text }).data?.bpm;
+}
+
+export const rowFormSchema = z.object({
+  name: songNameSchema,
+  /** Empty keeps the saved tempo. */
+  bpmText: z
+    .string()
+    .trim()
+    .refine(
+      (text) => text === '' || parseBpmText(text) !== undefined,
+      'bpmNotNumeric' satisfies FieldErrorCode,
+    ),
+  signature: z.enum(SIGNATURES),
+  notes: songNotesSchema,
+});
+
+export type RowFormValues = z.infer<typeof rowFormSchema>;
+
+export function getRowFormValues(song: SongContent): RowFormValues {
+  const { name, bpm, tempoNotSet, signature, notes } = song;
+  return { name, bpmText: tempoNotSet ? '' : String(bpm), signature, notes };
+}
+
+/** Returns the tempo that saving `bpmText` would give `song`. Invalid text is returned as it is. */
+export function normalizeBpmText(song: SongContent, bpmText: string): string {
+  if (bpmText.trim() === '') return getRowFormValues(song).bpmText;
+  return String(parseBpmText(bpmText) ?? bpmText);
+}
+
+/** Returns the fields of `values` that differ from `song`, or `null` when `values` is invalid. */
+export function createRowPatch(
+  song: SongContent,
+  values: RowFormValues,
+): Partial<SongContent> | null {
+  const result = rowFormSchema.safeParse(values);
+  if (!result.success) return null;
+
+  const { name, bpmText, signature, notes } = result.data;
+  const bpm = parseBpmText(bpmText);
+  const patch: Partial<SongContent> = {};
+  if (name !== song.name) patch.name = name;
+  if (bpm !== undefined && (bpm !== song.bpm || song.tempoNotSet)) patch.bpm = bpm;
+  if (signature !== song.signature) patch.signature = signature;
+  if (notes !== song.notes) patch.notes = notes;
+  return patch;
+}

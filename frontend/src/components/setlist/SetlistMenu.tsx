@@ -1,0 +1,108 @@
+import { createCopyName } from '@steady-set/core/setlist/copyName';
+import { MAX_SETLIST_NAME_LENGTH, type Setlist } from '@steady-set/core/setlist/records';
+import { pickSongContent } from '@steady-set/core/setlist/song';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useLibraryStore, useStores } from '../../hooks/useStores';
+import { ExportSheet } from '../files/ExportSheet';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { useShowToast } from '../ui/Toast';
+import { DeleteDialog } from './DeleteDialog';
+import { SetlistNameDialog } from './SetlistNameDialog';
+
+interface SetlistMenuProps {
+  setlist: Setlist;
+  isVisible: boolean;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+/** The sheet of actions on one setlist, and the dialogs that they open. */
+export function SetlistMenu({
+  setlist,
+  isVisible,
+  onClose,
+  onDeleted,
+}: SetlistMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { library } = useStores();
+  const isActive = useLibraryStore((state) => state.activeSetlistId === setlist.id);
+  const checkEdit = useEditFeedback();
+  const showToast = useShowToast();
+  const [overlay, setOverlay] = useState<'rename' | 'export' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  function renameSetlist(name: string): void {
+    library.getState().renameSetlist(setlist.id, name);
+    closeOverlay();
+  }
+
+  function duplicateSetlist(): void {
+    const { setlists, addSetlists } = library.getState();
+    const name = createCopyName(setlist.name, setlists, MAX_SETLIST_NAME_LENGTH);
+    if (checkEdit(addSetlists([{ name, songs: setlist.songs.map(pickSongContent) }])))
+      showToast({ status: 'success', message: t('setlists.duplicated', { name }) });
+  }
+
+  function deleteSetlist(): void {
+    library.getState().deleteSetlist(setlist.id);
+    onDeleted?.();
+  }
+
+  const actions: SheetAction[] = [
+    {
+      testID: 'setlist-activate',
+      label: isActive ? t('setlists.deactivate') : t('setlists.activate'),
+      icon: isActive ? 'remove-circle-outline' : 'play-circle-outline',
+      onSelect: () => library.getState().activateSetlist(isActive ? null : setlist.id),
+    },
+    {
+      testID: 'setlist-rename',
+      label: t('setlists.rename'),
+      icon: 'pencil-outline',
+      onSelect: () => setOverlay('rename'),
+    },
+    {
+      testID: 'setlist-duplicate',
+      label: t('setlists.duplicate'),
+      icon: 'copy-outline',
+      onSelect: duplicateSetlist,
+    },
+    {
+      testID: 'setlist-export',
+      label: t('setlists.export'),
+      icon: 'share-outline',
+      onSelect: () => setOverlay('export'),
+    },
+    {
+      testID: 'setlist-delete',
+      label: t('common.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onSelect: () => setOverlay('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet title={setlist.name} isVisible={isVisible} onClose={onClose} actions={actions} />
+      <SetlistNameDialog
+        title={t('setlists.rename')}
+        confirmLabel={t('common.save')}
+        initialName={setlist.name}
+        isVisible={overlay === 'rename'}
+        onSubmit={renameSetlist}
+        onClose={closeOverlay}
+      />
+      <ExportSheet setlist={setlist} isVisible={overlay === 'export'} onClose={closeOverlay} />
+      <DeleteDialog
+        name={setlist.name}
+        isVisible={overlay === 'delete'}
+        onDelete={deleteSetlist}
+        onClose={closeOverlay}
+      />
+    </>
+  );
+}

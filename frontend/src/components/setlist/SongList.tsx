@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Setlist, Song } from '@steady-set/core/setlist/records';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View, type ListRenderItemInfo } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+
+import { useRowDraftStore, useStores } from '../../hooks/useStores';
+import { EmptyState } from '../ui/EmptyState';
+import { ExpandedSongRow } from './ExpandedSongRow';
+import { getRowExtent } from './rowLayout';
+import { SongListFooter } from './SongListFooter';
+import { SongRow } from './SongRow';
+import { useSongRowHeight } from './SongSummary';
+import { useSongListScroll } from './useSongListScroll';
+
+const DRAG_ACTIVATION_DISTANCE = 8;
+
+interface SongListProps {
+  setlist: Setlist;
+  onSelectSong: (song: Song) => void;
+  /** Set it when the list sits on the card colour, as in a sheet. */
+  isOnCard?: boolean;
+}
+
+/** A song that sync deleted keeps its row until its edit ends. */
+function includeDraftSong(songs: readonly Song[], draftSong: Song | null): Song[] {
+  const rows = [...songs];
+  if (draftSong && !songs.some((song) => song.id === draftSong.id))
+    rows.splice(draftSong.position, 0, draftSong);
+  return rows;
+}
+
+function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): ReactElement {
+  const { t } = useTranslation();
+  const { library } = useStores();
+  // Stage's list stays mounted under Setlist detail; only the visible one shows the form.
+  const isFocused = useIsFocused();
+  const draftSong = useRowDraftStore(({ draft }) =>
+    isFocused && draft?.song.setlistId === setlist.id ? draft.song : null,
+  );
+  const songs = useMemo(
+    () => includeDraftSong(setlist.songs, draftSong),
+    [setlist.songs, draftSong],
+  );
+  const expandedIndex = draftSong ? songs.findIndex((song) => song.id === draftSong.id) : -1;
+
+  const rowHeight = useSongRowHeight();
+  const [expandedHeight, setExpandedHeight] = useState(rowHeight);
+  const metrics = { rowHeight, expandedIndex, expandedHeight };
+  const { listRef, listProps, setFieldOffset } = useSongListScroll(songs, metrics);
+  // Vertical only, so that the swipe back still reaches the navigator.
+  const [panGesture] = useState(() =>
+    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
+  );
+
+  function getRowKey(song: Song, index: number): string {
+    // The list finds drop positions through onLayout, which a browser sends for a resized row but
+    // not for a moved one. A new key makes it measure that row again.
+    return Platform.OS === 'web' ? `${song.id}:${getRowExtent(metrics, index).offset}` : song.id;
+  }
+
+  function moveSong({ from, to }: ReorderableListReorderEvent): void {
+    const song = songs[from];
+    if (song) library.getState().moveSong(setlist.id, song.id, to);
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<Song>): ReactElement {
+    return index === expandedIndex ? (
+      <ExpandedSongRow
+        songs={songs}
+        index={index}
+        isOnCard={isOnCard}
+        onHeightChange={setExpandedHeight}
+        onFocusField={setFieldOffset}
+      />
+    ) : (
+      <SongRow
+        song={item}
+        index={index}
+        isLast={index === songs.length - 1}
+        height={rowHeight}
+        onSelect={onSelectSong}
+      />
+    );
+  }
+
+  return (
+    <ReorderableList
+      {...listProps}
+      ref={listRef}
+      testID="song-list"
+      data={songs}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemLayout={(_, index) => ({ index, ...getRowExtent(metrics, index) })}
+      onReorder={moveSong}
+      panGesture={panGesture}
+      initialNumToRender={14}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      ListEmptyComponent={
+        <EmptyState
+          icon="musical-notes-outline"
+          title={t('setlists.noSongsTitle')}
+          hint={t('setlists.noSongsHint')}
+        />
+      }
+    />
+  );
+}
+
+/** The songs of a setlist, on Setlist detail and on Stage. It fills its parent. */
+export const SongList = memo(function SongList(props: SongListProps): ReactElement {
+  return (
+    <View className="flex-1">
+      <SongRows key={props.setlist.id} {...props} />
+      <SongListFooter setlist={props.setlist} />
+    </View>
+  );
+});

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Setlist } from '@steady-set/core/setlist/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLibraryStore, useStores } from '../../hooks/useStores';
+import { AddButton } from '../ui/AddButton';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CopySongsSheet } from './CopySongsSheet';
+
+export function SongListFooter({ setlist }: { setlist: Setlist }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { closeDraft } = useStores().rowDraft.getState();
+  const hasSongsToCopy = useLibraryStore((state) =>
+    state.setlists.some(({ songs }) => songs.length > 0),
+  );
+  const [isCopySheetVisible, setIsCopySheetVisible] = useState(false);
+  const missingTempoCount = setlist.songs.filter((song) => song.tempoNotSet).length;
+
+  function openScreen(route: 'SongEditor' | 'MissingTempos'): void {
+    closeDraft(() => navigation.navigate(route, { setlistId: setlist.id }));
+  }
+
+  return (
+    <View className="gap-2 px-4 py-2">
+      {missingTempoCount > 0 && (
+        <Touchable
+          testID="open-missing-tempos"
+          onPress={() => openScreen('MissingTempos')}
+          className="min-h-touch flex-row items-center gap-2 rounded-button bg-warning/15 px-3"
+        >
+          <Icon name="speedometer-outline" size={20} color="warning" />
+          <Text variant="notice" tone="warning" className="flex-1">
+            {t('setlists.setMissingTempos', { count: missingTempoCount })}
+          </Text>
+          <Icon name="chevron-forward" size={20} color="warning" />
+        </Touchable>
+      )}
+      <View className="flex-row items-center justify-between gap-3">
+        <AddButton
+          testID="add-song"
+          label={t('setlists.addSong')}
+          onPress={() => openScreen('SongEditor')}
+          className="shrink"
+        />
+        {hasSongsToCopy && (
+          <Button
+            testID="copy-songs"
+            variant="link"
+            icon="search"
+            label={t('setlists.mySongs')}
+            aria-label={t('setlists.copySongsTitle')}
+            onPress={() => closeDraft(() => setIsCopySheetVisible(true))}
+            className="shrink"
+          />
+        )}
+      </View>
+      <CopySongsSheet
+        setlistId={setlist.id}
+        isVisible={isCopySheetVisible}
+        onClose={() => setIsCopySheetVisible(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,140 @@
+import type { Song } from '@steady-set/core/setlist/records';
+import { searchSongs, type SongMatch } from '@steady-set/core/setlist/search';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useLibraryStore } from '../../hooks/useStores';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Input } from '../ui/TextField';
+import { Touchable } from '../ui/Touchable';
+import { SongSummary, useSongRowHeight } from './SongSummary';
+
+const SUMMARY_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch';
+
+interface ResultActions {
+  onPressSong?: (song: Song) => void;
+  /** Buttons at the end of each row. */
+  renderActions?: (song: Song) => ReactNode;
+}
+
+interface ResultRowProps extends SongMatch, ResultActions {
+  height: number;
+  isSelected: boolean | undefined;
+}
+
+const ResultRow = memo(function ResultRow({
+  song,
+  setlistName,
+  height,
+  isSelected,
+  onPressSong,
+  renderActions,
+}: ResultRowProps): ReactElement {
+  const isCheckbox = isSelected !== undefined;
+  const summary = <SongSummary song={song} detail={setlistName} />;
+  return (
+    <View className="flex-row items-center gap-2" style={{ height }}>
+      {onPressSong ? (
+        <Touchable
+          testID="song-search-result"
+          role={isCheckbox ? 'checkbox' : 'button'}
+          aria-checked={isSelected}
+          onPress={() => onPressSong(song)}
+          className={SUMMARY_CLASSES}
+        >
+          {isCheckbox && (
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              color={isSelected ? 'accent' : 'secondary'}
+            />
+          )}
+          {summary}
+        </Touchable>
+      ) : (
+        <View testID="song-search-result" accessible className={SUMMARY_CLASSES}>
+          {summary}
+        </View>
+      )}
+      {renderActions?.(song)}
+    </View>
+  );
+});
+
+interface SongSearchListProps extends ResultActions {
+  /** Turns the rows into checkboxes. */
+  selectedSongIds?: readonly string[];
+}
+
+/** A search over the songs of all setlists, the active setlist first. It belongs in a sheet. */
+export function SongSearchList({ selectedSongIds, ...actions }: SongSearchListProps): ReactElement {
+  const { t } = useTranslation();
+  const setlists = useLibraryStore((state) => state.setlists);
+  const activeSetlistId = useLibraryStore((state) => state.activeSetlistId);
+  const rowHeight = useSongRowHeight();
+  const listRef = useRef<FlatList<SongMatch>>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const matches = useMemo(() => {
+    const activeSetlists = setlists.filter(({ id }) => id === activeSetlistId);
+    const otherSetlists = setlists.filter(({ id }) => id !== activeSetlistId);
+    return searchSongs([...activeSetlists, ...otherSetlists], deferredQuery);
+  }, [setlists, activeSetlistId, deferredQuery]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <View className="flex-1 gap-2">
+      <Input
+        testID="song-search"
+        role="searchbox"
+        label={t('setlists.search')}
+        placeholder={t('setlists.search')}
+        isOnCard
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        returnKeyType="search"
+        value={query}
+        onChangeText={changeQuery}
+      />
+      <FlatList
+        ref={listRef}
+        data={matches}
+        keyExtractor={({ song }) => song.id}
+        getItemLayout={(_, index) => ({ index, offset: index * rowHeight, length: rowHeight })}
+        renderItem={({ item }) => (
+          <ResultRow
+            {...item}
+            {...actions}
+            height={rowHeight}
+            isSelected={selectedSongIds?.includes(item.song.id)}
+          />
+        )}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('setlists.noMatchesTitle')}
+            hint={t('setlists.noMatchesHint')}
+          />
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { Song } from '@steady-set/core/setlist/records';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SetlistMenu } from '../components/setlist/SetlistMenu';
+import { SongList } from '../components/setlist/SongList';
+import { StorageNotice } from '../components/storage/StorageNotice';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Header } from '../components/ui/Header';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { useLibraryStore, useRowDraftStore, useStores } from '../hooks/useStores';
+import type { ScreenProps } from '../navigation/routes';
+import { hasDraftChanges } from '../store/rowDraftStore';
+
+export function SetlistDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SetlistDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { rowDraft, stage } = useStores();
+  const { closeDraft } = rowDraft.getState();
+  const setlist = useLibraryStore((state) =>
+    state.setlists.find(({ id }) => id === route.params.setlistId),
+  );
+  const hasChanges = useRowDraftStore((state) => hasDraftChanges(state.draft));
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  usePreventRemove(hasChanges, ({ data }) => closeDraft(() => navigation.dispatch(data.action)));
+
+  const loadSong = useCallback(
+    (song: Song) => {
+      stage.getState().selectSong(song);
+      navigation.popTo('Stage');
+    },
+    [stage, navigation],
+  );
+
+  if (!setlist) {
+    return (
+      <Screen testID="setlist-detail-screen">
+        <Header title={t('setlists.title')} />
+        <EmptyState
+          icon="help-circle-outline"
+          title={t('setlists.notFoundTitle')}
+          hint={t('setlists.notFoundHint')}
+        >
+          <Button label={t('setlists.showSetlists')} onPress={() => navigation.popTo('Setlists')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen testID="setlist-detail-screen">
+      <Header
+        title={setlist.name}
+        trailing={
+          <IconButton
+            testID="setlist-menu"
+            icon="ellipsis-horizontal"
+            label={t('setlists.optionsFor', { name: setlist.name })}
+            onPress={() => closeDraft(() => setIsMenuVisible(true))}
+            className="-mr-2.5"
+          />
+        }
+      />
+      <View className="w-full max-w-[720px] flex-1 self-center">
+        <View className="px-4">
+          <StorageNotice />
+        </View>
+        <SongList setlist={setlist} onSelectSong={loadSong} />
+      </View>
+      <SetlistMenu
+        setlist={setlist}
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        onDeleted={() => navigation.popTo('Setlists')}
+      />
+    </Screen>
+  );
+}

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { IncomingFileListener } from '../components/files/IncomingFileListener';
+import { RowDraftPrompt } from '../components/setlist/RowDraftPrompt';
 import { COLORS } from '../constants/tokens';
 import { AccountScreen } from '../screens/AccountScreen';
 import { CalibrationScreen } from '../screens/CalibrationScreen';
@@ -90,6 +91,7 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
       <IncomingFileListener />
+      <RowDraftPrompt />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
 import { MAX_RECORDS_PER_PAGE, REQUEST_TIMEOUT_MS } from '@steady-set/core/sync/limits';
 import { syncRequestSchema } from '@steady-set/core/sync/protocol';
@@ -12,7 +10,7 @@ import {
 import type { z } from 'zod';
 
 import { SESSION_LIFETIME_MS } from '../backend/src/accounts/rules';
-import { generateToken } from '../backend/src/accounts/secrets';
+import { deriveUserId, generateToken } from '../backend/src/accounts/secrets';
 import { assertRecordCount } from '../backend/src/sync/requestSize';
 import type { Clock, ServerBackend } from '../backend/src/types';
 import { createMailOutbox, type MailOutbox } from './mailOutbox';
@@ -75,7 +73,7 @@ export function createMemoryBackend({
 
   function signIn(email: string): Session {
     const user = usersByEmail.get(email) ?? {
-      userId: randomUUID(),
+      userId: deriveUserId('memory-backend', email),
       email,
       records: createMemoryRecords(clock.now()),
     };

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,6 +30,15 @@ export function SetlistDetailScreen({
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   usePreventRemove(hasChanges, ({ data }) => closeDraft(() => navigation.dispatch(data.action)));
+
+  // An expanded row without changes would otherwise reappear in Stage's list.
+  useEffect(
+    () => () => {
+      const { draft, discardDraft } = rowDraft.getState();
+      if (!hasDraftChanges(draft)) discardDraft();
+    },
+    [rowDraft],
+  );
 
   const loadSong = useCallback(
     (song: Song) => {

@@ -4,7 +4,7 @@ import {
   getRowFormValues,
   type RowFormValues,
 } from '@steady-set/core/setlist/rowForm';
-import { applySongPatch, pickSongContent, type SongContent } from '@steady-set/core/setlist/song';
+import type { SongContent } from '@steady-set/core/setlist/song';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { EditResult, LibraryState, LibraryStore } from './library/types';
@@ -27,7 +27,7 @@ interface RowDraftState {
   /** Collapses the row and runs `onClosed`. With unsaved changes, it prompts first. */
   closeDraft: (onClosed?: () => void) => void;
   /** Returns `null` when a field is invalid. The draft is kept unless it was saved. */
-  saveDraft: () => EditResult<unknown> | null;
+  saveDraft: () => EditResult | null;
   discardDraft: () => void;
   clearPendingAction: () => void;
 }
@@ -51,15 +51,16 @@ export function findSavedSong(
   return setlists.find((setlist) => setlist.id === setlistId)?.songs.find((song) => song.id === id);
 }
 
-/** If sync deleted `song` during the edit, it is added again so that the edit is not lost. */
-function savePatch(
-  library: LibraryState,
-  song: Song,
-  patch: Partial<SongContent>,
-): EditResult<unknown> {
-  if (findSavedSong(library, song)) return library.updateSong(song.setlistId, song.id, patch);
-  const content = pickSongContent(applySongPatch(song, patch));
-  return library.addSongs(song.setlistId, [content], song.position);
+/** If sync deleted `song` or its setlist during the edit, saving restores it. */
+function savePatch(library: LibraryState, song: Song, patch: Partial<SongContent>): EditResult {
+  if (!findSavedSong(library, song)) {
+    const item = library
+      .listDeletedItems()
+      .find(({ id }) => id === song.id || id === song.setlistId);
+    const result = item && library.restoreDeletedItem(item);
+    if (result && !result.ok) return result;
+  }
+  return library.updateSong(song.setlistId, song.id, patch);
 }
 
 export function createRowDraftStore({ library }: { library: LibraryStore }): RowDraftStore {

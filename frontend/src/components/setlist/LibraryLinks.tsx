@@ -21,7 +21,7 @@ export function LibraryLinks(): ReactElement {
           icon="archive-outline"
           label={t('setlists.backUp')}
           disabled={isBusy}
-          onPress={() => void backUpLibrary()}
+          onPress={() => backUpLibrary()}
         />
       )}
       <ListRow
@@ -29,7 +29,7 @@ export function LibraryLinks(): ReactElement {
         icon="refresh-outline"
         label={t('setlists.restoreBackup')}
         disabled={isBusy}
-        onPress={() => void importFiles()}
+        onPress={() => importFiles()}
       />
       <ListRow
         testID="open-recently-deleted"

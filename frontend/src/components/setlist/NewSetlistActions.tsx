@@ -43,7 +43,7 @@ export function NewSetlistActions(): ReactElement {
           icon="download-outline"
           label={t('setlists.import')}
           isBusy={isBusy}
-          onPress={() => void importFiles()}
+          onPress={() => importFiles()}
           className="max-w-full grow"
         />
         <Button

@@ -30,7 +30,7 @@ export function SongListFooter({ setlist }: { setlist: Setlist }): ReactElement 
     <View className="gap-2 px-4 py-2">
       {missingTempoCount > 0 && (
         <Touchable
-          testID="open-missing-tempos"
+          testID="setlist-missing-tempos"
           onPress={() => openScreen('MissingTempos')}
           className="min-h-touch flex-row items-center gap-2 rounded-button bg-warning/15 px-3"
         >

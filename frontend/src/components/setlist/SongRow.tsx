@@ -8,7 +8,7 @@ import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { DragHandle } from './DragHandle';
-import { SongSummary } from './SongSummary';
+import { SongSummary, useSongLabel } from './SongSummary';
 import { useMoveActions } from './useMoveActions';
 
 interface SongRowProps {
@@ -30,15 +30,21 @@ export const SongRow = memo(function SongRow({
   const { openDraft, closeDraft } = useStores().rowDraft.getState();
   const isActive = useLibraryStore((state) => state.activeSongId === song.id);
   const moveActions = useMoveActions(song, index, isLast).filter((action) => !action.disabled);
+  const notesPreview = getNotesPreview(song.notes);
+  const label = useSongLabel(song, notesPreview);
 
   return (
     <View className="flex-row pl-4 pr-1" style={{ height }}>
       <Touchable
         testID="song-row"
+        aria-label={label}
         aria-current={isActive}
         accessibilityState={{ selected: isActive }}
         accessibilityHint={t('setlists.loadSongHint')}
-        accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
+        accessibilityActions={moveActions.map((action) => ({
+          name: action.name,
+          label: action.label,
+        }))}
         onAccessibilityAction={({ nativeEvent }) =>
           moveActions.find(({ name }) => name === nativeEvent.actionName)?.onSelect()
         }
@@ -48,7 +54,7 @@ export const SongRow = memo(function SongRow({
         <View
           className={`h-3.5 w-3.5 rounded-full ${isActive ? 'bg-success' : 'border border-decoration'}`}
         />
-        <SongSummary song={song} detail={getNotesPreview(song.notes)} isActive={isActive} />
+        <SongSummary song={song} detail={notesPreview} isActive={isActive} />
       </Touchable>
       <IconButton
         testID="song-expand"

@@ -17,7 +17,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Input } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
-import { SongSummary, useSongRowHeight } from './SongSummary';
+import { SongSummary, useSongLabel, useSongRowHeight } from './SongSummary';
 
 const SUMMARY_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch';
 
@@ -41,6 +41,7 @@ const ResultRow = memo(function ResultRow({
   renderActions,
 }: ResultRowProps): ReactElement {
   const isCheckbox = isSelected !== undefined;
+  const label = useSongLabel(song, setlistName);
   const summary = <SongSummary song={song} detail={setlistName} />;
   return (
     <View className="flex-row items-center gap-2" style={{ height }}>
@@ -48,6 +49,7 @@ const ResultRow = memo(function ResultRow({
         <Touchable
           testID="song-search-result"
           role={isCheckbox ? 'checkbox' : 'button'}
+          aria-label={label}
           aria-checked={isSelected}
           onPress={() => onPressSong(song)}
           className={SUMMARY_CLASSES}

@@ -1,8 +1,11 @@
+import { clampToRange } from '@steady-set/core/clamp';
+import { METERS } from '@steady-set/core/rhythm/signature';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTempoText } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 
 const ROW_PADDING = 18;
@@ -12,10 +15,16 @@ const FONT_SCALE_RANGE = { min: 1, max: 2 };
 /** Rows have one height, so that a list can scroll to any index without measuring. */
 export function useSongRowHeight(): number {
   const { fontScale } = useWindowDimensions();
-  return Math.ceil(
-    ROW_PADDING +
-      ROW_TEXT_HEIGHT * Math.min(Math.max(fontScale, FONT_SCALE_RANGE.min), FONT_SCALE_RANGE.max),
-  );
+  return Math.ceil(ROW_PADDING + ROW_TEXT_HEIGHT * clampToRange(fontScale, FONT_SCALE_RANGE));
+}
+
+/** What a screen reader says for a `SongSummary`. */
+export function useSongLabel(song: SongContent, detail: string): string {
+  const { t } = useTranslation();
+  const getTempoText = useTempoText();
+  const tempo = getTempoText(song).accessibilityLabel;
+  const segue = song.segue ? t('setlists.segue') : '';
+  return [song.name, tempo, song.signature, segue, detail].filter(Boolean).join(', ');
 }
 
 interface SongSummaryProps {
@@ -28,6 +37,9 @@ interface SongSummaryProps {
 /** The name, signature and tempo of a song, for a horizontal row. */
 export function SongSummary({ song, detail, isActive = false }: SongSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const getTempoText = useTempoText();
+  const tempo = getTempoText(song);
+  const hasUnit = METERS[song.signature].denominator === 8 && !song.tempoNotSet;
   return (
     <>
       <View className="flex-1 gap-0.5">
@@ -35,17 +47,22 @@ export function SongSummary({ song, detail, isActive = false }: SongSummaryProps
           {song.name}
         </Text>
         <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {song.tempoNotSet && (
-            <Text variant="caption" tone="warning">{`${t('common.tempoNotSet')} · `}</Text>
-          )}
+          {song.tempoNotSet && <Text variant="caption" tone="warning">{`${tempo.text} · `}</Text>}
           {song.signature}
           {song.segue && <Text variant="caption" tone="accent">{` · ${t('setlists.segue')}`}</Text>}
           {detail ? ` · ${detail}` : ''}
         </Text>
       </View>
-      <Text testID="song-row-bpm" variant="heading" tone={isActive ? 'accent' : 'primary'}>
-        {song.tempoNotSet ? '–' : song.bpm}
-      </Text>
+      <View className="items-end">
+        <Text testID="song-row-bpm" variant="heading" tone={isActive ? 'accent' : 'primary'}>
+          {tempo.number}
+        </Text>
+        {hasUnit && (
+          <Text variant="caption" tone="secondary">
+            {tempo.unit}
+          </Text>
+        )}
+      </View>
     </>
   );
 }

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import type { FlatList, LayoutChangeEvent } from 'react-native';
+import type { FlatList } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { ReorderableListProps } from 'react-native-reorderable-list';
@@ -10,72 +11,95 @@ import { getRevealOffset, getRowExtent, type Extent, type RowMetrics } from './r
 
 interface SongListScroll {
   listRef: RefObject<FlatList<Song> | null>;
-  listProps: Pick<
-    ReorderableListProps<Song>,
-    'onLayout' | 'onScroll' | 'onContentSizeChange' | 'contentContainerStyle'
-  >;
+  listProps: Partial<ReorderableListProps<Song>>;
   /** `fieldOffset` is the focused field's distance from the top of the expanded row. */
   setFieldOffset: (fieldOffset: number) => void;
 }
 
-/** Keeps in view the focused field, else the expanded row, else the active song. */
+/** Scrolls to the focused field, the expanded row, the active song and a song just added. */
 export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): SongListScroll {
   const { library } = useStores();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlatList<Song>>(null);
+  // A hidden list cannot scroll, so the song waits here until the list is visible.
+  const pendingSongIdRef = useRef(library.getState().activeSongId);
+  const previousSongsRef = useRef(songs);
   const scrollOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [fieldOffset, setFieldOffset] = useState(0);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { rowHeight, expandedIndex, expandedHeight } = metrics;
   const isEditing = expandedIndex >= 0;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   function revealExtent(target: Extent): void {
     const offset = getRevealOffset(target, { offset: scrollOffset.get(), length: viewportHeight });
-    if (viewportHeight > 0 && offset !== scrollOffset.get())
-      listRef.current?.scrollToOffset({ offset, animated: false });
+    if (offset !== scrollOffset.get()) listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
   function revealExpandedRow(): void {
     if (!isEditing) return;
     const extent = getRowExtent(metrics, expandedIndex);
     // The top of the list is above the keyboard wherever the list is placed.
-    if (keyboardHeight > 0)
-      listRef.current?.scrollToOffset({ offset: extent.offset + fieldOffset });
+    if (isKeyboardVisible) listRef.current?.scrollToOffset({ offset: extent.offset + fieldOffset });
     else revealExtent(extent);
+  }
+
+  function revealPendingSong(): void {
+    if (pendingSongIdRef.current === null || !isFocused || viewportHeight === 0) return;
+    const index = songs.findIndex((song) => song.id === pendingSongIdRef.current);
+    pendingSongIdRef.current = null;
+    if (index < 0 || isEditing) return;
+    // Twice the height also shows the song that comes next.
+    revealExtent({ offset: getRowExtent(metrics, index).offset, length: 2 * rowHeight });
   }
 
   const handleEditorChange = useEffectEvent(revealExpandedRow);
   useEffect(
     () => handleEditorChange(),
-    [expandedIndex, expandedHeight, viewportHeight, keyboardHeight, fieldOffset],
+    [expandedIndex, expandedHeight, viewportHeight, fieldOffset],
   );
 
-  const revealActiveSong = useEffectEvent(() => {
-    const { activeSongId } = library.getState();
-    const activeIndex = songs.findIndex((song) => song.id === activeSongId);
-    if (activeIndex < 0 || isEditing) return;
-    // Twice the height also shows the song that comes next.
-    revealExtent({ offset: getRowExtent(metrics, activeIndex).offset, length: 2 * rowHeight });
-  });
+  useEffect(() => {
+    const previousSongs = previousSongsRef.current;
+    previousSongsRef.current = songs;
+    if (songs.length > previousSongs.length && library.getState().changeOrigin === 'user')
+      pendingSongIdRef.current =
+        songs.find((song, index) => song.id !== previousSongs[index]?.id)?.id ?? null;
+  }, [library, songs]);
+
+  const handlePendingSong = useEffectEvent(revealPendingSong);
+  useEffect(() => handlePendingSong(), [isFocused, viewportHeight]);
 
   // A subscription, so that Next re-renders two rows and not the list.
-  useEffect(() => {
-    revealActiveSong();
-    return library.subscribe((state, previousState) => {
-      if (state.activeSongId !== previousState.activeSongId) revealActiveSong();
-    });
-  }, [library, viewportHeight]);
+  useEffect(
+    () =>
+      library.subscribe(({ activeSongId }, previousState) => {
+        if (activeSongId === previousState.activeSongId) return;
+        pendingSongIdRef.current = activeSongId;
+        handlePendingSong();
+      }),
+    [library],
+  );
 
   return {
     listRef,
     setFieldOffset,
     listProps: {
-      contentContainerStyle: { flexGrow: 1, paddingBottom: isEditing ? keyboardHeight : 0 },
-      onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
-        setViewportHeight(nativeEvent.layout.height),
+      // The padding lets the last row's last field scroll clear of the keyboard.
+      contentContainerStyle: {
+        flexGrow: 1,
+        paddingBottom: isEditing && isKeyboardVisible ? viewportHeight : 0,
+      },
       onScroll: useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y)),
-      // The last row can scroll to the top only once the keyboard's padding has been laid out.
-      onContentSizeChange: () => keyboardHeight > 0 && revealExpandedRow(),
+      onLayout({ nativeEvent }) {
+        // A browser reports a height of 0 for a screen lower in the stack.
+        if (nativeEvent.layout.height > 0) setViewportHeight(nativeEvent.layout.height);
+      },
+      // An offset past the old content's end is reachable only after the new layout.
+      onContentSizeChange() {
+        revealExpandedRow();
+        revealPendingSong();
+      },
     },
   };
 }

@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+
+import { createRowPatch, getRowFormValues, normalizeBpmText } from './rowForm';
+import { createSongContent } from './song';
+
+const SONG = createSongContent({ name: 'Night Ferry', bpm: 96 });
+const SONG_WITHOUT_TEMPO = createSongContent({ name: 'Slow Orbit', tempoNotSet: true });
+
+function createPatch(song, edits) {
+  return createRowPatch(song, { ...getRowFormValues(song), ...edits });
+}
+
+describe('createRowPatch', () => {
+  it('holds only the changed fields', () => {
+    expect(createPatch(SONG, { name: ' Night Ferry ', notes: 'Brushes' })).toEqual({
+      notes: 'Brushes',
+    });
+  });
+
+  it('clamps the tempo', () => {
+    expect(createPatch(SONG, { bpmText: '350' })).toEqual({ bpm: 300 });
+  });
+
+  it('keeps the saved tempo when the field is empty', () => {
+    expect(createPatch(SONG, { bpmText: '' })).toEqual({});
+  });
+
+  it('does not set a missing tempo when another field changes', () => {
+    expect(createPatch(SONG_WITHOUT_TEMPO, { signature: '3/4' })).toEqual({ signature: '3/4' });
+  });
+
+  it('sets a missing tempo that equals the default', () => {
+    expect(createPatch(SONG_WITHOUT_TEMPO, { bpmText: '120' })).toEqual({ bpm: 120 });
+  });
+
+  it.each([{ name: '' }, { bpmText: 'fast' }])('returns null for %j', (edits) => {
+    expect(createPatch(SONG, edits)).toBeNull();
+  });
+});
+
+describe('normalizeBpmText', () => {
+  it.each([
+    ['5', '20'],
+    ['99,6', '100'],
+    ['', '96'],
+    ['fast', 'fast'],
+  ])('turns %j into %j', (text, expectedText) => {
+    expect(normalizeBpmText(SONG, text)).toBe(expectedText);
+  });
+});

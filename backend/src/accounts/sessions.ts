@@ -1,0 +1,72 @@
+import { BackendError } from '@steady-set/core/sync/backend';
+import type { Session } from '@steady-set/core/sync/signIn';
+
+import type { Database } from '../db/schema';
+import type { SyncState } from '../sync/changes';
+import { DAY_MS, SESSION_LIFETIME_MS } from './rules';
+import { deriveUserId, generateToken, hashToken } from './secrets';
+
+export interface User extends SyncState {
+  id: string;
+  email: string;
+}
+
+/** Also creates the user at the address's first sign-in. */
+export function createSession(
+  database: Database,
+  authSecret: string,
+  email: string,
+  now: number,
+): Promise<Session> {
+  return database.transaction().execute(async (transaction) => {
+    const id = deriveUserId(authSecret, email);
+    const { id: userId } = await transaction
+      .insertInto('users')
+      .values({ id, email, lastChangedAt: new Date(now), recordCount: 0 })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+
+    const token = generateToken();
+    const expiresAt = new Date(now + SESSION_LIFETIME_MS);
+    await transaction
+      .insertInto('sessions')
+      .values({ tokenHash: hashToken(token), userId, expiresAt })
+      .execute();
+    return { token, userId };
+  });
+}
+
+/** Renews the session. With `lockUser`, holds the user's row lock until the transaction ends. */
+export async function authenticateUser(
+  database: Database,
+  token: string,
+  now: number,
+  { lockUser = false } = {},
+): Promise<User> {
+  const tokenHash = hashToken(token);
+  const user = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'email', 'lastChangedAt', 'recordCount', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', new Date(now))
+    .$if(lockUser, (query) => query.forUpdate('users'))
+    .executeTakeFirst();
+  if (!user) throw new BackendError('unauthorized', 'The token is not valid');
+
+  // Renewing at most daily keeps a sync without changes free of writes.
+  const expiresAt = new Date(now + SESSION_LIFETIME_MS);
+  if (expiresAt.getTime() - user.expiresAt.getTime() >= DAY_MS) {
+    await database
+      .updateTable('sessions')
+      .set({ expiresAt })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return user;
+}
+
+export async function deleteSession(database: Database, token: string): Promise<void> {
+  await database.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}

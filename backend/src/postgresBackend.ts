@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+
+import { consumeCallerQuota, consumeCode, sendCode } from './accounts/codes';
+import { deleteAccount } from './accounts/deletion';
+import { createSession, deleteSession } from './accounts/sessions';
+import { deleteExpiredData } from './db/cleanup';
+import type { Database } from './db/schema';
+import { syncRecords } from './sync/records';
+import type { Clock, Mailer, ServerBackend } from './types';
+
+interface PostgresBackendOptions {
+  database: Database;
+  mailer: Mailer;
+  clock: Clock;
+  authSecret: string;
+}
+
+/** Keeps no state of its own, so any number of copies can serve one database. */
+export function createPostgresBackend({
+  database,
+  mailer,
+  clock,
+  authSecret,
+}: PostgresBackendOptions): ServerBackend {
+  return {
+    async requestCode(request, callerAddress) {
+      const context = { database, authSecret, now: clock.now() };
+      await consumeCallerQuota(context, callerAddress);
+      await sendCode(context, mailer, request);
+    },
+
+    async verifyCode(request) {
+      const now = clock.now();
+      await consumeCode({ database, authSecret, now }, request);
+      return createSession(database, authSecret, request.email, now);
+    },
+
+    async checkHealth() {
+      await sql`select 1`.execute(database);
+    },
+
+    sync: (token, request) => syncRecords(database, token, request, clock.now()),
+    signOut: (token) => deleteSession(database, token),
+    deleteAccount: (token) => deleteAccount(database, authSecret, token, clock.now()),
+    deleteExpiredData: () => deleteExpiredData(database, clock.now()),
+  };
+}

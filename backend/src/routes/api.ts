@@ -1,0 +1,58 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { BackendError } from '@steady-set/core/sync/backend';
+import { MAX_BODY_BYTES } from '@steady-set/core/sync/limits';
+import { syncRequestSchema } from '@steady-set/core/sync/protocol';
+import { codeRequestSchema, verifyRequestSchema } from '@steady-set/core/sync/signIn';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { assertRecordCount } from '../sync/requestSize';
+import type { ServerBackend } from '../types';
+
+export const HEALTH_PATH = '/health';
+
+function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new BackendError('unauthorized', 'A bearer token is required');
+  return token;
+}
+
+export function registerRoutes(server: FastifyInstance, backend: ServerBackend): void {
+  const routes = server.withTypeProvider<ZodTypeProvider>();
+
+  routes.get(HEALTH_PATH, { logLevel: 'warn' }, async () => {
+    await backend.checkHealth();
+    return { status: 'ok' };
+  });
+
+  routes.post('/auth/code', { schema: { body: codeRequestSchema } }, async (request, reply) => {
+    await backend.requestCode(request.body, normalizeIP(request.ip));
+    return reply.code(204).send();
+  });
+
+  routes.post('/auth/verify', { schema: { body: verifyRequestSchema } }, (request) =>
+    backend.verifyCode(request.body),
+  );
+
+  routes.delete('/auth/session', async (request, reply) => {
+    await backend.signOut(getBearerToken(request));
+    return reply.code(204).send();
+  });
+
+  routes.post(
+    '/sync',
+    {
+      schema: { body: syncRequestSchema },
+      bodyLimit: MAX_BODY_BYTES,
+      // Refuses a request without a token before its body is read.
+      onRequest: async (request) => void getBearerToken(request),
+      preValidation: async (request) => assertRecordCount(request.body),
+    },
+    (request) => backend.sync(getBearerToken(request), request.body),
+  );
+
+  routes.delete('/account', async (request, reply) => {
+    await backend.deleteAccount(getBearerToken(request));
+    return reply.code(204).send();
+  });
+}

@@ -7,7 +7,7 @@ export const RESEND_INTERVAL_SECONDS = 30;
 const MAX_EMAIL_LENGTH = 254;
 
 /** Accepts exactly one address: the mail library would deliver to every address of a list. */
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
 export const codeRequestSchema = z.object({
   email: emailSchema,
@@ -22,3 +22,8 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 export const sessionSchema = z.object({ token: z.string().min(1), userId: z.string().min(1) });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** Returns the first `CODE_LENGTH` digits of typed or pasted text. */
+export function extractCode(text: string): string {
+  return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+}

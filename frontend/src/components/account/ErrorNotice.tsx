@@ -1,0 +1,34 @@
+import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../ui/Notice';
+
+/** `deviceError` is a failure of the keychain or of local storage. */
+export type AccountErrorCode = BackendErrorCode | 'deviceError';
+
+const MESSAGE_KEYS = {
+  noConnection: 'account.errors.noConnection',
+  invalidCode: 'account.errors.invalidCode',
+  unauthorized: 'account.errors.unauthorized',
+  requestTooLarge: 'account.errors.requestTooLarge',
+  accountFull: 'account.errors.accountFull',
+  resendTooSoon: 'account.errors.rateLimited',
+  rateLimited: 'account.errors.rateLimited',
+  mailFailed: 'account.errors.mailFailed',
+  invalidRequest: 'account.errors.serverError',
+  httpsRequired: 'account.errors.serverError',
+  notFound: 'account.errors.serverError',
+  serverError: 'account.errors.serverError',
+  unavailable: 'account.errors.serverError',
+  deviceError: 'account.errors.deviceError',
+} as const satisfies Record<AccountErrorCode, string>;
+
+export function getErrorCode(error: unknown): AccountErrorCode {
+  return error instanceof BackendError ? error.code : 'deviceError';
+}
+
+export function ErrorNotice({ code }: { code: AccountErrorCode }): ReactElement {
+  const { t } = useTranslation();
+  return <Notice testID="account-error" status="warning" message={t(MESSAGE_KEYS[code])} />;
+}

@@ -9,7 +9,7 @@ export const PEDAL_ACTIONS = [
   'toggleMute',
   'restartBar',
   'exitVamp',
-  'callSong',
+  'findSong',
 ] as const;
 export type PedalAction = (typeof PEDAL_ACTIONS)[number];
 
@@ -28,7 +28,7 @@ export const DEFAULT_KEY_BINDINGS: KeyBindings = {
   KeyM: 'toggleMute',
   KeyR: 'restartBar',
   KeyV: 'exitVamp',
-  KeyF: 'callSong',
+  KeyF: 'findSong',
 };
 
 export function listBoundKeys(bindings: KeyBindings, action: PedalAction): string[] {

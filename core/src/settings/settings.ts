@@ -10,6 +10,7 @@ export const CHANNEL_ROUTINGS = ['mixed', 'clickLeft', 'clickRight'] as const;
 export type ChannelRouting = (typeof CHANNEL_ROUTINGS)[number];
 
 export const VISUAL_DELAY_RANGE_MS: NumericRange = { min: 0, max: 500 };
+export const VISUAL_DELAY_STEP_MS = 5;
 
 /** A missing or invalid field takes its default, and the other fields are kept. */
 export const settingsSchema = z.object({

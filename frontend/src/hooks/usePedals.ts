@@ -7,17 +7,17 @@ import { useStores } from './useStores';
 
 interface PedalOptions {
   /** Opens the screen's search for a called song. */
-  onCallSong?: () => void;
+  onFindSong: () => void;
 }
 
 /** Runs the action bound to each pedal or key while the calling screen is in front. */
-export function usePedals({ onCallSong }: PedalOptions = {}): void {
+export function usePedals({ onFindSong }: PedalOptions): void {
   const { settings, stage, playback } = useStores();
   const [isDeliberatePress] = useState(createKeyDebouncer);
 
   const actionHandlers: Record<PedalAction, (timestampMs: number) => void> = {
     togglePlayback: () => stage.getState().togglePlayback(),
-    nextSong: () => stage.getState().goToNextSong(),
+    nextSong: () => stage.getState().exitVampOrGoToNextSong(),
     previousSong: () => stage.getState().goToPreviousSong(),
     stopOrAdvance: () => stage.getState().stopOrAdvance(),
     increaseTempo: () => stage.getState().nudgeBpm(1),
@@ -26,7 +26,7 @@ export function usePedals({ onCallSong }: PedalOptions = {}): void {
     toggleMute: () => playback.getState().toggleMute(),
     restartBar: () => playback.getState().restartBar(),
     exitVamp: () => playback.getState().exitVamp(),
-    callSong: () => onCallSong?.(),
+    findSong: onFindSong,
   };
 
   useKeyHandler((event) => {

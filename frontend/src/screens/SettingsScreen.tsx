@@ -1,14 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSettings } from '../components/settings/AccountSettings';
+import { Columns } from '../components/settings/Columns';
+import { LanguageSettings } from '../components/settings/LanguageSettings';
+import { MonitoringSettings } from '../components/settings/MonitoringSettings';
+import { StageSettings } from '../components/settings/StageSettings';
+import { StorageNotice } from '../components/storage/StorageNotice';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen testID="settings-screen">
       <Header title={t('settings.title')} />
+      <ScrollContent isWide>
+        <StorageNotice />
+        <Columns
+          left={
+            <>
+              <StageSettings />
+              <MonitoringSettings />
+            </>
+          }
+          right={
+            <>
+              <LanguageSettings />
+              <AccountSettings />
+            </>
+          }
+        />
+      </ScrollContent>
     </Screen>
   );
 }

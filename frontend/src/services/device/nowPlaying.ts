@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   PlaybackNotificationManager,
   type PlaybackControlName,
@@ -16,17 +17,23 @@ const EVENT_COMMANDS: [PlaybackNotificationEventName, RemoteCommand][] = [
   ['playbackNotificationDismissed', 'dismiss'],
 ];
 
-/** Android starts with every control off. iOS starts with the skip controls on, which hide Next. */
-function listControlStates(info: NowPlayingInfo): [PlaybackControlName, boolean][] {
+type ControlState = [PlaybackControlName, boolean];
+
+// iOS starts with these controls on, and draws them in place of Back and Next.
+const IOS_CONTROL_STATES: ControlState[] = [
+  ['skipForward', false],
+  ['skipBackward', false],
+  ['seekTo', false],
+];
+
+function listControlStates(info: NowPlayingInfo): ControlState[] {
   return [
-    ['play', true],
     ['pause', true],
-    ['stop', true],
     ['nextTrack', info.hasNextSong],
     ['previousTrack', info.hasPreviousSong],
-    ['skipForward', false],
-    ['skipBackward', false],
-    ['seekTo', false],
+    ['play', true],
+    ['stop', true],
+    ...(Platform.OS === 'ios' ? IOS_CONTROL_STATES : []),
   ];
 }
 
@@ -37,31 +44,37 @@ function listControlStates(info: NowPlayingInfo): [PlaybackControlName, boolean]
 export function createNowPlaying(): NowPlaying {
   // Each enableControl call posts the notification again, and Android limits the posting rate.
   const appliedStates = new Map<PlaybackControlName, boolean>();
+  let lastOperation = Promise.resolve();
+
+  // iOS runs these calls on a concurrent queue, where an older song could replace a newer one.
+  function enqueueOperation(operation: () => Promise<void>): void {
+    lastOperation = lastOperation.then(operation, operation);
+    logFailure('Playback notification update', lastOperation);
+  }
+
+  async function showNotification(info: NowPlayingInfo): Promise<void> {
+    await PlaybackNotificationManager.show({
+      title: info.title,
+      artist: info.subtitle,
+      state: info.isPlaying ? 'playing' : 'paused',
+      // The library's iOS code drops `state` and passes only the rate to the system.
+      speed: info.isPlaying ? 1 : 0,
+    });
+    for (const [control, isEnabled] of listControlStates(info)) {
+      if (appliedStates.get(control) === isEnabled) continue;
+      await PlaybackNotificationManager.enableControl(control, isEnabled);
+      appliedStates.set(control, isEnabled);
+    }
+  }
+
+  async function hideNotification(): Promise<void> {
+    await PlaybackNotificationManager.hide();
+    appliedStates.clear();
+  }
 
   return {
-    show(info) {
-      logFailure(
-        'PlaybackNotificationManager.show',
-        PlaybackNotificationManager.show({
-          title: info.title,
-          artist: info.subtitle,
-          state: info.isPlaying ? 'playing' : 'paused',
-          // The library's iOS code drops `state` and passes only the rate to the system.
-          speed: info.isPlaying ? 1 : 0,
-        }),
-      );
-      for (const [control, isEnabled] of listControlStates(info)) {
-        if (appliedStates.get(control) === isEnabled) continue;
-        appliedStates.set(control, isEnabled);
-        logFailure('enableControl', PlaybackNotificationManager.enableControl(control, isEnabled));
-      }
-    },
-
-    hide() {
-      appliedStates.clear();
-      logFailure('PlaybackNotificationManager.hide', PlaybackNotificationManager.hide());
-    },
-
+    show: (info) => enqueueOperation(() => showNotification(info)),
+    hide: () => enqueueOperation(hideNotification),
     subscribe(listener) {
       const subscriptions = EVENT_COMMANDS.map(([eventName, command]) =>
         PlaybackNotificationManager.addEventListener(eventName, () => listener(command)),

@@ -9,9 +9,12 @@ const EDIT_DEBOUNCE_MS = 300;
 
 function getNowPlayingInfo({ stage, playback }: Stores, i18n: I18n): NowPlayingInfo {
   const { workingSong, loadedSong, nextSong, hasPreviousSong } = stage.getState();
+  const tempoText = workingSong.tempoNotSet
+    ? i18n.t('common.tempoNotSet')
+    : `${workingSong.bpm} BPM`;
   return {
     title: loadedSong?.name ?? i18n.t('settings.nowPlaying.metronome'),
-    subtitle: `${workingSong.bpm} BPM · ${workingSong.signature}`,
+    subtitle: `${tempoText} · ${workingSong.signature}`,
     isPlaying: playback.getState().source === 'stage',
     hasNextSong: nextSong !== null,
     hasPreviousSong,
@@ -41,7 +44,7 @@ export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: 
       if (playback.getState().source !== 'stage') stage.getState().togglePlayback();
     },
     stop: () => playback.getState().stop(),
-    next: () => stage.getState().goToNextSong(),
+    next: () => stage.getState().exitVampOrGoToNextSong(),
     previous: () => stage.getState().goToPreviousSong(),
     dismiss() {
       // Hiding ends Android's foreground service, which a playing song needs.

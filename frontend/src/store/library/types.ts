@@ -1,36 +1,33 @@
-import type { Setlist, SetlistContent, Song, Timestamp } from '@steady-set/core/setlist/records';
+import type { CapacityError } from '@steady-set/core/library/capacity';
+import type { DeletedItem } from '@steady-set/core/library/deletedItems';
+import type {
+  DocumentMap,
+  ReplacedVersion,
+  SetlistDocument,
+} from '@steady-set/core/library/document';
+import type { Setlist, SetlistContent } from '@steady-set/core/setlist/records';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import type { StoreApi } from 'zustand';
 
-export type EditError = 'tooManySongs' | 'setlistTooLarge' | 'libraryFull' | 'notFound';
+export type { DeletedItem, ReplacedVersion };
+
+export type EditError = CapacityError | 'notFound';
 
 /** A refused edit changes nothing. */
 export type EditResult<Value = undefined> =
   { ok: true; value: Value } | { ok: false; error: EditError };
 
-export type DeletedItem = {
-  id: string;
-  name: string;
-  deletedAt: Timestamp;
-  remainingDays: number;
-} & (
-  { kind: 'song'; setlistId: string; setlistName: string } | { kind: 'setlist'; songCount: number }
-);
-
-export interface ReplacedVersion {
-  song: Song;
-  replacedAt: Timestamp;
-}
-
 /** Edits apply to this state at once and are then written to storage in order. */
 export interface LibraryState {
-  /** Unchanged setlists and songs keep their identity between states. */
+  /** Sorted by name. Unchanged setlists and songs keep their identity between states. */
   setlists: readonly Setlist[];
   activeSetlistId: string | null;
   /** The active setlist's current song; `null` when that setlist is empty or absent. */
   activeSongId: string | null;
   /** `external` when `setlists` last changed through sync or another browser tab. */
   changeOrigin: 'user' | 'external';
+  /** The stored form of `setlists`, with tombstones and unsent marks. Screens do not need it. */
+  documents: DocumentMap;
 
   load: () => Promise<void>;
   /** Returns to the song that was last active in that setlist. */
@@ -56,8 +53,15 @@ export interface LibraryState {
   /** Items deleted in the last 30 days, newest first. */
   listDeletedItems: () => DeletedItem[];
   restoreDeletedItem: (item: DeletedItem) => EditResult;
+  /** Erases every deleted item now, which frees its storage. */
+  eraseDeletedItems: () => void;
   /** Versions of a song that sync replaced in the last 30 days, newest first. */
-  listReplacedVersions: (setlistId: string, songId: string) => Promise<ReplacedVersion[]>;
+  listReplacedVersions: (setlistId: string, songId: string) => ReplacedVersion[];
+
+  /** Sets the account that adopts every ownerless setlist, now and until it is set to `null`. */
+  setOwner: (ownerId: string | null) => void;
+  /** Stores documents that sync has changed. No limit applies to them. */
+  putSyncedDocuments: (documents: readonly SetlistDocument[]) => void;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;

@@ -1,0 +1,16 @@
+import type { Song } from '../setlist/records';
+import { encodeSongContent } from './contentCodec';
+
+/** An upper bound for a stored song's UUID, position, timestamps and punctuation. */
+const SONG_METADATA_BYTES = 110;
+
+const textEncoder = new TextEncoder();
+const byteCounts = new WeakMap<Song, number>();
+
+export function getStoredByteCount(song: Song): number {
+  const byteCount =
+    byteCounts.get(song) ??
+    SONG_METADATA_BYTES + textEncoder.encode(JSON.stringify(encodeSongContent(song))).length;
+  byteCounts.set(song, byteCount);
+  return byteCount;
+}

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { SWING_RANGE, type SongContent } from '../setlist/song';
 import type { Pattern } from './pattern';
 import { getStepsPerBar, METERS, type Signature } from './signature';
@@ -73,7 +75,7 @@ export function isSwungGroove(groove: Groove): boolean {
   return groove.name === 'shuffle';
 }
 
-export function createGroovePattern(groove: Groove, meter: GroupedMeter): Pattern {
+function createGroovePattern(groove: Groove, meter: GroupedMeter): Pattern {
   const beats = getWrittenBeats(meter);
   const parseVoice = (text: string): boolean[] =>
     text
@@ -86,6 +88,13 @@ export function createGroovePattern(groove: Groove, meter: GroupedMeter): Patter
     snare: parseVoice(groove.snare),
     hihat: parseVoice(groove.hihat),
   };
+}
+
+/** Returns the starter groove that has exactly the song's hits. */
+export function findGroove(song: SongContent): Groove | undefined {
+  return GROOVES[song.signature].find((groove) =>
+    isEqual(createGroovePattern(groove, song), song.pattern),
+  );
 }
 
 /** The shuffle sets swing. Other grooves remove the shuffle's swing and keep any other amount. */

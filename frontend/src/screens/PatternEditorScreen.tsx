@@ -1,22 +1,106 @@
-import type { ReactElement } from 'react';
+import { createLoopSong } from '@steady-set/core/setlist/previewSongs';
+import { diffSongContent, type SongContent } from '@steady-set/core/setlist/song';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { PatternGrid } from '../components/pattern/PatternGrid';
+import { SignatureControl } from '../components/controls/SignatureControl';
+import { PatternPanel } from '../components/pattern/PatternPanel';
+import { Button } from '../components/ui/Button';
+import { Field } from '../components/ui/Field';
 import { Header } from '../components/ui/Header';
+import { PlayButton } from '../components/ui/PlayButton';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
-import { useStageStore } from '../hooks/useStores';
+import { Text } from '../components/ui/Text';
+import { useEditFeedback } from '../hooks/useEditFeedback';
+import { useLayout } from '../hooks/useLayout';
+import { usePreviewPlayback } from '../hooks/usePreviewPlayback';
+import { usePlaybackStore, useStageStore, useStores } from '../hooks/useStores';
+import { useTempoText } from '../hooks/useTempoText';
+import type { ScreenProps } from '../navigation/routes';
 
-export function PatternEditorScreen(): ReactElement {
+/** Leaves out Stage's temporary tempo and mix, which this screen does not edit. */
+function getPatternChanges(savedSong: SongContent, workingSong: SongContent): Partial<SongContent> {
+  const { pattern, signature, swing, swingUnit } = workingSong;
+  return diffSongContent(savedSong, { ...savedSong, pattern, signature, swing, swingUnit });
+}
+
+/** Edits Stage's working pattern. Save also writes it to the loaded song. */
+export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>): ReactElement {
   const { t } = useTranslation();
+  const { library } = useStores();
+  const checkEdit = useEditFeedback();
+  const getTempoText = useTempoText();
+  const { isLandscape, isTablet } = useLayout();
   const song = useStageStore((state) => state.workingSong);
+  const loadedSong = useStageStore((state) => state.loadedSong);
   const changeSong = useStageStore((state) => state.changeWorkingSong);
+  const isStagePlaying = usePlaybackStore((state) => state.source === 'stage');
+  const stopPlayback = usePlaybackStore((state) => state.stop);
+  const preview = usePreviewPlayback(useMemo(() => createLoopSong(song), [song]));
+
+  const changes = loadedSong ? getPatternChanges(loadedSong, song) : {};
+  const hasSideTransport = isLandscape && !isTablet;
+  const tempoAndSignature = `${getTempoText(song).text} · ${song.signature}`;
+
+  function saveAndClose(): void {
+    if (loadedSong) {
+      const result = library.getState().updateSong(loadedSong.setlistId, loadedSong.id, changes);
+      if (!checkEdit(result)) return;
+    }
+    navigation.goBack();
+  }
+
   return (
     <Screen testID="pattern-editor-screen">
-      <Header title={t('pattern.title')} />
-      <ScrollContent isWide>
-        <PatternGrid song={song} source="stage" onChange={(pattern) => changeSong({ pattern })} />
-      </ScrollContent>
+      <Header
+        title={t('pattern.title')}
+        trailing={
+          <Button
+            testID="pattern-save"
+            variant="link"
+            label={loadedSong ? t('common.save') : t('common.done')}
+            disabled={loadedSong !== null && Object.keys(changes).length === 0}
+            onPress={saveAndClose}
+          />
+        }
+      />
+      <View className={`flex-1 ${hasSideTransport ? 'flex-row' : ''}`}>
+        <View className="flex-1">
+          <ScrollContent isWide>
+            <PatternPanel
+              key={loadedSong?.id}
+              song={song}
+              source={isStagePlaying ? 'stage' : 'preview'}
+              onChange={changeSong}
+            />
+            <Field label={t('stage.signature')}>
+              <SignatureControl song={song} onChange={changeSong} testIDPrefix="pattern" />
+            </Field>
+            <Text variant="caption" tone="secondary">
+              {loadedSong ? t('pattern.songHint') : t('pattern.workingHint')}
+            </Text>
+          </ScrollContent>
+        </View>
+        <View
+          className={`items-center justify-center gap-2.5 px-4 py-3 ${hasSideTransport ? 'w-36' : ''}`}
+        >
+          <Text
+            variant="label"
+            tone="secondary"
+            numberOfLines={hasSideTransport ? 4 : 1}
+            className="text-center"
+          >
+            {loadedSong ? `${tempoAndSignature} · ${loadedSong.name}` : tempoAndSignature}
+          </Text>
+          <PlayButton
+            testID="pattern-play"
+            isPlaying={isStagePlaying || preview.isPlaying}
+            onToggle={isStagePlaying ? stopPlayback : preview.toggle}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }

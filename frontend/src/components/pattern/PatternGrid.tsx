@@ -18,12 +18,19 @@ interface PatternGridProps {
   onChange: (pattern: Pattern) => void;
   /** The playback that the playhead follows. */
   source: PlaybackSource;
+  /** False while `source` plays something other than `song`. */
+  hasPlayhead?: boolean;
 }
 
-export function PatternGrid({ song, onChange, source }: PatternGridProps): ReactElement {
+export function PatternGrid({
+  song,
+  onChange,
+  source,
+  hasPlayhead = true,
+}: PatternGridProps): ReactElement {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
-  const playheadStep = usePlayheadStep(song, source);
+  const playheadStep = usePlayheadStep(song, source, hasPlayhead);
 
   // With a stable callback, a tap renders one cell and a tempo change renders none.
   const latestPropsRef = useRef({ song, onChange });

@@ -11,6 +11,7 @@ const NO_STEP = -1;
 export function usePlayheadStep(
   { sections, signature }: SongContent,
   source: PlaybackSource,
+  hasPlayhead: boolean,
 ): DerivedValue<number> {
   const position = usePlaybackPosition(source);
   const hasOtherPatternBySection = useMemo(
@@ -23,7 +24,7 @@ export function usePlayheadStep(
 
   return useDerivedValue(() => {
     const current = position.get();
-    if (!current || current.isCountIn) return NO_STEP;
+    if (!hasPlayhead || !current || current.isCountIn) return NO_STEP;
     const { sectionIndex, stepIndex } = current;
     return sectionIndex !== null && hasOtherPatternBySection[sectionIndex] ? NO_STEP : stepIndex;
   });

@@ -1,0 +1,49 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconName } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+interface FoldedGroupProps {
+  title: string;
+  /** The values in force, so that they can be read without unfolding the group. */
+  summary: string;
+  icon: IconName;
+  isInitiallyExpanded?: boolean;
+  onToggle?: () => void;
+  testID: string;
+  children: ReactNode;
+}
+
+/** The content has no side padding, so that a pattern grid gets the screen's full width. */
+export function FoldedGroup({
+  title,
+  summary,
+  icon,
+  isInitiallyExpanded = false,
+  onToggle,
+  testID,
+  children,
+}: FoldedGroupProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+
+  function toggleGroup(): void {
+    setIsExpanded(!isExpanded);
+    onToggle?.();
+  }
+
+  return (
+    <View className="border-b border-hairline">
+      <ListRow
+        testID={testID}
+        aria-expanded={isExpanded}
+        icon={icon}
+        label={title}
+        detail={summary}
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        onPress={toggleGroup}
+      />
+      {isExpanded && <View className="gap-4 pb-4 pt-2">{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Song } from '@steady-set/core/setlist/records';
+import { DEFAULT_SONG_CONTENT } from '@steady-set/core/setlist/song';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '../../hooks/useLayout';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useStores } from '../../hooks/useStores';
+import { FormTextField } from '../setlist/FormTextField';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { ScrollContent } from '../ui/ScrollContent';
+import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
+import { AccentsGroup } from './AccentsGroup';
+import { ClickFields } from './ClickFields';
+import { DeleteSongButton } from './DeleteSongButton';
+import { PatternGroup } from './PatternGroup';
+import { PreviewBar } from './PreviewBar';
+import { SectionsGroup } from './SectionsGroup';
+import { StartAndEndGroup } from './StartAndEndGroup';
+import { SwingGroup } from './SwingGroup';
+import { TempoUnitGroup } from './TempoUnitGroup';
+import { useSaveSong } from './useSaveSong';
+import { useSongForm } from './useSongForm';
+import { VersionsGroup } from './VersionsGroup';
+
+/** Each column is then at least as wide as a small phone's content. */
+const TWO_COLUMN_MIN_WIDTH = 720;
+
+interface SongEditorProps {
+  setlistId: string;
+  /** The song as it was when the editor opened; `null` for a new one. */
+  initialSong: Song | null;
+}
+
+export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { library } = useStores();
+  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+  const { control, draft, hasChanges, changeDraft, replaceContent, validateContent } = useSongForm(
+    initialSong ?? DEFAULT_SONG_CONTENT,
+  );
+  const saveSong = useSaveSong(setlistId, initialSong);
+  const [sectionIndex, setSectionIndex] = useState<number | null>(null);
+  const [versions] = useState(() =>
+    initialSong ? library.getState().listReplacedVersions(setlistId, initialSong.id) : [],
+  );
+
+  async function submitForm(): Promise<boolean> {
+    const content = await validateContent();
+    return content !== null && saveSong(content);
+  }
+
+  const { allowLeave, ...leaveDialogProps } = useLeaveGuard({ hasChanges, onSave: submitForm });
+
+  function closeEditor(): void {
+    allowLeave();
+    navigation.goBack();
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (await submitForm()) closeEditor();
+  }
+
+  const fieldsProps = { song: draft, onChange: changeDraft };
+  return (
+    <>
+      <Header
+        title={initialSong ? t('song.editTitle') : t('song.newTitle')}
+        leading={
+          <Button
+            testID="song-cancel"
+            variant="link"
+            label={t('common.cancel')}
+            onPress={() => navigation.goBack()}
+          />
+        }
+        trailing={
+          <Button
+            testID="song-save"
+            variant="link"
+            label={t('common.save')}
+            onPress={() => void saveAndClose()}
+          />
+        }
+      />
+      <ScrollContent isWide={hasTwoColumns}>
+        <View className={hasTwoColumns ? 'flex-row gap-8' : 'gap-2'}>
+          <View className={`gap-4 ${hasTwoColumns ? 'max-w-[380px] flex-1' : ''}`}>
+            <FormTextField
+              testID="song-name"
+              control={control}
+              name="name"
+              label={t('setlists.name')}
+              autoFocus={!initialSong}
+              autoCapitalize="words"
+              returnKeyType="done"
+            />
+            <ClickFields {...fieldsProps} />
+            <FormTextField
+              multiline
+              testID="song-notes"
+              control={control}
+              name="notes"
+              label={t('setlists.notes')}
+              placeholder={t('song.notesPlaceholder')}
+            />
+          </View>
+          <View className={hasTwoColumns ? 'flex-1' : ''}>
+            <PatternGroup {...fieldsProps} hasPlayhead={sectionIndex === null} />
+            {draft.signature === '6/8' && <TempoUnitGroup {...fieldsProps} />}
+            <AccentsGroup {...fieldsProps} />
+            <SwingGroup {...fieldsProps} />
+            <StartAndEndGroup {...fieldsProps} />
+            <SectionsGroup
+              {...fieldsProps}
+              expandedIndex={sectionIndex}
+              onExpand={setSectionIndex}
+            />
+            {versions.length > 0 && (
+              <VersionsGroup
+                versions={versions}
+                hasUnsavedChanges={hasChanges}
+                onRestore={replaceContent}
+              />
+            )}
+            {initialSong && <DeleteSongButton song={initialSong} onDeleted={closeEditor} />}
+          </View>
+        </View>
+      </ScrollContent>
+      <PreviewBar song={draft} sectionIndex={sectionIndex} />
+      <UnsavedChangesDialog {...leaveDialogProps} />
+    </>
+  );
+}

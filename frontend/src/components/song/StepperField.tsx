@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Field, type FieldProps } from '../ui/Field';
+import { Stepper } from '../ui/Stepper';
+
+type StepperFieldProps = ComponentProps<typeof Stepper> & Pick<FieldProps, 'hint' | 'className'>;
+
+export function StepperField({ hint, className, ...props }: StepperFieldProps): ReactElement {
+  return (
+    <Field label={props.label} hint={hint} className={className}>
+      <Stepper {...props} />
+    </Field>
+  );
+}

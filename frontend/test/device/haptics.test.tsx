@@ -1,0 +1,11 @@
+import { nativeState } from '../fakes/nativeModules';
+import { pressControl, renderOnDevice } from './renderOnDevice';
+
+test.each([
+  ['stage-tap', 'light'],
+  ['stage-next', 'medium'],
+])('%s gives a %s impact', async (testId, expectedStyle) => {
+  await renderOnDevice();
+  await pressControl(testId);
+  expect(nativeState.hapticStyles).toEqual([expectedStyle]);
+});

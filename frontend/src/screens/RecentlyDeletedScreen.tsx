@@ -4,6 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import { DeletedItemRow } from '../components/setlist/DeletedItemRow';
 import { StorageNotice } from '../components/storage/StorageNotice';
+import { Button } from '../components/ui/Button';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
@@ -16,10 +18,28 @@ export function RecentlyDeletedScreen(): ReactElement {
   // Not a selector: `listDeletedItems` returns new objects on each call.
   const [items, setItems] = useState(() => library.getState().listDeletedItems());
   useEffect(() => library.subscribe((state) => setItems(state.listDeletedItems())), [library]);
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+
+  function eraseItems(): void {
+    setIsConfirmingErase(false);
+    library.getState().eraseDeletedItems();
+  }
 
   return (
     <Screen testID="recently-deleted-screen">
-      <Header title={t('setlists.deleted.title')} />
+      <Header
+        title={t('setlists.deleted.title')}
+        trailing={
+          items.length > 0 && (
+            <Button
+              testID="deleted-erase"
+              variant="link"
+              label={t('setlists.deleted.erase')}
+              onPress={() => setIsConfirmingErase(true)}
+            />
+          )
+        }
+      />
       <FlatList
         data={items}
         keyExtractor={({ id }) => id}
@@ -44,6 +64,15 @@ export function RecentlyDeletedScreen(): ReactElement {
             hint={t('setlists.deleted.hint')}
           />
         }
+      />
+      <ConfirmDialog
+        title={t('setlists.deleted.eraseTitle')}
+        message={t('setlists.deleted.eraseMessage')}
+        confirmLabel={t('setlists.deleted.erase')}
+        isDestructive
+        isVisible={isConfirmingErase}
+        onConfirm={eraseItems}
+        onClose={() => setIsConfirmingErase(false)}
       />
     </Screen>
   );

@@ -78,9 +78,7 @@ export function SetlistDetailScreen({
         }
       />
       <View className="w-full max-w-[720px] flex-1 self-center">
-        <View className="px-4">
-          <StorageNotice />
-        </View>
+        <StorageNotice className="px-4 pb-2" />
         <SongList setlist={setlist} onSelectSong={loadSong} />
       </View>
       <SetlistMenu

@@ -39,9 +39,7 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactEl
     <Screen testID="setlists-screen">
       <Header title={t('setlists.title')} />
       <View className="w-full max-w-[1040px] flex-1 self-center">
-        <View className="px-4">
-          <StorageNotice />
-        </View>
+        <StorageNotice className="px-4 pb-2" />
         <View className={`flex-1 ${hasSidePanel ? 'flex-row' : ''}`}>
           <FlatList
             data={setlists}

@@ -44,8 +44,9 @@ function insertAt(songs: readonly Song[], index: number, inserted: readonly Song
   return [...songs.slice(0, index), ...inserted, ...songs.slice(index)];
 }
 
+/** A record without a name is left alone: a new timestamp would overwrite the real name. */
 export function undeleteRecord(document: SetlistDocument, now: number): SetlistDocument {
-  if (!document.record.deleted) return document;
+  if (!document.record.deleted || document.record.name === '') return document;
   const updatedAt = createNextTimestamp(now, document.record.updatedAt);
   return putUnsentRecord(document, { deleted: false, updatedAt });
 }

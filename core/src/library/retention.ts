@@ -31,10 +31,16 @@ function eraseExpiredTombstones(document: SetlistDocument, cutoff: Timestamp): S
   return putSongs(document, expired.map(eraseSongContent));
 }
 
-/** An erased tombstone only stops another device's copy from returning, so it needs an owner. */
-function dropOwnerlessTombstones(document: SetlistDocument): SetlistDocument {
-  if (document.ownerId !== null || document.tombstones.every(hasContent)) return document;
-  return { ...document, tombstones: document.tombstones.filter(hasContent) };
+/** No other device has a copy of an ownerless song, so not even its id has to be kept. */
+function dropOwnerlessTombstones(document: SetlistDocument, cutoff: Timestamp): SetlistDocument {
+  const expired = document.tombstones.filter((song) => song.updatedAt <= cutoff);
+  if (expired.length === 0) return document;
+  const expiredIds = new Set(expired.map((song) => song.id));
+  return {
+    ...document,
+    tombstones: document.tombstones.filter((song) => !expiredIds.has(song.id)),
+    unsentSongIds: new Set([...document.unsentSongIds].filter((id) => !expiredIds.has(id))),
+  };
 }
 
 function eraseExpiredName(document: SetlistDocument, cutoff: Timestamp): SetlistDocument {
@@ -56,14 +62,19 @@ function dropExpiredVersions(document: SetlistDocument, cutoff: Timestamp): Setl
 /** Erases what was deleted or replaced 30 days ago. Returns `document` itself if nothing was. */
 export function applyRetention(document: SetlistDocument, now: number): SetlistDocument {
   const cutoff = formatTimestamp(now - TOMBSTONE_RETENTION_MS);
-  const withoutSongs = dropOwnerlessTombstones(eraseExpiredTombstones(document, cutoff));
+  const withoutSongs =
+    document.ownerId === null
+      ? dropOwnerlessTombstones(document, cutoff)
+      : eraseExpiredTombstones(document, cutoff);
   return dropExpiredVersions(eraseExpiredName(withoutSongs, cutoff), cutoff);
 }
 
 /** True if nothing in `document` can be shown, restored or needed by a sync. */
 export function isObsolete(document: SetlistDocument): boolean {
   const { ownerId, record, tombstones } = document;
-  return ownerId === null && !isVisible(document) && record.name === '' && tombstones.length === 0;
+  return (
+    ownerId === null && !isVisible(document) && record.name === '' && !tombstones.some(hasContent)
+  );
 }
 
 /**

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStorageStore } from '../../hooks/useStores';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { SETLIST_KEY_PREFIX } from '../../store/library/libraryStore';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 
@@ -22,6 +22,7 @@ export function StorageNotice({
 }: StorageNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const storage = useStorageStore((state) => state);
+  useUnloadWarning(storage.hasFailedWrite);
   const formatMessage = (summary: string, hint: string): string =>
     isCompact ? summary : `${summary} ${hint}`;
 
@@ -30,8 +31,8 @@ export function StorageNotice({
     return (
       <View className={className}>
         <Notice status="danger" message={message} testID="storage-save-failed">
-          <Button
-            variant="link"
+          <IconButton
+            icon="refresh"
             label={t('common.retry')}
             onPress={storage.retryWrites}
             testID="storage-retry"

@@ -1,6 +1,6 @@
 import { isVisible } from '@steady-set/core/library/document';
 import { BackendError, type Backend, type BackendErrorCode } from '@steady-set/core/sync/backend';
-import { emailSchema } from '@steady-set/core/sync/signIn';
+import { codeRequestSchema } from '@steady-set/core/sync/signIn';
 import { createStore } from 'zustand/vanilla';
 
 import type { Credentials } from '../../services/account/types';
@@ -107,7 +107,8 @@ export function createAccountStore(
           credentialStore.load(),
           readValue(ACCOUNT_KEY, accountRecordSchema),
         ]);
-        if (credentials && !record) await credentialStore.clear().catch(ignoreError);
+        const isRecordMissing = !record && !storage.getState().unreadableKeys.includes(ACCOUNT_KEY);
+        if (credentials && isRecordMissing) await credentialStore.clear().catch(ignoreError);
         resumeSignIn(credentials, record);
 
         subscribeToValue(ACCOUNT_KEY, accountRecordSchema, (otherTabRecord) => {
@@ -127,7 +128,7 @@ export function createAccountStore(
 
       async verifyCode(email, code) {
         const session = await getBackend().verifyCode({ email, code });
-        const credentials = { ...session, email: emailSchema.parse(email) };
+        const credentials = { ...session, email: codeRequestSchema.parse({ email }).email };
         const record = createAccountRecord(session.userId);
         void startSignIn(credentials, record).requestSync('everything');
         // The token is saved last: a launch must never resume with an earlier sign-in's cursor

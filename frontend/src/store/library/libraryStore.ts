@@ -33,7 +33,7 @@ export function createLibraryStore(
       decode: decodeDocument,
       encode(id) {
         const document = get().documents.get(id);
-        return document && !isObsolete(document) ? encodeDocument(document) : null;
+        return document ? encodeDocument(document) : null;
       },
       onExternalItem: (document) => receiveStoredDocuments([document]),
     });
@@ -48,7 +48,10 @@ export function createLibraryStore(
     ): void {
       const previous = get();
       const documents = new Map(previous.documents);
-      for (const document of changed) documents.set(document.record.id, document);
+      for (const document of changed) {
+        if (isObsolete(document)) documents.delete(document.record.id);
+        else documents.set(document.record.id, document);
+      }
       const setlists = listSetlists(documents);
       set({
         documents,

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface DeleteDialogProps {
@@ -19,16 +20,11 @@ export function DeleteDialog({
   onDelete,
 }: DeleteDialogProps): ReactElement {
   const { t } = useTranslation();
-  const isConfirmedRef = useRef(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function confirmDeletion(): void {
-    isConfirmedRef.current = true;
+    deferAction(onDelete);
     onClose();
-  }
-
-  function handleClosed(): void {
-    if (isConfirmedRef.current) onDelete();
-    isConfirmedRef.current = false;
   }
 
   return (
@@ -40,7 +36,7 @@ export function DeleteDialog({
       isVisible={isVisible}
       onConfirm={confirmDeletion}
       onClose={onClose}
-      onClosed={handleClosed}
+      onClosed={runDeferredAction}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useRowDraftStore, useStores } from '../../hooks/useStores';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
@@ -15,6 +16,7 @@ export function RowDraftPrompt(): ReactElement {
   const pendingAction = useRowDraftStore((state) => state.pendingAction);
   const checkEdit = useEditFeedback();
   const showToast = useShowToast();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   useUnloadWarning(useRowDraftStore((state) => hasDraftChanges(state.draft)));
 
   function saveAndContinue(): void {
@@ -22,14 +24,14 @@ export function RowDraftPrompt(): ReactElement {
     clearPendingAction();
     const result = saveDraft();
     if (!result) showToast({ status: 'danger', message: t('setlists.errors.invalidRow') });
-    else if (checkEdit(result)) pendingAction();
+    else if (checkEdit(result)) deferAction(pendingAction);
   }
 
   function discardAndContinue(): void {
     if (!pendingAction) return;
     clearPendingAction();
     discardDraft();
-    pendingAction();
+    deferAction(pendingAction);
   }
 
   return (
@@ -38,6 +40,7 @@ export function RowDraftPrompt(): ReactElement {
       onSave={saveAndContinue}
       onDiscard={discardAndContinue}
       onClose={clearPendingAction}
+      onClosed={runDeferredAction}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { setlistNameSchema } from '@steady-set/core/setlist/formSchemas';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Dialog } from '../ui/Dialog';
 import type { OverlayProps } from '../ui/Overlay';
 import { FormTextField } from './FormTextField';
 
@@ -19,21 +19,34 @@ interface SetlistNameDialogProps extends Omit<OverlayProps, 'children'> {
 }
 
 export function SetlistNameDialog({
+  confirmLabel,
   initialName = '',
   onSubmit,
+  onClose,
   ...dialogProps
 }: SetlistNameDialogProps): ReactElement {
   const { t } = useTranslation();
   const { isVisible } = dialogProps;
-  const { control, handleSubmit, reset } = useForm({
+  const { control, getValues, handleSubmit, reset } = useForm({
     resolver,
     defaultValues: { name: initialName },
   });
 
-  const resetName = useEffectEvent(() => reset({ name: initialName }));
+  const wasDismissedRef = useRef(false);
+
+  const resetName = useEffectEvent(() => {
+    if (!wasDismissedRef.current) reset({ name: initialName });
+    wasDismissedRef.current = false;
+  });
   useEffect(() => {
     if (isVisible) resetName();
   }, [isVisible]);
+
+  /** A tap outside is often meant for the keyboard, so the typed name is kept for next time. */
+  function dismissDialog(): void {
+    wasDismissedRef.current = getValues('name') !== initialName;
+    onClose();
+  }
 
   function submitName(): void {
     // The dialog still receives presses while it fades out.
@@ -41,7 +54,19 @@ export function SetlistNameDialog({
   }
 
   return (
-    <ConfirmDialog {...dialogProps} onConfirm={submitName}>
+    <Dialog
+      {...dialogProps}
+      onClose={dismissDialog}
+      actions={[
+        {
+          testID: 'dialog-cancel',
+          label: t('common.cancel'),
+          variant: 'secondary',
+          onPress: onClose,
+        },
+        { testID: 'dialog-confirm', label: confirmLabel, onPress: submitName },
+      ]}
+    >
       <FormTextField
         testID="setlist-name"
         control={control}
@@ -54,6 +79,6 @@ export function SetlistNameDialog({
         returnKeyType="done"
         onSubmitEditing={submitName}
       />
-    </ConfirmDialog>
+    </Dialog>
   );
 }

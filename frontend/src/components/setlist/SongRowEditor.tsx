@@ -33,14 +33,13 @@ export function SongRowEditor({ draft, onFocusField, children }: SongRowEditorPr
   const { control, handleSubmit, trigger } = useForm({
     resolver,
     values,
-    mode: 'onChange',
     resetOptions: { keepErrors: true },
   });
 
-  // A remounted row shows the errors that its draft already has.
+  // Also on mount, so that a remounted row shows the errors that its draft already has.
   useEffect(() => {
     void trigger();
-  }, [trigger]);
+  }, [trigger, draft]);
 
   const submitForm = handleSubmit(() => {
     const result = saveDraft();

@@ -75,10 +75,18 @@ const ResultRow = memo(function ResultRow({
 interface SongSearchListProps extends ResultActions {
   /** Turns the rows into checkboxes. */
   selectedSongIds?: readonly string[];
+  autoFocus?: boolean;
+  /** Receives the first match when the user presses Enter. */
+  onSubmitSong?: (song: Song) => void;
 }
 
 /** A search over the songs of all setlists, the active setlist first. It belongs in a sheet. */
-export function SongSearchList({ selectedSongIds, ...actions }: SongSearchListProps): ReactElement {
+export function SongSearchList({
+  selectedSongIds,
+  autoFocus,
+  onSubmitSong,
+  ...actions
+}: SongSearchListProps): ReactElement {
   const { t } = useTranslation();
   const setlists = useLibraryStore((state) => state.setlists);
   const activeSetlistId = useLibraryStore((state) => state.activeSetlistId);
@@ -87,11 +95,23 @@ export function SongSearchList({ selectedSongIds, ...actions }: SongSearchListPr
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
-  const matches = useMemo(() => {
-    const activeSetlists = setlists.filter(({ id }) => id === activeSetlistId);
-    const otherSetlists = setlists.filter(({ id }) => id !== activeSetlistId);
-    return searchSongs([...activeSetlists, ...otherSetlists], deferredQuery);
-  }, [setlists, activeSetlistId, deferredQuery]);
+  const orderedSetlists = useMemo(
+    () => [
+      ...setlists.filter(({ id }) => id === activeSetlistId),
+      ...setlists.filter(({ id }) => id !== activeSetlistId),
+    ],
+    [setlists, activeSetlistId],
+  );
+  const matches = useMemo(
+    () => searchSongs(orderedSetlists, deferredQuery),
+    [orderedSetlists, deferredQuery],
+  );
+
+  function submitFirstMatch(): void {
+    // `matches` can lag behind the text.
+    const [match] = query.trim() === '' ? [] : searchSongs(orderedSetlists, query);
+    if (match) onSubmitSong?.(match.song);
+  }
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -112,6 +132,8 @@ export function SongSearchList({ selectedSongIds, ...actions }: SongSearchListPr
         returnKeyType="search"
         value={query}
         onChangeText={changeQuery}
+        autoFocus={autoFocus}
+        onSubmitEditing={submitFirstMatch}
       />
       <FlatList
         ref={listRef}

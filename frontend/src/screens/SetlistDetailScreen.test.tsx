@@ -1,0 +1,174 @@
+import { createEmptyPattern, toggleStep } from '@steady-set/core/rhythm/pattern';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, FlatList } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { renderApp } from '../../test/renderApp';
+
+const PATTERN = toggleStep(createEmptyPattern('4/4'), 'kick', 12);
+const SETLISTS = [
+  {
+    name: 'Friday',
+    songs: [
+      { name: 'Night Ferry', bpm: 96, pattern: PATTERN, notes: 'Count four', segue: true },
+      { name: 'Slow Orbit', bpm: 60, signature: '6/8', tempoUnit: 'dottedQuarter' },
+      { name: 'Copper Sky', tempoNotSet: true },
+    ],
+  },
+  {
+    name: 'Sunday',
+    songs: [{ name: 'Perché', pattern: PATTERN, notes: 'Brushes' }, { name: 'Last Tram' }],
+  },
+];
+
+const pressButton = (testID) => fireEventAsync.press(screen.getByTestId(testID));
+const typeText = (testID, text) => fireEventAsync.changeText(screen.getByTestId(testID), text);
+const expandRow = (name) => fireEventAsync.press(screen.getByLabelText(`Edit: ${name}`));
+const getRowNames = () => screen.getAllByTestId('song-row-name').map(({ props }) => props.children);
+
+/** Returns a function that reads the saved songs of the opened setlist. */
+async function openDetail() {
+  const { stores } = await renderApp({ setlists: SETLISTS });
+  await pressButton('open-setlists');
+  await fireEventAsync.press(screen.getAllByTestId('setlist-row')[0]);
+  return () => stores.library.getState().setlists[0].songs;
+}
+
+function setKeyboardVisible(isVisible) {
+  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible }));
+}
+
+beforeEach(() => setKeyboardVisible(false));
+
+describe('song rows', () => {
+  it('show the notes, segue, tempo unit and missing tempo', async () => {
+    await openDetail();
+    const rows = screen.getAllByTestId('song-row');
+    expect(rows[0]).toHaveTextContent(/4\/4 · segue · Count four/);
+    expect(rows[1]).toHaveAccessibleName(/60 dotted quarter/);
+    expect(rows[2]).toHaveAccessibleName('Copper Sky, tempo not set, 4/4');
+  });
+
+  it('load a song into Stage', async () => {
+    await openDetail();
+    await fireEventAsync.press(screen.getAllByTestId('song-row')[1]);
+    expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Slow Orbit');
+  });
+
+  it('move through a screen reader action', async () => {
+    await openDetail();
+    await fireEventAsync(screen.getAllByTestId('song-row')[0], 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
+    expect(getRowNames()).toEqual(['Slow Orbit', 'Night Ferry', 'Copper Sky']);
+  });
+
+  it('link to the missing tempos', async () => {
+    await openDetail();
+    await pressButton('setlist-missing-tempos');
+    expect(screen.getByTestId('missing-tempos-screen')).toBeVisible();
+  });
+});
+
+describe('an expanded row', () => {
+  let getSongs;
+  beforeEach(async () => {
+    getSongs = await openDetail();
+    await expandRow('Night Ferry');
+  });
+
+  it('enables Save only with changes', async () => {
+    expect(screen.getByTestId('row-save')).toBeDisabled();
+    await typeText('row-bpm', '100');
+    expect(screen.getByTestId('row-save')).toBeEnabled();
+    await typeText('row-bpm', '96');
+    expect(screen.getByTestId('row-save')).toBeDisabled();
+  });
+
+  it('saves a clamped tempo without a blur', async () => {
+    await typeText('row-bpm', '350');
+    await pressButton('row-save');
+    expect(getSongs()[0].bpm).toBe(300);
+  });
+
+  it('shows the clamped tempo after a blur', async () => {
+    await typeText('row-bpm', '350');
+    await fireEventAsync(screen.getByTestId('row-bpm'), 'blur');
+    expect(screen.getByTestId('row-bpm')).toHaveDisplayValue('300');
+  });
+
+  it('stays open with "Name required" when the prompt saves an empty name', async () => {
+    await typeText('row-name', ' ');
+    await pressButton('header-back');
+    await pressButton('unsaved-save');
+    expect(screen.getByText('Name required')).toBeVisible();
+    expect(getSongs()[0].name).toBe('Night Ferry');
+  });
+
+  it('resizes a pattern with hits only after confirmation', async () => {
+    await pressButton('row-signature-3/4');
+    expect(screen.getByTestId('row-save')).toBeDisabled();
+    await pressButton('dialog-confirm');
+    await pressButton('row-save');
+    expect(getSongs()[0]).toMatchObject({ signature: '3/4', pattern: { stepsPerBar: 12 } });
+  });
+
+  it('inserts a duplicate below the song, with the edits that the prompt saved', async () => {
+    await typeText('row-bpm', '100');
+    await pressButton('row-options');
+    await pressButton('row-duplicate');
+    await pressButton('unsaved-save');
+    expect(getSongs()[1]).toMatchObject({ name: 'Night Ferry (2)', bpm: 100, pattern: PATTERN });
+  });
+
+  it('deletes the song after confirmation', async () => {
+    await pressButton('row-options');
+    await pressButton('row-delete');
+    await pressButton('dialog-confirm');
+    expect(getRowNames()).toEqual(['Slow Orbit', 'Copper Sky']);
+  });
+
+  it('prompts when iOS cancels a swipe back', async () => {
+    await typeText('row-bpm', '100');
+    await fireEventAsync(screen.getByTestId('setlist-detail-screen'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
+    });
+    await pressButton('unsaved-save');
+    expect(screen.getByTestId('setlists-screen')).toBeVisible();
+    expect(getSongs()[0].bpm).toBe(100);
+  });
+
+  it('scrolls the focused field to the top of the list while the keyboard is visible', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    setKeyboardVisible(true);
+    const notesField = screen.getByTestId('row-notes');
+    fireEvent(notesField, 'layout', { nativeEvent: { layout: { y: 130 } } });
+    await fireEventAsync(notesField, 'focus');
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 44 + 130 });
+  });
+});
+
+it("prompts on Android's back button, and Discard keeps the saved tempo", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const getSongs = await openDetail();
+  await expandRow('Night Ferry');
+  await typeText('row-bpm', '100');
+
+  // Android calls the newest listener first, until one returns true.
+  await act(async () => addBackListener.mock.calls.findLast(([, listener]) => listener()));
+  await pressButton('unsaved-discard');
+
+  expect(screen.getByTestId('setlists-screen')).toBeVisible();
+  expect(getSongs()[0].bpm).toBe(96);
+});
+
+it('copies several songs from other setlists, in the order of selection', async () => {
+  const getSongs = await openDetail();
+  await pressButton('copy-songs');
+  for (const query of ['tram', 'PERCHE']) {
+    await typeText('song-search', query);
+    await pressButton('song-search-result');
+  }
+  await pressButton('copy-songs-confirm');
+  expect(getSongs().slice(3)).toMatchObject([SETLISTS[1].songs[1], SETLISTS[1].songs[0]]);
+});

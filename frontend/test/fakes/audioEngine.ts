@@ -15,7 +15,8 @@ export function createFakeAudioEngine() {
     prepare(request) {
       engine.preparedRequest = request;
     },
-    start(request) {
+    start(request, sessionActivation) {
+      sessionActivation.catch(() => engine.emit({ type: 'failed' }));
       engine.request = request;
       engine.segueRequest = null;
       engine.startCount += 1;

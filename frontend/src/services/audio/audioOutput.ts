@@ -1,3 +1,57 @@
-export function createAudioOutput(): null {
-  return null;
+import { Platform } from 'react-native';
+import { AudioContext, type AudioBufferSourceNode } from 'react-native-audio-api';
+
+import { HEARTBEAT_INTERVAL_MS, type AudioOutput } from './outputTypes';
+
+/** The library reports no latency. These are estimates for wired output; the user can add more. */
+const OUTPUT_LATENCY_SECONDS = Platform.select({ ios: 0.02, default: 0.04 });
+const HEARTBEAT_BUFFER_FRAMES = 1024;
+
+/** The context is suspended between songs: iOS shows a running one as playing on the lock screen. */
+export function createAudioOutput(): AudioOutput {
+  let audioContext: AudioContext | null = null;
+  let heartbeatSource: AudioBufferSourceNode | null = null;
+  let heartbeatListener: (() => void) | null = null;
+  // The library runs `resume` and `suspend` on a thread pool, where they could swap order.
+  let lastStateChange = Promise.resolve();
+
+  function getContext(): AudioContext {
+    audioContext ??= new AudioContext();
+    return audioContext;
+  }
+
+  function queueStateChange(changeState: () => Promise<void> | undefined): Promise<void> {
+    const stateChange = lastStateChange.then(changeState);
+    lastStateChange = stateChange.catch(() => undefined);
+    return stateChange;
+  }
+
+  /** One silent loop for the life of the context, since the library never removes a listener. */
+  function createHeartbeatSource(context: AudioContext): AudioBufferSourceNode {
+    const source = context.createBufferSource();
+    source.buffer = context.createBuffer(1, HEARTBEAT_BUFFER_FRAMES, context.sampleRate);
+    source.loop = true;
+    source.onPositionChangedInterval = HEARTBEAT_INTERVAL_MS;
+    source.onPositionChanged = () => heartbeatListener?.();
+    source.connect(context.destination);
+    source.start();
+    return source;
+  }
+
+  return {
+    getContext,
+    isRunning: () => heartbeatListener !== null && audioContext?.state === 'running',
+    async open(onHeartbeat) {
+      const context = getContext();
+      heartbeatListener = onHeartbeat;
+      await queueStateChange(() => context.resume());
+      heartbeatSource ??= createHeartbeatSource(context);
+    },
+    close() {
+      if (!heartbeatListener) return;
+      heartbeatListener = null;
+      void queueStateChange(() => audioContext?.suspend());
+    },
+    getHeardOffsetSeconds: (renderOffsetSeconds) => renderOffsetSeconds - OUTPUT_LATENCY_SECONDS,
+  };
 }

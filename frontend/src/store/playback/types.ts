@@ -1,4 +1,4 @@
-import type { BarStatus } from '@steady-set/core/timeline/types';
+import type { BarStatus, Timeline } from '@steady-set/core/timeline/types';
 import type { StoreApi } from 'zustand';
 
 import type { PlaybackRequest } from '../../services/audio/types';
@@ -18,6 +18,10 @@ export interface PlaybackState {
   stopReason: StopReason | null;
   /** `null` while stopped and until the first beat is heard. */
   barStatus: BarStatus | null;
+  /** `null` until the engine has started. Visuals read it through `usePlaybackPosition`. */
+  timeline: Timeline | null;
+  /** The audio time to draw is `performance.now() / 1000 + visualOffsetSeconds`. */
+  visualOffsetSeconds: number | null;
   prepare: (request: PlaybackRequest) => void;
   play: (source: PlaybackSource, request: PlaybackRequest) => void;
   /** Does nothing unless `source` is playing. */

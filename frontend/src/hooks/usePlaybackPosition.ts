@@ -1,11 +1,67 @@
-import type { BarStatus, Position } from '@steady-set/core/timeline/types';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useFocusEffect } from '@react-navigation/native';
+import { getPosition } from '@steady-set/core/timeline/position';
+import type { BarStatus, Position, SegmentTiming } from '@steady-set/core/timeline/types';
+import { useCallback } from 'react';
+import {
+  useFrameCallback,
+  useSharedValue,
+  type FrameInfo,
+  type SharedValue,
+} from 'react-native-reanimated';
 
-import type { PlaybackSource } from '../store/playback/types';
-import { usePlaybackStore } from './useStores';
+import type { PlaybackSource, PlaybackState } from '../store/playback/types';
+import { usePlaybackStore, useStores } from './useStores';
 
-export function usePlaybackPosition(_source: PlaybackSource): SharedValue<Position | null> {
-  return useSharedValue<Position | null>(null);
+/** A longer interval is a dropped frame, not the display's refresh rate. */
+const MAX_FRAME_INTERVAL_MS = 1000 / 60;
+
+/**
+ * Updates on the UI thread for each frame, with no React render. It is `null`, and costs nothing,
+ * while `source` is not playing or the screen is not focused.
+ */
+export function usePlaybackPosition(source: PlaybackSource): SharedValue<Position | null> {
+  const { playback } = useStores();
+  const timings = useSharedValue<SegmentTiming[]>([]);
+  const offsetSeconds = useSharedValue(0);
+  const position = useSharedValue<Position | null>(null);
+
+  const updatePosition = useCallback(
+    ({ timestamp, timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const frameMs = Math.min(timeSincePreviousFrame ?? Infinity, MAX_FRAME_INTERVAL_MS);
+      const time = timestamp / 1000 + offsetSeconds.get();
+      position.set(getPosition(timings.get(), time, frameMs / 2 / 1000));
+    },
+    [offsetSeconds, position, timings],
+  );
+  const frameCallback = useFrameCallback(updatePosition, false);
+
+  useFocusEffect(
+    useCallback(() => {
+      function setActive(isActive: boolean): void {
+        if (frameCallback.isActive === isActive) return;
+        frameCallback.setActive(isActive);
+        if (!isActive) position.set(null);
+      }
+
+      function copyState(state: PlaybackState, previousState?: PlaybackState): void {
+        if (state.timeline !== previousState?.timeline) {
+          timings.set(state.timeline?.segments.map(({ timing }) => timing) ?? []);
+        }
+        if (state.visualOffsetSeconds !== null) offsetSeconds.set(state.visualOffsetSeconds);
+        setActive(state.source === source && state.visualOffsetSeconds !== null);
+      }
+
+      copyState(playback.getState());
+      const unsubscribe = playback.subscribe(copyState);
+      return () => {
+        unsubscribe();
+        setActive(false);
+      };
+    }, [frameCallback, offsetSeconds, playback, position, source, timings]),
+  );
+
+  return position;
 }
 
 /** Re-renders once per bar, and once per second while the practice timer runs. */

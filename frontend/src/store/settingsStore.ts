@@ -24,7 +24,7 @@ interface SettingsState {
 export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore({ storage }: { storage: StorageStore }): SettingsStore {
-  return createStore<SettingsState>((set, get) => ({
+  const store = createStore<SettingsState>((set, get) => ({
     settings: DEFAULT_SETTINGS,
 
     async load() {
@@ -38,4 +38,9 @@ export function createSettingsStore({ storage }: { storage: StorageStore }): Set
       storage.getState().writeValue(STORAGE_KEY, { version: FORMAT_VERSION, settings });
     },
   }));
+
+  storage.getState().subscribeToValue(STORAGE_KEY, storedSettingsSchema, (stored) => {
+    if (stored) store.setState({ settings: stored.settings });
+  });
+  return store;
 }

@@ -2,6 +2,7 @@ import { CALIBRATION_TAP_COUNT } from '@steady-set/core/settings/calibration';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '../../hooks/useLayout';
 import { InstantTouchable } from '../ui/InstantTouchable';
 import { Text } from '../ui/Text';
 
@@ -13,12 +14,13 @@ interface CalibrationPadProps {
 
 export function CalibrationPad({ isEnabled, tapCount, onTap }: CalibrationPadProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   return (
     <InstantTouchable
       testID="calibration-tap"
       disabled={!isEnabled}
       onActivate={(event) => onTap(event.timeStamp)}
-      className={`min-h-36 items-center justify-center gap-1 rounded-card border p-4 ${isEnabled ? 'border-accent bg-accent/15' : 'border-hairline'}`}
+      className={`${isTablet ? 'min-h-80' : 'min-h-36'} items-center justify-center gap-1 rounded-card border p-4 ${isEnabled ? 'border-accent bg-accent/15' : 'border-hairline'}`}
     >
       <Text variant="large" tone={isEnabled ? 'accent' : 'primary'} className="text-center">
         {t('settings.calibration.pad')}

@@ -57,6 +57,17 @@ function scheduleCleanup(server: FastifyInstance, backend: ServerBackend): void 
   });
 }
 
+/** A connection that is busy at shutdown would otherwise stay open until its keep-alive timeout. */
+function disableKeepAliveOnClose(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
+}
+
 export async function createServer({
   backend,
   logLevel,
@@ -76,6 +87,8 @@ export async function createServer({
     schemaErrorFormatter: ([issue], part) =>
       new Error(`${part}${issue?.instancePath}: ${issue?.message}`),
   });
+  // Some clients send a JSON content type on every request, also without a body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(async () => {
@@ -100,5 +113,6 @@ export async function createServer({
 
   registerRoutes(server, backend);
   scheduleCleanup(server, backend);
+  disableKeepAliveOnClose(server);
   return server;
 }

@@ -20,7 +20,7 @@ function getBearerToken(request: FastifyRequest): string {
 export function registerRoutes(server: FastifyInstance, backend: ServerBackend): void {
   const routes = server.withTypeProvider<ZodTypeProvider>();
 
-  routes.get(HEALTH_PATH, { logLevel: 'warn' }, async () => {
+  routes.get(HEALTH_PATH, async () => {
     await backend.checkHealth();
     return { status: 'ok' };
   });

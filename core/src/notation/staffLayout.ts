@@ -34,7 +34,7 @@ const FIRST_NOTE_X = 6.3;
 const END_PADDING = 0.6;
 /** Bars of ordinary density share one staff size; only denser ones are drawn smaller. */
 const MIN_STAFF_WIDTH = 34;
-const MAX_SCALE = 20;
+const MAX_SCALE = 15;
 const SIXTEENTH_WIDTH = 1.9;
 /** Leaves room for a flag or a rest, which are wider than a beamed sixteenth. */
 const MIN_UNBEAMED_WIDTH = 2.6;

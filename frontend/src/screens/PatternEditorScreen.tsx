@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BeatBar } from '../components/beat/BeatBar';
 import { SignatureControl } from '../components/controls/SignatureControl';
 import { PatternPanel } from '../components/pattern/PatternPanel';
 import { Button } from '../components/ui/Button';
@@ -19,6 +20,8 @@ import { usePreviewPlayback } from '../hooks/usePreviewPlayback';
 import { usePlaybackStore, useStageStore, useStores } from '../hooks/useStores';
 import { useTempoText } from '../hooks/useTempoText';
 import type { ScreenProps } from '../navigation/routes';
+
+const BEAT_BAR_HEIGHT = 132;
 
 /** Leaves out Stage's temporary tempo and mix, which this screen does not edit. */
 function getPatternChanges(savedSong: SongContent, workingSong: SongContent): Partial<SongContent> {
@@ -40,6 +43,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
   const stopPlayback = usePlaybackStore((state) => state.stop);
   const preview = usePreviewPlayback(useMemo(() => createLoopSong(song), [song]));
 
+  const source = isStagePlaying ? 'stage' : 'preview';
   const changes = loadedSong ? getPatternChanges(loadedSong, song) : {};
   const hasSideTransport = isLandscape && !isTablet;
   const tempoAndSignature = `${getTempoText(song).text} · ${song.signature}`;
@@ -69,10 +73,14 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
       <View className={`flex-1 ${hasSideTransport ? 'flex-row' : ''}`}>
         <View className="flex-1">
           <ScrollContent isWide>
+            {isTablet && !isLandscape && (
+              <BeatBar song={song} source={source} height={BEAT_BAR_HEIGHT} />
+            )}
             <PatternPanel
               key={loadedSong?.id}
               song={song}
-              source={isStagePlaying ? 'stage' : 'preview'}
+              source={source}
+              showsStaffWithGrid={isTablet}
               onChange={changeSong}
             />
             <Field label={t('stage.signature')}>

@@ -1,9 +1,3 @@
-import {
-  createGroovePatch,
-  findGroove,
-  GROOVES,
-  isSwungGroove,
-} from '@steady-set/core/rhythm/grooves';
 import { createEmptyPattern, hasHits } from '@steady-set/core/rhythm/pattern';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import { useState, type ReactElement } from 'react';
@@ -12,8 +6,8 @@ import { View } from 'react-native';
 
 import type { PlaybackSource } from '../../store/playback/types';
 import { Button } from '../ui/Button';
-import { Pill } from '../ui/Pill';
 import { Segments } from '../ui/Segments';
+import { GroovePicker } from './GroovePicker';
 import { PatternGrid } from './PatternGrid';
 import { PatternNotation } from './PatternNotation';
 import { usePatternHistory } from './usePatternHistory';
@@ -27,6 +21,7 @@ interface PatternPanelProps {
   hasPlayhead?: boolean;
   /** False for a section, which has no swing of its own: the shuffle is then not offered. */
   canSetSwing?: boolean;
+  showsStaffWithGrid?: boolean;
 }
 
 /** The Grid/Notation toggle, the starter grooves, the pattern itself, Undo and Clear. */
@@ -36,44 +31,37 @@ export function PatternPanel({
   source,
   hasPlayhead = true,
   canSetSwing = true,
+  showsStaffWithGrid = false,
 }: PatternPanelProps): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('grid');
   const { applyEdit, undoEdit, canUndo } = usePatternHistory(song, onChange);
-  const grooves = GROOVES[song.signature].filter((groove) => canSetSwing || !isSwungGroove(groove));
-  const selectedGroove = findGroove(song);
 
   return (
     <View className="gap-4">
-      <Segments
-        testID="pattern-view"
-        label={t('pattern.view')}
-        options={VIEWS.map((value) => ({ value, label: t(`pattern.views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-      <View
-        role="radiogroup"
-        aria-label={t('pattern.starterGrooves')}
-        className="flex-row flex-wrap gap-1.5"
-      >
-        {grooves.map((groove) => (
-          <Pill
-            key={groove.name}
-            label={t(`pattern.grooves.${groove.name}`)}
-            isSelected={groove === selectedGroove}
-            onPress={() => applyEdit(createGroovePatch(groove, song))}
+      <View className="flex-row flex-wrap gap-4">
+        <View className="grow basis-56">
+          <Segments
+            testID="pattern-view"
+            label={t('pattern.view')}
+            options={VIEWS.map((value) => ({ value, label: t(`pattern.views.${value}`) }))}
+            value={view}
+            onChange={setView}
           />
-        ))}
+        </View>
+        <View className="shrink grow basis-96">
+          <GroovePicker song={song} canSetSwing={canSetSwing} onChange={applyEdit} />
+        </View>
       </View>
-      {view === 'grid' ? (
+      {view === 'grid' && (
         <PatternGrid
           song={song}
           source={source}
           hasPlayhead={hasPlayhead}
           onChange={(pattern) => applyEdit({ pattern })}
         />
-      ) : (
+      )}
+      {(view === 'notation' || showsStaffWithGrid) && (
         <PatternNotation song={song} source={source} hasPlayhead={hasPlayhead} />
       )}
       <View className="-mt-2 flex-row flex-wrap justify-between gap-x-4">

@@ -29,7 +29,6 @@ export function DeleteSongButton({ song, onDeleted }: DeleteSongButtonProps): Re
         icon="trash-outline"
         label={t('song.delete')}
         onPress={() => setStatus('confirming')}
-        className="mt-6"
       />
       <ConfirmDialog
         isDestructive

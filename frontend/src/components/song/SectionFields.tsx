@@ -8,7 +8,7 @@ import {
 } from '@steady-set/core/setlist/section';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import { truncateCodePoints } from '@steady-set/core/text/sanitize';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTempoText } from '../../hooks/useTempoText';
@@ -30,6 +30,13 @@ export function SectionFields({ song, section, onChange }: SectionFieldsProps): 
   const getTempoText = useTempoText();
   const loopSong = createSectionLoopSong(song, section);
   const { signature } = loopSong;
+  // Switching "Own pattern" off and on again brings the pattern back.
+  const [removedPattern, setRemovedPattern] = useState<Section['pattern']>(null);
+
+  function switchOwnPattern(hasOwnPattern: boolean): void {
+    setRemovedPattern(section.pattern);
+    onChange({ pattern: hasOwnPattern ? (removedPattern ?? loopSong.pattern) : null });
+  }
 
   return (
     <>
@@ -90,9 +97,7 @@ export function SectionFields({ song, section, onChange }: SectionFieldsProps): 
           testID="section-own-pattern"
           label={t('song.sections.ownPattern')}
           value={section.pattern !== null}
-          onChange={(hasOwnPattern) =>
-            onChange({ pattern: hasOwnPattern ? loopSong.pattern : null })
-          }
+          onChange={switchOwnPattern}
         />
       )}
       {section.drums && section.pattern && (

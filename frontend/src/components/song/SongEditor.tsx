@@ -5,17 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
 import { FormTextField } from '../setlist/FormTextField';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
-import { ScrollContent } from '../ui/ScrollContent';
+import { useShowToast } from '../ui/Toast';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
 import { AccentsGroup } from './AccentsGroup';
 import { ClickFields } from './ClickFields';
 import { DeleteSongButton } from './DeleteSongButton';
+import { EditorColumns } from './EditorColumns';
 import { PatternGroup } from './PatternGroup';
 import { PreviewBar } from './PreviewBar';
 import { SectionsGroup } from './SectionsGroup';
@@ -25,9 +25,6 @@ import { TempoUnitGroup } from './TempoUnitGroup';
 import { useSaveSong } from './useSaveSong';
 import { useSongForm } from './useSongForm';
 import { VersionsGroup } from './VersionsGroup';
-
-/** Each column is then at least as wide as a small phone's content. */
-const TWO_COLUMN_MIN_WIDTH = 720;
 
 interface SongEditorProps {
   setlistId: string;
@@ -39,7 +36,7 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { library } = useStores();
-  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+  const showToast = useShowToast();
   const { control, draft, hasChanges, changeDraft, replaceContent, validateContent } = useSongForm(
     initialSong ?? DEFAULT_SONG_CONTENT,
   );
@@ -51,7 +48,10 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
 
   async function submitForm(): Promise<boolean> {
     const content = await validateContent();
-    return content !== null && saveSong(content);
+    if (content) return saveSong(content);
+    // The field with the error may be scrolled out of view.
+    showToast({ status: 'danger', message: t('song.notSaved') });
+    return false;
   }
 
   const { allowLeave, ...leaveDialogProps } = useLeaveGuard({ hasChanges, onSave: submitForm });
@@ -66,6 +66,46 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
   }
 
   const fieldsProps = { song: draft, onChange: changeDraft };
+  const fields = (
+    <>
+      <FormTextField
+        testID="song-name"
+        control={control}
+        name="name"
+        label={t('setlists.name')}
+        autoFocus={!initialSong}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <ClickFields {...fieldsProps} />
+      <FormTextField
+        multiline
+        testID="song-notes"
+        control={control}
+        name="notes"
+        label={t('setlists.notes')}
+        placeholder={t('song.notesPlaceholder')}
+      />
+    </>
+  );
+  const groups = (
+    <View>
+      <PatternGroup {...fieldsProps} hasPlayhead={sectionIndex === null} />
+      {draft.signature === '6/8' && <TempoUnitGroup {...fieldsProps} />}
+      <AccentsGroup {...fieldsProps} />
+      <SwingGroup {...fieldsProps} />
+      <StartAndEndGroup {...fieldsProps} />
+      <SectionsGroup {...fieldsProps} expandedIndex={sectionIndex} onExpand={setSectionIndex} />
+      {versions.length > 0 && (
+        <VersionsGroup
+          versions={versions}
+          hasUnsavedChanges={hasChanges}
+          onRestore={replaceContent}
+        />
+      )}
+    </View>
+  );
+
   return (
     <>
       <Header
@@ -87,50 +127,13 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
           />
         }
       />
-      <ScrollContent isWide={hasTwoColumns}>
-        <View className={hasTwoColumns ? 'flex-row gap-8' : 'gap-2'}>
-          <View className={`gap-4 ${hasTwoColumns ? 'max-w-[380px] flex-1' : ''}`}>
-            <FormTextField
-              testID="song-name"
-              control={control}
-              name="name"
-              label={t('setlists.name')}
-              autoFocus={!initialSong}
-              autoCapitalize="words"
-              returnKeyType="done"
-            />
-            <ClickFields {...fieldsProps} />
-            <FormTextField
-              multiline
-              testID="song-notes"
-              control={control}
-              name="notes"
-              label={t('setlists.notes')}
-              placeholder={t('song.notesPlaceholder')}
-            />
-          </View>
-          <View className={hasTwoColumns ? 'flex-1' : ''}>
-            <PatternGroup {...fieldsProps} hasPlayhead={sectionIndex === null} />
-            {draft.signature === '6/8' && <TempoUnitGroup {...fieldsProps} />}
-            <AccentsGroup {...fieldsProps} />
-            <SwingGroup {...fieldsProps} />
-            <StartAndEndGroup {...fieldsProps} />
-            <SectionsGroup
-              {...fieldsProps}
-              expandedIndex={sectionIndex}
-              onExpand={setSectionIndex}
-            />
-            {versions.length > 0 && (
-              <VersionsGroup
-                versions={versions}
-                hasUnsavedChanges={hasChanges}
-                onRestore={replaceContent}
-              />
-            )}
-            {initialSong && <DeleteSongButton song={initialSong} onDeleted={closeEditor} />}
-          </View>
-        </View>
-      </ScrollContent>
+      <EditorColumns
+        fields={fields}
+        groups={groups}
+        deleteButton={
+          initialSong && <DeleteSongButton song={initialSong} onDeleted={closeEditor} />
+        }
+      />
       <PreviewBar song={draft} sectionIndex={sectionIndex} />
       <UnsavedChangesDialog {...leaveDialogProps} />
     </>

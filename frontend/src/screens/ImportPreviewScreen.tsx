@@ -1,37 +1,92 @@
-import type { ReactElement } from 'react';
+import { CommonActions } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupPreview } from '../components/files/BackupPreview';
+import { DraftPreview } from '../components/files/DraftPreview';
+import { ImportFailureView } from '../components/files/ImportFailureView';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
-import { useEditFeedback } from '../hooks/useEditFeedback';
+import { Text } from '../components/ui/Text';
+import { useShowToast } from '../components/ui/Toast';
+import { useFileActions } from '../hooks/useFileActions';
 import { useFilesStore, useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
+import type { PendingImport } from '../store/files/types';
 
 export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>): ReactElement {
   const { t } = useTranslation();
-  const { library } = useStores();
-  const checkEdit = useEditFeedback();
-  const draft = useFilesStore((state) => state.result);
+  const showToast = useShowToast();
+  const { importFiles, isBusy } = useFileActions();
+  const { clearImports, closeCurrentImport, setPastedText } = useStores().files.getState();
+  const [current, ...waitingImports] = useFilesStore((state) => state.pendingImports);
+  const hasWaitingImports = waitingImports.length > 0;
 
-  function confirmImport(): void {
-    if (draft?.kind !== 'draft') return;
-    const result = library.getState().addSetlists([{ name: draft.name, songs: draft.songs }]);
-    if (checkEdit(result)) navigation.replace('SetlistDetail', { setlistId: result.value[0]! });
+  useEffect(() => clearImports, [clearImports]);
+
+  function closeImport(): void {
+    if (hasWaitingImports) closeCurrentImport();
+    else navigation.goBack();
+  }
+
+  /** Replaces this screen and Paste a list. Screens below stay mounted, with their edits. */
+  function showSetlist(setlistId: string): void {
+    navigation.dispatch((state) => {
+      const routes = [
+        ...state.routes.filter(({ name }) => name !== 'ImportPreview' && name !== 'PasteList'),
+        { name: 'SetlistDetail', params: { setlistId } },
+      ];
+      return CommonActions.reset({ routes, index: routes.length - 1 });
+    });
+  }
+
+  function finishImport(setlistId: string): void {
+    if (current?.isPasted) setPastedText('');
+    if (hasWaitingImports) {
+      showToast({ status: 'success', message: t('files.preview.imported') });
+      closeCurrentImport();
+    } else {
+      showSetlist(setlistId);
+    }
+  }
+
+  function renderImport({ id, fileName, result }: PendingImport): ReactElement {
+    switch (result.kind) {
+      case 'draft':
+        return (
+          <DraftPreview key={id} draft={result} onImported={finishImport} onCancel={closeImport} />
+        );
+      case 'backup':
+        return (
+          <BackupPreview key={id} backup={result} onRestored={closeImport} onCancel={closeImport} />
+        );
+      case 'failure':
+        return <ImportFailureView failure={result} fileName={fileName} onCancel={closeImport} />;
+    }
   }
 
   return (
     <Screen testID="import-preview-screen">
-      <Header title={t('files.preview.title')} />
-      {draft?.kind === 'draft' ? (
-        <Button
-          testID="import-confirm"
-          label={t('files.preview.confirm')}
-          onPress={confirmImport}
-        />
+      <Header
+        title={t(current?.result.kind === 'backup' ? 'files.backup.title' : 'files.preview.title')}
+      />
+      {hasWaitingImports && (
+        <Text testID="import-waiting" variant="control" tone="accent" className="px-4 text-center">
+          {t('files.preview.waitingCount', { count: waitingImports.length })}
+        </Text>
+      )}
+      {current ? (
+        renderImport(current)
       ) : (
-        <EmptyState icon="document-outline" title={t('files.failure.title')} />
+        <EmptyState
+          icon="document-outline"
+          title={t('files.preview.emptyTitle')}
+          hint={t('files.preview.emptyHint')}
+        >
+          <Button label={t('files.preview.pick')} isBusy={isBusy} onPress={importFiles} />
+        </EmptyState>
       )}
     </Screen>
   );

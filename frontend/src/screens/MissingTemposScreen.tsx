@@ -1,14 +1,60 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TempoEntry } from '../components/files/TempoEntry';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
+import { useLayout } from '../hooks/useLayout';
+import { useLibraryStore } from '../hooks/useStores';
+import type { ScreenProps } from '../navigation/routes';
 
-export function MissingTemposScreen(): ReactElement {
+export function MissingTemposScreen({
+  navigation,
+  route,
+}: ScreenProps<'MissingTempos'>): ReactElement {
   const { t } = useTranslation();
+  const { isLandscape } = useLayout();
+  const setlist = useLibraryStore((state) =>
+    state.setlists.find(({ id }) => id === route.params.setlistId),
+  );
+  const [visitedIds, setVisitedIds] = useState<ReadonlySet<string>>(new Set());
+  const songsWithoutTempo = setlist?.songs.filter((song) => song.tempoNotSet) ?? [];
+  const remainingSongs = songsWithoutTempo.filter(({ id }) => !visitedIds.has(id));
+  const [song] = remainingSongs;
+
+  function getEndTitle(): string {
+    if (!setlist) return t('setlists.notFoundTitle');
+    const count = songsWithoutTempo.length;
+    return count > 0 ? t('files.tempos.skippedCount', { count }) : t('files.tempos.complete');
+  }
+
   return (
     <Screen testID="missing-tempos-screen">
       <Header title={t('files.tempos.title')} />
+      <ScrollContent isWide={isLandscape}>
+        {song ? (
+          <TempoEntry
+            key={song.id}
+            song={song}
+            progress={t('files.tempos.progress', {
+              number: visitedIds.size + 1,
+              total: visitedIds.size + remainingSongs.length,
+            })}
+            isLast={remainingSongs.length === 1}
+            onNext={() => setVisitedIds(new Set(visitedIds).add(song.id))}
+          />
+        ) : (
+          <EmptyState
+            icon={setlist ? 'checkmark-circle-outline' : 'help-circle-outline'}
+            title={getEndTitle()}
+          >
+            <Button testID="tempos-done" label={t('common.done')} onPress={navigation.goBack} />
+          </EmptyState>
+        )}
+      </ScrollContent>
     </Screen>
   );
 }

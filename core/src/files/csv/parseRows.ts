@@ -1,0 +1,73 @@
+import Papa from 'papaparse';
+
+import { MAX_ROW_COUNT } from '../limits';
+
+const MAX_COLUMN_COUNT = 200;
+
+/** Text that a spreadsheet would run as a formula. The writer prefixes it with an apostrophe. */
+export const FORMULA_START = /^'*[=+\-@\t\r]/;
+
+export interface CsvRow {
+  /** As a spreadsheet numbers it, counting empty rows. */
+  lineNumber: number;
+  /** Untrimmed, so that cells split at an unquoted delimiter can be joined again. */
+  rawCells: string[];
+  cells: string[];
+  hasUnbalancedQuote: boolean;
+}
+
+export function cleanCell(rawCell: string): string {
+  const cell = rawCell.trim();
+  return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+}
+
+/** Also true for the rule under a Markdown table's header. */
+function isBlankRow(cells: readonly string[]): boolean {
+  return cells.every((cell) => cell === '' || /^:?[-=]{2,}:?$/.test(cell));
+}
+
+function createRow(allCells: string[], lineNumber: number, hasUnbalancedQuote = false): CsvRow {
+  const rawCells = allCells.slice(0, MAX_COLUMN_COUNT);
+  return { lineNumber, rawCells, cells: rawCells.map(cleanCell), hasUnbalancedQuote };
+}
+
+/** Confines an unbalanced quote to its own line; otherwise it would absorb the rows after it. */
+function parseLineByLine(text: string, delimiter: string): CsvRow[] {
+  const rows: CsvRow[] = [];
+  for (const [index, line] of text.split('\n').entries()) {
+    if (rows.length > MAX_ROW_COUNT) break;
+    const unquotedCells = line.split(delimiter);
+    if (isBlankRow(unquotedCells.map((cell) => cell.replaceAll('"', '').trim()))) continue;
+    const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
+    const hasError = errors.length > 0;
+    rows.push(createRow(hasError ? unquotedCells : (data[0] ?? []), index + 1, hasError));
+  }
+  return rows;
+}
+
+/** Returns the non-empty rows of `text`, at most one more than `MAX_ROW_COUNT`. */
+export function parseRows(text: string, delimiter: string): CsvRow[] {
+  // A quote opens a field only directly after the delimiter, but people type a space there.
+  const spaceBeforeQuote = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
+  const csvText = text.replace(spaceBeforeQuote, '$1$2');
+
+  const rows: CsvRow[] = [];
+  let lineNumber = 0;
+  let hasQuoteError = false;
+  Papa.parse<string[]>(csvText, {
+    delimiter,
+    newline: '\n',
+    step: ({ data, errors }, parser) => {
+      lineNumber += 1;
+      hasQuoteError ||= errors.length > 0;
+      const row = createRow(data, lineNumber);
+      if (!isBlankRow(row.cells)) rows.push(row);
+      if (hasQuoteError || rows.length > MAX_ROW_COUNT) parser.abort();
+    },
+  });
+  return hasQuoteError ? parseLineByLine(csvText, delimiter) : rows;
+}
+
+export function getFilledCells({ cells }: Pick<CsvRow, 'cells'>): string[] {
+  return cells.filter(Boolean);
+}

@@ -1,0 +1,87 @@
+import type { ImportNotice, SongTable, TableRow } from '../importResult';
+import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+import { SEGUE_SYMBOL } from '../symbols';
+import { createColumns } from '../table/columns';
+import { isPlausibleTempo } from '../table/tempoCell';
+import { resolveBareTempos, type ListedSong } from './bareTempos';
+import { classifyLines, type ParsedLine } from './classifyLines';
+import { removeBareNumbering } from './numbering';
+import { parseLine } from './parseLine';
+import { parseSongText } from './parseSongText';
+import { splitSongs } from './splitSongs';
+
+// The first detail has its own column, so that an "Artist - Title" list can be reassigned.
+const COLUMNS = createColumns(['name', 'notes', 'notes', 'bpm', 'signature', 'segue']);
+
+function parseLines(rawLines: readonly string[]): ParsedLine[] {
+  const lines = rawLines
+    .flatMap((rawLine, index) => (rawLine.trim() === '' ? [] : parseLine(rawLine, index + 1)))
+    .filter((line) => line.text !== '');
+  return removeBareNumbering(lines).flatMap((line) => {
+    const texts = splitSongs(line.text, lines.length === 1);
+    const isSplit = texts[0] !== line.text;
+    return texts.map((text) => ({ ...line, text, isSplit, song: parseSongText(text) }));
+  });
+}
+
+function createSong({ song, lineNumber, text, isSplit }: ParsedLine, rawLine: string): ListedSong {
+  const notices: ImportNotice[] = isSplit ? [{ kind: 'splitLine' }] : [];
+  if (rawLine.trimEnd().length > MAX_PARSED_TEXT_LENGTH) {
+    notices.push({ kind: 'skippedLine', original: `…${rawLine.slice(MAX_PARSED_TEXT_LENGTH)}` });
+  }
+  return { ...song, lineNumber, text, notices };
+}
+
+/** Adds a line such as "Tempo: 96" or "Key: G" to the song above it. */
+function mergeDetailLine(target: ListedSong, { song, text, lineNumber }: ParsedLine): void {
+  const tempo = isPlausibleTempo(song.name) ? song.name : song.tempo;
+  const hasOnlyValues = song.name === '' || song.name === tempo;
+  const hasConflict = (tempo && target.tempo) || (song.signature && target.signature);
+  if (hasOnlyValues && !hasConflict) {
+    target.tempo ||= tempo;
+    target.signature ||= song.signature;
+    target.hasSegue ||= song.hasSegue;
+    target.details.push(...song.details);
+  } else {
+    target.details.push(text);
+  }
+  target.notices.push({ kind: 'mergedLine', lineNumber, original: text });
+}
+
+function toTableRow({ lineNumber, notices, ...song }: ListedSong): TableRow {
+  const [firstDetail = '', ...otherDetails] = song.details;
+  const segue = song.hasSegue ? SEGUE_SYMBOL : '';
+  const cells = [
+    song.name,
+    firstDetail,
+    otherDetails.join(', '),
+    song.tempo,
+    song.signature,
+    segue,
+  ];
+  return { lineNumber, cells, isSkipped: false, notices };
+}
+
+/** Reads text with a song on each line, as people type it. */
+export function readList(text: string): SongTable {
+  const rawLines = text.split('\n');
+  const lines = parseLines(rawLines);
+  const songs: ListedSong[] = [];
+  const skippedRows: TableRow[] = [];
+  let title = '';
+
+  classifyLines(lines).forEach((role, index) => {
+    const line = lines[index]!;
+    const { lineNumber } = line;
+    if (role === 'title') title = line.text.replace(/\s*:$/, '');
+    else if (role === 'song') songs.push(createSong(line, rawLines[lineNumber - 1]!));
+    else if (role === 'detail') mergeDetailLine(songs.at(-1)!, line);
+    else skippedRows.push({ lineNumber, cells: [line.text], isSkipped: true, notices: [] });
+  });
+
+  const rows = [...resolveBareTempos(songs).map(toTableRow), ...skippedRows].sort(
+    (left, right) => left.lineNumber - right.lineNumber,
+  );
+  const notices: ImportNotice[] = title ? [{ kind: 'guessedTitle', original: title }] : [];
+  return { source: 'list', title, columns: COLUMNS, rows, notices };
+}

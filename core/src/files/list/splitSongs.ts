@@ -1,0 +1,30 @@
+import { isEncoreHeading, isSetHeading } from '../table/headings';
+import { parseSongText } from './parseSongText';
+
+/** The position after an arrow that leads to another title, not to a tempo as in "96 -> 120". */
+const AFTER_INNER_ARROW = /(?<=(?:\s>|[-=]>|[→⇒➔➜⟶]|➡\uFE0F?))\s+(?=\S)(?!\d{2,3}\b)(?![^(]*\))/;
+const COMMA_BEFORE_TITLE = /[,;]\s+(?!\d{1,3}\b)(?![^(]*\))/;
+const MIN_COMMA_SEPARATED_SONG_COUNT = 4;
+
+function splitAtArrows(text: string): string[] {
+  const parts = text.split(AFTER_INNER_ARROW);
+  // In "Kite - verse -> chorus" the arrow is part of a remark.
+  const hasRemark = parts.length > 1 && parseSongText(parts[0]!).details.length > 0;
+  return hasRemark ? [text] : parts;
+}
+
+/**
+ * Returns the text of each song on a line: "Kite > Tide", "Encore: Kite", "Set 1: Kite, Tide", or
+ * a whole list separated by commas when `isOnlyLine`.
+ */
+export function splitSongs(text: string, isOnlyLine: boolean): string[] {
+  const [, label = '', content = ''] = /^([^:]+):\s+(\D.*)$/.exec(text) ?? [];
+  if (isSetHeading(label)) {
+    const parts = content.split(COMMA_BEFORE_TITLE).flatMap(splitAtArrows);
+    const hasSongs =
+      parts.length > 1 || isEncoreHeading(label) || parseSongText(content).tempo !== '';
+    return hasSongs ? parts : [text];
+  }
+  const parts = isOnlyLine ? text.split(COMMA_BEFORE_TITLE) : [];
+  return (parts.length >= MIN_COMMA_SEPARATED_SONG_COUNT ? parts : [text]).flatMap(splitAtArrows);
+}

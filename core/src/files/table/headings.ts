@@ -1,0 +1,58 @@
+// Words that divide or name a list, in English, Italian, Spanish and French, after `foldText`.
+import { foldText } from '../../text/sanitize';
+import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+
+const ORDINAL = [
+  String.raw`\d{1,2}\.?(?:st|nd|rd|th|ere?|eme|d[oa]|r[oa]|[eoa°ºª])?`,
+  'i{1,3}|iv|[a-d]',
+  'one|two|three|four|first|second|third|fourth',
+  'uno|due|tre|prim[oa]|second[oa]|terz[oa]',
+  'dos|tres|primera?|segund[oa]|tercera?',
+  'un|deux|trois|premiere?|deuxieme|seconde|troisieme',
+].join('|');
+const PART = 'set|part|half|act|block|parte|tempo|atto|blocco|pase|tanda|bloque|acto|partie|bloc';
+const SET_STYLE = 'acoustic|electric|main|dinner|dance|last|final|acustico|acoustique';
+const ENCORE = 'encores?|bis(?:es)?|rappels?';
+const INTERMISSION = [
+  '(?:set )?break|interval|intermission|sound ?check|extras?|spares?|reserves?|backups?',
+  'pausa|intervallo|riserv[ae]|descanso|intermedio|reservas?|pause|entracte',
+].join('|');
+const LIST_WORD = String.raw`set[ -]?list|song ?list|playlist|scaletta|repertorio|repertoire`;
+const TIME_SUFFIX = String.raw`(?:[\s\d:.,()~'’–—-]|min\w*|[ap]m|h)*`;
+
+const NUMBERED_PART = `(?:${PART}) ?(?:#|n[o°º.] ?)?(?:${ORDINAL})|(?:${ORDINAL}) ?(?:${PART})`;
+const NAMED_SET = `(?:${SET_STYLE}) set|set(?: (?:${SET_STYLE}))?`;
+const SET_HEADING = new RegExp(String.raw`^(?:${NUMBERED_PART}|${NAMED_SET})(?:$| ?[:(–—-]| \d)`);
+const OTHER_HEADING = new RegExp(`^(?:${ENCORE}|${INTERMISSION}|${LIST_WORD})${TIME_SUFFIX}$`);
+const ENCORE_HEADING = new RegExp(`^(?:${ENCORE})(?: \\d)?$`);
+const TITLE_HINT = new RegExp(
+  String.raw`\b(?:${LIST_WORD})\b|\b(?:gig|rehearsal)$|^(?:concert|concierto|bolo|ensayo|prove|repetition) |\d{1,4}[./-]\d\d?[./-]\d{2,4}`,
+);
+
+function normalizeHeading(text: string): string {
+  return foldText(text.slice(0, MAX_PARSED_TEXT_LENGTH))
+    .replace(/\s+/g, ' ')
+    .replace(/^[^a-z\d]+|[^a-z\d°ºª]+$/g, '');
+}
+
+/** True for "SET 1", "2ª parte (45 min)", "Encore:" or "--- break ---". */
+export function isSetHeading(text: string): boolean {
+  const heading = normalizeHeading(text);
+  return SET_HEADING.test(heading) || OTHER_HEADING.test(heading);
+}
+
+export function isEncoreHeading(text: string): boolean {
+  return ENCORE_HEADING.test(normalizeHeading(text));
+}
+
+/** True for the label of a spreadsheet's summary row. */
+export function isTotalLabel(text: string): boolean {
+  return /^((grand|durata|duracion|duree|tempo|tiempo|temps) |sub)?total[es]{0,2}( (time|songs|length|set \d))?$/.test(
+    normalizeHeading(text),
+  );
+}
+
+/** True when `text` has a word or a date that suggests the name of a setlist. */
+export function hasTitleHint(text: string): boolean {
+  return TITLE_HINT.test(normalizeHeading(text));
+}

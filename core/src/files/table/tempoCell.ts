@@ -1,0 +1,77 @@
+import { BPM_RANGE, clampBpm, type TempoUnit } from '../../rhythm/tempo';
+import { foldText } from '../../text/sanitize';
+import type { ImportNotice } from '../importResult';
+import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+
+/** A larger number is a year, an id or a duration, so it is not clamped into a tempo. */
+const MAX_CLAMPED_BPM = 500;
+/** Without a label, a smaller number is more often a count, an album or a part. */
+const MIN_UNLABELLED_BPM = 30;
+
+const PLACEHOLDER = /^([-–—?.x/]*|tb[acd]|#?n[/.]?[ad]\.?|nan|null|none|unknown|0([.,]0+)?)$/i;
+const TEMPO_LABEL = /b\.?p\.?m\.?|ppm|tempo|^q\.?(?= ?=)|[♩♪]\.?|[=@]/gi;
+// Excludes digits that belong to a time, a date, a negative number or a word such as "80s".
+const STANDALONE_NUMBER = /(?<![\w:/-]|\d[.,])\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/g;
+const DURATION_UNIT = /^\s*(s|secs?|seconds?|mins?|minutes?|ms|bars?)\b/i;
+
+interface TempoCell {
+  /** `null` when the cell holds no tempo. */
+  bpm: number | null;
+  /** Text that is not the number; it goes into the notes. */
+  remark: string;
+  notices: ImportNotice[];
+}
+
+export function parseDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+/** True when `text` is only a number, in the range that is read as a tempo without a label. */
+export function isPlausibleTempo(text: string): boolean {
+  if (!/^[1-9]\d{1,2}([.,]\d+)?$/.test(text)) return false;
+  const value = parseDecimal(text);
+  return value >= MIN_UNLABELLED_BPM && value <= BPM_RANGE.max;
+}
+
+export function isPlaceholder(text: string): boolean {
+  return PLACEHOLDER.test(text);
+}
+
+export function parseTempoUnit(text: string): TempoUnit | null {
+  const foldedText = foldText(text);
+  if (/♩\.|^q\.|dotted|puntat|puntillo|pointee/.test(foldedText)) return 'dottedQuarter';
+  return /♪|eighth|croma|corchea|croche/.test(foldedText) ? 'beat' : null;
+}
+
+function findTempoNumber(text: string): string | undefined {
+  return Array.from(text.matchAll(STANDALONE_NUMBER)).find((match) => {
+    const value = parseDecimal(match[0]);
+    const isDuration = DURATION_UNIT.test(text.slice(match.index + match[0].length));
+    return !isDuration && value >= BPM_RANGE.min && value <= MAX_CLAMPED_BPM;
+  })?.[0];
+}
+
+/** Reads "96", "92,5 bpm", "♩. = 60", "96-100" or "88, faster at the end". */
+export function parseTempoCell(text: string): TempoCell {
+  const unlabelledText = text
+    .slice(0, MAX_PARSED_TEXT_LENGTH)
+    .replace(TEMPO_LABEL, ' ')
+    .replace(/^[\s:']+/, '')
+    .trim();
+  if (isPlaceholder(unlabelledText)) return { bpm: null, remark: '', notices: [] };
+
+  const numberText = findTempoNumber(unlabelledText);
+  if (!numberText) {
+    return { bpm: null, remark: text, notices: [{ kind: 'unreadTempo', original: text }] };
+  }
+
+  const value = parseDecimal(numberText);
+  const bpm = clampBpm(value);
+  const hasRemark = numberText !== unlabelledText;
+  const change = { original: numberText, result: String(bpm) };
+  const notices: ImportNotice[] = [];
+  if (hasRemark) notices.push({ kind: 'guessedTempo', ...change, original: text });
+  if (bpm !== Math.round(value)) notices.push({ kind: 'clampedValue', field: 'bpm', ...change });
+  else if (bpm !== value) notices.push({ kind: 'roundedTempo', ...change });
+  return { bpm, remark: hasRemark ? text : '', notices };
+}

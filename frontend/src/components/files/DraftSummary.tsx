@@ -1,0 +1,87 @@
+import { getRowValues } from '@steady-set/core/files/importEdits';
+import { TEMPO_UNITS } from '@steady-set/core/rhythm/tempo';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFieldErrorText } from '../../hooks/useFieldErrorText';
+import { useLayout } from '../../hooks/useLayout';
+import { Field } from '../ui/Field';
+import { Pill } from '../ui/Pill';
+import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { ColumnSheet } from './ColumnSheet';
+import { ImportNotices } from './ImportNotices';
+import type { DraftEditor } from './useDraftEditor';
+
+/** What concerns the whole import: its name, the notices, the 6/8 question and the columns. */
+export function DraftSummary({ editor }: { editor: DraftEditor }): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const getErrorText = useFieldErrorText();
+  const [isColumnSheetVisible, setIsColumnSheetVisible] = useState(false);
+  const { draft, initialDraft, edits, tempoUnit } = editor;
+
+  const includedRows = draft.rows
+    .map((row, index) => ({ ...row, ...getRowValues(row, edits[index]) }))
+    .filter((row) => row.isIncluded);
+  const missingTempoCount = includedRows.filter((row) => row.bpmText === '').length;
+  const tempoUnitQuestion = t('files.preview.tempoUnitQuestion');
+
+  return (
+    <View className="gap-4 px-4 pb-1 pt-2">
+      <TextField
+        testID="import-name"
+        label={t('files.preview.setlistName')}
+        value={editor.name}
+        error={getErrorText(editor.nameError)}
+        returnKeyType="done"
+        onChangeText={editor.setName}
+      />
+      <ImportNotices notices={draft.notices} maxInlineCount={isTablet ? 12 : 5} />
+      {includedRows.some((row) => row.needsTempoUnit) && (
+        <Field label={tempoUnitQuestion} hint={t(`files.preview.tempoUnitHints.${tempoUnit}`)}>
+          <Segments
+            testID="import-tempo-unit"
+            label={tempoUnitQuestion}
+            options={TEMPO_UNITS.map((value) => ({
+              value,
+              label: t(`song.tempoUnit.units.${value}`),
+            }))}
+            value={tempoUnit}
+            onChange={editor.setTempoUnit}
+          />
+        </Field>
+      )}
+      <View className="min-h-touch flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text testID="import-song-count" role="heading" variant="button">
+            {t('common.songCount', { count: includedRows.length })}
+          </Text>
+          {missingTempoCount > 0 && (
+            <Text variant="caption" tone="secondary">
+              {t('files.preview.missingTempoCount', { count: missingTempoCount })}
+            </Text>
+          )}
+        </View>
+        {draft.table && (
+          <Pill
+            testID="import-columns"
+            label={t('files.columns.open')}
+            onPress={() => setIsColumnSheetVisible(true)}
+          />
+        )}
+      </View>
+      {draft.table && initialDraft.table && (
+        <ColumnSheet
+          table={draft.table}
+          initialTable={initialDraft.table}
+          isVisible={isColumnSheetVisible}
+          onAssign={editor.setColumnRole}
+          onClose={() => setIsColumnSheetVisible(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -34,12 +34,10 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
   /** Replaces this screen and Paste a list. Screens below stay mounted, with their edits. */
   function showSetlist(setlistId: string): void {
     navigation.dispatch((state) => {
-      const routes = [
-        ...state.routes.filter(({ name }) => name !== 'ImportPreview' && name !== 'PasteList'),
-        { name: 'SetlistDetail', params: { setlistId } },
-      ];
-      return CommonActions.reset({ routes, index: routes.length - 1 });
+      const routes = state.routes.filter(({ name }) => name !== 'PasteList');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
+    navigation.replace('SetlistDetail', { setlistId });
   }
 
   function finishImport(setlistId: string): void {

@@ -1,16 +1,34 @@
-import type { ReactElement } from 'react';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { PRACTICE_OFF } from '@steady-set/core/rhythm/practice';
+import { useEffect, useState, type ReactElement } from 'react';
 
-import { StagePlayButton } from '../components/stage/StagePlayButton';
-import { Header } from '../components/ui/Header';
+import { LandscapeFocus, PortraitFocus } from '../components/focus/FocusLayouts';
+import { SongCallSheet } from '../components/stage/SongCallSheet';
 import { Screen } from '../components/ui/Screen';
+import { useKeepScreenOn } from '../hooks/useKeepScreenOn';
+import { useLayout } from '../hooks/useLayout';
+import { usePedals } from '../hooks/usePedals';
 import { useStageStore } from '../hooks/useStores';
 
 export function FocusScreen(): ReactElement {
-  const name = useStageStore((state) => state.workingSong.name);
+  const { isLandscape } = useLayout();
+  const isFocused = useIsFocused();
+  const setPractice = useStageStore((state) => state.setPractice);
+  const [isLocked, setIsLocked] = useState(false);
+  const [isCallOpen, setIsCallOpen] = useState(false);
+  const openCallSheet = (): void => setIsCallOpen(true);
+
+  usePedals({ onFindSong: openCallSheet });
+  useKeepScreenOn();
+  useEffect(() => setPractice(PRACTICE_OFF), [setPractice]);
+  // The lock also ignores the system's back gesture and button.
+  usePreventRemove(isLocked && isFocused, () => {});
+
+  const Layout = isLandscape ? LandscapeFocus : PortraitFocus;
   return (
     <Screen testID="focus-screen">
-      <Header title={name} />
-      <StagePlayButton testID="focus-play" />
+      <Layout isLocked={isLocked} onLockChange={setIsLocked} onFindSong={openCallSheet} />
+      <SongCallSheet isVisible={isCallOpen} onClose={() => setIsCallOpen(false)} />
     </Screen>
   );
 }

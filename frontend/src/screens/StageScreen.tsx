@@ -1,48 +1,25 @@
-import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
-import { BeatBar } from '../components/beat/BeatBar';
-import { TapButton } from '../components/controls/TapButton';
-import { StageHeader } from '../components/stage/StageHeader';
-import { StageOptions } from '../components/stage/StageOptions';
-import { StagePlayButton } from '../components/stage/StagePlayButton';
-import { Button } from '../components/ui/Button';
+import { PhoneLandscapeStage, PhonePortraitStage } from '../components/stage/PhoneStage';
+import { SongCallSheet } from '../components/stage/SongCallSheet';
+import { TabletStage } from '../components/stage/TabletStage';
 import { Screen } from '../components/ui/Screen';
-import { Text } from '../components/ui/Text';
-import { Input } from '../components/ui/TextField';
-import { useIntegerInput } from '../hooks/useIntegerInput';
-import { useStageStore } from '../hooks/useStores';
+import { useLayout } from '../hooks/useLayout';
+import { usePedals } from '../hooks/usePedals';
 
+/** Each part subscribes to its own state, so Next and the dial never render the whole screen. */
 export function StageScreen(): ReactElement {
-  const { t } = useTranslation();
-  const stage = useStageStore((state) => state);
-  const inputProps = useIntegerInput({
-    value: stage.workingSong.bpm,
-    range: BPM_RANGE,
-    onChange: (bpm) => stage.changeWorkingSong({ bpm }),
-    commitOn: 'blur',
-  });
+  const { isTablet, isLandscape } = useLayout();
+  const [isCallOpen, setIsCallOpen] = useState(false);
+  const openCallSheet = (): void => setIsCallOpen(true);
+  usePedals({ onFindSong: openCallSheet });
+
+  const PhoneStage = isLandscape ? PhoneLandscapeStage : PhonePortraitStage;
+  const Stage = isTablet ? TabletStage : PhoneStage;
   return (
-    <Screen testID="stage-screen">
-      <View className="gap-2 px-4">
-        <StageHeader />
-        <BeatBar song={stage.workingSong} source="stage" height={96} />
-        <Input {...inputProps} testID="stage-bpm" label={t('stage.tempo')} />
-        <StageOptions />
-        <View className="flex-row items-center gap-4">
-          <TapButton testID="stage-tap" onTap={stage.tapTempo} className="flex-1" />
-          <StagePlayButton testID="stage-play" />
-          <Button
-            testID="stage-next"
-            label={t('stage.next')}
-            disabled={!stage.nextSong}
-            onPress={stage.goToNextSong}
-          />
-        </View>
-        <Text testID="stage-song-name">{stage.loadedSong?.name}</Text>
-      </View>
+    <Screen testID="stage-screen" hasBottomInset={isTablet}>
+      <Stage onFindSong={openCallSheet} />
+      <SongCallSheet isVisible={isCallOpen} onClose={() => setIsCallOpen(false)} />
     </Screen>
   );
 }

@@ -1,42 +1,47 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../ui/IconButton';
 import { Wordmark } from '../ui/Wordmark';
+import { useLeaveStage } from './useLeaveStage';
 
-export function StageHeader(): ReactElement {
+/** `children` replaces the wordmark. */
+export function StageHeader({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const leaveStage = useLeaveStage();
   return (
-    <View className="-mx-2.5 h-12 flex-row items-center">
+    <View className="min-h-12 flex-row items-center px-1.5">
       <IconButton
         testID="open-setlists"
         icon="list-outline"
         label={t('stage.openSetlists')}
-        onPress={() => navigation.navigate('Setlists')}
+        onPress={() => leaveStage('Setlists')}
       />
       <IconButton
         testID="open-pattern"
         icon="grid-outline"
         label={t('stage.openPattern')}
-        onPress={() => navigation.navigate('PatternEditor')}
+        onPress={() => leaveStage('PatternEditor')}
       />
-      <View className="flex-1 items-center">
-        <Wordmark />
-      </View>
+      {children ? (
+        <View className="flex-1 px-2 py-1">{children}</View>
+      ) : (
+        <View className="flex-1 items-center">
+          <Wordmark />
+        </View>
+      )}
       <IconButton
         testID="open-focus"
         icon="expand-outline"
         label={t('stage.openFocus')}
-        onPress={() => navigation.navigate('Focus')}
+        onPress={() => leaveStage('Focus')}
       />
       <IconButton
         testID="open-settings"
         icon="settings-outline"
         label={t('stage.openSettings')}
-        onPress={() => navigation.navigate('Settings')}
+        onPress={() => leaveStage('Settings')}
       />
     </View>
   );

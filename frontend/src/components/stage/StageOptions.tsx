@@ -8,6 +8,7 @@ import { SignatureControl } from '../controls/SignatureControl';
 import { SoundControl } from '../controls/SoundControl';
 import { SubdivisionControl } from '../controls/SubdivisionControl';
 import { VolumeControls } from '../controls/VolumeControls';
+import { OverflowScroll } from './OverflowScroll';
 
 export function StageOptions(): ReactElement {
   // The selection omits the tempo, so turning the dial does not render these controls.
@@ -25,18 +26,20 @@ export function StageOptions(): ReactElement {
   const onChange = useStageStore((state) => state.changeWorkingSong);
   const controlProps = { song, onChange, testIDPrefix: 'stage' };
   return (
-    <View className="gap-2">
-      <SignatureControl {...controlProps} />
-      <SubdivisionControl {...controlProps} />
-      <View className="flex-row gap-1.5">
-        <View className="flex-1">
-          <SoundControl {...controlProps} />
+    <OverflowScroll testID="stage-options">
+      <View className="gap-2">
+        <SignatureControl {...controlProps} />
+        <SubdivisionControl {...controlProps} />
+        <View className="flex-row gap-1.5">
+          <View className="flex-1">
+            <SoundControl {...controlProps} />
+          </View>
+          <View className="flex-1">
+            <DrumBarsControl {...controlProps} />
+          </View>
         </View>
-        <View className="flex-1">
-          <DrumBarsControl {...controlProps} />
-        </View>
+        <VolumeControls {...controlProps} />
       </View>
-      <VolumeControls {...controlProps} />
-    </View>
+    </OverflowScroll>
   );
 }

@@ -3,12 +3,14 @@ import type { Song } from '@steady-set/core/setlist/records';
 import { applySongPatch, type SongContent } from '@steady-set/core/setlist/song';
 import { NO_CALLS, type SongCalls } from '@steady-set/core/stage/songQueue';
 import { createTapRecorder } from '@steady-set/core/stage/tapTempo';
+import { isVampBar } from '@steady-set/core/stage/vamp';
 import { createStore } from 'zustand';
 
 import type { Services } from '../../services/types';
 import type { LibraryStore } from '../library/types';
 import type { PlaybackStore } from '../playback/types';
 import type { StorageStore } from '../storage/types';
+import { appendSong } from './appendSong';
 import { connectLibrary } from './connectLibrary';
 import { connectPlayback } from './connectPlayback';
 import { connectStorage, restoreStage } from './connectStorage';
@@ -109,6 +111,8 @@ export function createStageStore(
         const changes = getTemporaryChanges(get());
         return library.getState().updateSong(loadedSong.setlistId, loadedSong.id, changes);
       },
+      saveAsNewSong: (name, fallbackSetlistName) =>
+        appendSong(library, { ...get().workingSong, name }, fallbackSetlistName),
       nudgeBpm(delta) {
         changeWorkingSong({ bpm: clampBpm(get().workingSong.bpm + delta) });
       },
@@ -128,7 +132,9 @@ export function createStageStore(
         else if (previousSong) stopAndLoadSong(previousSong, { ...NO_CALLS, next: calls.next });
       },
       exitVampOrGoToNextSong() {
-        goToNextSong();
+        const { barStatus, exitVamp } = playback.getState();
+        if (isPlaying() && isVampBar(barStatus, get().workingSong.sections)) exitVamp();
+        else goToNextSong();
       },
       stopOrAdvance() {
         if (isPlaying()) return playback.getState().stop();

@@ -32,6 +32,11 @@ export interface StageState {
   changeWorkingSong: (patch: Partial<SongContent>) => void;
   /** Writes the temporary changes to `loadedSong`. */
   saveToSong: () => EditResult;
+  /**
+   * Appends the working song to the active setlist. With none active, it goes to the setlist named
+   * `fallbackSetlistName`, which is created if needed.
+   */
+  saveAsNewSong: (name: string, fallbackSetlistName: string) => EditResult<string[]>;
   nudgeBpm: (delta: number) => void;
   /** `timestampMs` is the time of the touch or key event. */
   tapTempo: (timestampMs: number) => void;

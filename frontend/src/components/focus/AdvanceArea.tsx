@@ -1,0 +1,42 @@
+import { useRef, type ReactElement } from 'react';
+import { Pressable, type GestureResponderEvent, type ViewProps } from 'react-native';
+
+import { useStageStore } from '../../hooks/useStores';
+
+/** A touch that travels further is a swipe or a scroll. */
+const MAX_TAP_DISTANCE = 16;
+
+interface AdvanceAreaProps extends Pick<ViewProps, 'testID' | 'className' | 'children'> {
+  isLocked: boolean;
+}
+
+/** A tap on it acts as Next. Screen readers and keyboards skip it and use the Next button. */
+export function AdvanceArea({
+  isLocked,
+  className = '',
+  ...props
+}: AdvanceAreaProps): ReactElement {
+  const exitVampOrGoToNextSong = useStageStore((state) => state.exitVampOrGoToNextSong);
+  const startPointRef = useRef({ pageX: 0, pageY: 0 });
+
+  function recordStartPoint({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    startPointRef.current = { pageX, pageY };
+  }
+
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    const { pageX, pageY } = startPointRef.current;
+    const distance = Math.hypot(nativeEvent.pageX - pageX, nativeEvent.pageY - pageY);
+    if (!isLocked && distance <= MAX_TAP_DISTANCE) exitVampOrGoToNextSong();
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPressIn={recordStartPoint}
+      onPress={handlePress}
+      className={`select-none outline-none ${className}`}
+      {...props}
+    />
+  );
+}

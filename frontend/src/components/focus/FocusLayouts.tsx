@@ -1,0 +1,90 @@
+import { clampToRange } from '@steady-set/core/clamp';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLayout } from '../../hooks/useLayout';
+import { StageBeatBar } from '../stage/StageBeatBar';
+import { StatusRow } from '../stage/StatusRow';
+import { useSafeSize } from '../stage/useSafeSize';
+import { AdvanceArea } from './AdvanceArea';
+import { FocusHeader } from './FocusHeader';
+import { NextSong, SongName, SongNotes, SongTempo } from './FocusSong';
+import { FocusTransport } from './FocusTransport';
+
+const GUTTERS_WIDTH = 32;
+
+type FocusLayoutProps = Omit<ComponentProps<typeof FocusHeader>, 'children'>;
+
+function FocusStatus({ scale, isLocked }: { scale: number; isLocked: boolean }): ReactElement {
+  const fontSize = Math.round(clampToRange(18 * scale, { min: 16, max: 30 }));
+  return (
+    <View className="z-10 px-4 py-1">
+      <StatusRow testIDPrefix="focus" fontSize={fontSize} isLocked={isLocked} />
+    </View>
+  );
+}
+
+export function PortraitFocus(props: FocusLayoutProps): ReactElement {
+  const { isLocked } = props;
+  const { width, height } = useSafeSize();
+  const scale = Math.min(width / 390, height / 700);
+  const nameBox = { width: width - GUTTERS_WIDTH, height: height * 0.2 };
+  return (
+    <>
+      <FocusHeader {...props} />
+      <AdvanceArea isLocked={isLocked} className="px-4">
+        <StageBeatBar height={Math.round(height * 0.12)} />
+      </AdvanceArea>
+      <FocusStatus scale={scale} isLocked={isLocked} />
+      <AdvanceArea testID="focus-song" isLocked={isLocked} className="px-4">
+        <SongName scale={scale} box={nameBox} />
+        <SongTempo scale={scale} />
+      </AdvanceArea>
+      <SongNotes scale={scale} isLocked={isLocked} />
+      <AdvanceArea isLocked={isLocked} className="px-4">
+        <NextSong scale={scale} />
+      </AdvanceArea>
+      <FocusTransport isLocked={isLocked} />
+    </>
+  );
+}
+
+/** The song on the left; notes, next song and transport on the right. */
+export function LandscapeFocus(props: FocusLayoutProps): ReactElement {
+  const { isLocked } = props;
+  const { isTablet } = useLayout();
+  const { width, height } = useSafeSize();
+  const scale = Math.min(width / 760, height / 400);
+  const nameBox = { width: width / 2 - GUTTERS_WIDTH, height: height * 0.3 };
+  const beatBar = (
+    <AdvanceArea isLocked={isLocked} className={isTablet ? 'px-4' : ''}>
+      <StageBeatBar height={Math.round(height * 0.18)} />
+    </AdvanceArea>
+  );
+  return (
+    <>
+      <FocusHeader {...props}>{!isTablet && beatBar}</FocusHeader>
+      {isTablet && beatBar}
+      <View className="flex-1 flex-row">
+        <View className="w-1/2 pb-2">
+          <AdvanceArea
+            testID="focus-song"
+            isLocked={isLocked}
+            className="flex-1 justify-center px-4"
+          >
+            <SongName scale={scale} box={nameBox} />
+            <SongTempo scale={scale} />
+          </AdvanceArea>
+          <FocusStatus scale={scale} isLocked={isLocked} />
+        </View>
+        <View className="w-1/2" style={{ paddingTop: 12 * scale }}>
+          <SongNotes scale={scale} isLocked={isLocked} />
+          <AdvanceArea isLocked={isLocked} className="px-4">
+            <NextSong scale={scale} />
+          </AdvanceArea>
+          <FocusTransport isLocked={isLocked} />
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FONT_SIZES } from '../../constants/tokens';
+import { usePlaybackStore } from '../../hooks/useStores';
+import { StorageNotice } from '../storage/StorageNotice';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { OptionBadges } from './OptionBadges';
+import { SectionLine } from './SectionLine';
+import { ToolButton } from './ToolButton';
+
+interface StatusRowProps {
+  testIDPrefix: 'stage' | 'focus';
+  /** The size of the section line. The row is three times as high. */
+  fontSize?: number;
+  isLocked?: boolean;
+}
+
+/** Mute, restart and the state of playback. Its height is fixed, so no notice moves a control. */
+export function StatusRow({
+  testIDPrefix,
+  fontSize = FONT_SIZES.body,
+  isLocked = false,
+}: StatusRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isPlaying = usePlaybackStore((state) => state.source === 'stage');
+  const section = usePlaybackStore((state) => (isPlaying ? state.barStatus?.section : null));
+  const isMuted = usePlaybackStore((state) => state.isMuted);
+  const stopReason = usePlaybackStore((state) => state.stopReason);
+  const toggleMute = usePlaybackStore((state) => state.toggleMute);
+  const restartBar = usePlaybackStore((state) => state.restartBar);
+  const clearStopReason = usePlaybackStore((state) => state.clearStopReason);
+  const style = { height: fontSize * 3 };
+
+  if (stopReason) {
+    return (
+      <View className="z-10 justify-center" style={style}>
+        <Notice
+          testID={`${testIDPrefix}-stop-notice`}
+          status={stopReason === 'audioUnavailable' ? 'danger' : 'warning'}
+          message={t(`stage.stopReasons.${stopReason}`)}
+        >
+          <IconButton
+            testID={`${testIDPrefix}-stop-notice-close`}
+            icon="close"
+            size={20}
+            color="secondary"
+            label={t('common.close')}
+            disabled={isLocked}
+            onPress={clearStopReason}
+            className="-mx-3"
+          />
+        </Notice>
+      </View>
+    );
+  }
+
+  return (
+    <View className="z-10 flex-row items-center gap-1" style={style}>
+      <ToolButton
+        testID={`${testIDPrefix}-mute`}
+        role="switch"
+        aria-label={t('stage.mute')}
+        aria-checked={isMuted}
+        icon={isMuted ? 'volume-mute' : 'volume-high-outline'}
+        caption={isMuted ? t('stage.muted') : t('stage.mute')}
+        isActive={isMuted}
+        disabled={isLocked}
+        onActivate={toggleMute}
+      />
+      <View className="flex-1">
+        {section ? (
+          <SectionLine
+            testID={`${testIDPrefix}-section`}
+            section={section}
+            fontSize={fontSize}
+            isLocked={isLocked}
+          />
+        ) : (
+          <OptionBadges testID={`${testIDPrefix}-badges`} />
+        )}
+      </View>
+      <ToolButton
+        testID={`${testIDPrefix}-restart`}
+        aria-label={t('stage.restartLabel')}
+        icon="refresh-outline"
+        caption={t('stage.restart')}
+        activatesOnTouchDown
+        disabled={isLocked || !isPlaying}
+        onActivate={restartBar}
+      />
+      {!isPlaying && !isLocked && <StorageNotice isCompact className="absolute inset-x-0" />}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useLayout } from '../../hooks/useLayout';
+import { useStageStore } from '../../hooks/useStores';
+import { PatternGrid } from '../pattern/PatternGrid';
+import { CurrentSong } from './CurrentSong';
+import { OverflowScroll } from './OverflowScroll';
+import { PositionBadge } from './PositionBadge';
+import { SaveToSongButton } from './SaveToSongButton';
+import { SetlistPanel } from './SetlistPanel';
+import { StageBeatBar } from './StageBeatBar';
+import { StageHeader } from './StageHeader';
+import { getTabletMetrics } from './stageMetrics';
+import { StageOptions } from './StageOptions';
+import { StageTransport } from './StageTransport';
+import { TempoPanel } from './TempoPanel';
+import { useSafeSize } from './useSafeSize';
+
+function WorkingPatternGrid(): ReactElement {
+  const song = useStageStore((state) => state.workingSong);
+  const changeWorkingSong = useStageStore((state) => state.changeWorkingSong);
+  return (
+    <OverflowScroll testID="stage-pattern">
+      <PatternGrid
+        song={song}
+        source="stage"
+        onChange={(pattern) => changeWorkingSong({ pattern })}
+      />
+    </OverflowScroll>
+  );
+}
+
+function SongHeading(): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 pb-3">
+      <CurrentSong />
+      <SaveToSongButton />
+    </View>
+  );
+}
+
+function SidePanel({ width }: { width: number }): ReactElement {
+  const selectSong = useStageStore((state) => state.selectSong);
+  return (
+    <View className="mb-3 border-r border-hairline" style={{ width }}>
+      <SetlistPanel onSelectSong={selectSong} badge={<PositionBadge testID="stage-position" />} />
+    </View>
+  );
+}
+
+export function TabletStage({ onFindSong }: { onFindSong: () => void }): ReactElement {
+  const { isLandscape } = useLayout();
+  const { beatBarHeight, dialSize, panelWidth } = getTabletMetrics(useSafeSize());
+  const tempoPanel = <TempoPanel dialSize={dialSize} onFindSong={onFindSong} />;
+  return (
+    <>
+      <StageHeader />
+      <View className="px-4 pb-3">
+        <StageBeatBar height={beatBarHeight} />
+      </View>
+      <View className="flex-1 flex-row">
+        <SidePanel width={panelWidth} />
+        {isLandscape ? (
+          <View className="flex-1 justify-between gap-2 px-4">
+            <View className="flex-row gap-6">
+              <View className="flex-1">{tempoPanel}</View>
+              <View className="flex-1 justify-between pt-1">
+                <SongHeading />
+                <StageOptions />
+              </View>
+            </View>
+            <WorkingPatternGrid />
+            <StageTransport />
+          </View>
+        ) : (
+          <View className="flex-1 px-4 pt-1">
+            <SongHeading />
+            <View className="grow pb-4">{tempoPanel}</View>
+            <StageOptions />
+          </View>
+        )}
+      </View>
+      {!isLandscape && (
+        <View className="max-h-[40%] gap-4 px-4 pt-1">
+          <WorkingPatternGrid />
+          <StageTransport />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
+import { createDialTracker } from '@steady-set/core/stage/dial';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import { useDevice, useStageStore } from '../../hooks/useStores';
+import { useTempoText } from '../../hooks/useTempoText';
+import { DialFace } from './DialFace';
+import { TempoField } from './TempoField';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface TurnGestureOptions {
+  radius: number;
+  onTurn: (detentCount: number) => void;
+  onPressedChange: (isPressed: boolean) => void;
+}
+
+function createTurnGesture({ radius, onTurn, onPressedChange }: TurnGestureOptions): PanGesture {
+  let trackPointer = createDialTracker();
+  return Gesture.Pan()
+    .withTestId('stage-dial')
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin(({ x, y }) => {
+      trackPointer = createDialTracker();
+      trackPointer(x - radius, y - radius);
+      onPressedChange(true);
+    })
+    .onUpdate(({ x, y }) => {
+      const detentCount = trackPointer(x - radius, y - radius);
+      if (detentCount !== 0) onTurn(detentCount);
+    })
+    .onFinalize(() => onPressedChange(false));
+}
+
+export function TempoDial({ size }: { size: number }): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const song = useStageStore((state) => state.workingSong);
+  const nudgeBpm = useStageStore((state) => state.nudgeBpm);
+  const tempoText = useTempoText()(song);
+  const [isPressed, setIsPressed] = useState(false);
+
+  const turnGesture = useMemo(
+    () =>
+      createTurnGesture({
+        radius: size / 2,
+        onPressedChange: setIsPressed,
+        onTurn(detentCount) {
+          nudgeBpm(detentCount);
+          haptics.trigger('detent');
+        },
+      }),
+    [size, nudgeBpm, haptics],
+  );
+
+  return (
+    <View style={{ width: size, height: size }}>
+      <GestureDetector gesture={turnGesture}>
+        <View
+          testID="stage-dial"
+          accessible
+          role="slider"
+          aria-label={t('stage.tempoDial')}
+          aria-valuemin={BPM_RANGE.min}
+          aria-valuemax={BPM_RANGE.max}
+          aria-valuenow={song.bpm}
+          aria-valuetext={tempoText.accessibilityLabel}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nudgeBpm(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+        >
+          <DialFace size={size} bpm={song.bpm} isPressed={isPressed} />
+        </View>
+      </GestureDetector>
+      <TempoField dialSize={size} />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { COLORS, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { useIntegerInput } from '../../hooks/useIntegerInput';
+import { useStageStore } from '../../hooks/useStores';
+import { useTempoText } from '../../hooks/useTempoText';
+import { Text } from '../ui/Text';
+import { useSoundingTempo } from './useSoundingTempo';
+
+// Proportions of the dial's diameter. The field leaves a ring around it that turns the dial.
+const FIELD_WIDTH = 0.68;
+const FIELD_HEIGHT = 0.38;
+const FIELD_TOP = 0.28;
+const FONT_SIZE = 0.31;
+
+/** The number in the dial. It is read-only while a section or the speed trainer sets the tempo. */
+export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
+  const { t } = useTranslation();
+  const tempo = useSoundingTempo();
+  const { unit } = useTempoText()(tempo);
+  const changeWorkingSong = useStageStore((state) => state.changeWorkingSong);
+  const inputProps = useIntegerInput({
+    value: tempo.bpm,
+    range: BPM_RANGE,
+    onChange: (bpm) => changeWorkingSong({ bpm }),
+    commitOn: 'blur',
+  });
+  const songTempoColor = tempo.tempoNotSet ? COLORS.secondary : COLORS.primary;
+
+  return (
+    <>
+      <TextInput
+        {...inputProps}
+        testID="stage-bpm"
+        aria-label={`${t('stage.tempo')}, ${unit}`}
+        readOnly={tempo.isOverridden}
+        allowFontScaling={false}
+        disableFullscreenUI
+        keyboardAppearance="dark"
+        selectionColor={COLORS.accent}
+        className="absolute self-center rounded-input p-0 font-display"
+        style={{
+          top: dialSize * FIELD_TOP,
+          width: dialSize * FIELD_WIDTH,
+          height: dialSize * FIELD_HEIGHT,
+          fontSize: dialSize * FONT_SIZE,
+          fontVariant: ['tabular-nums'],
+          textAlign: 'center',
+          includeFontPadding: false,
+          color: tempo.isOverridden ? COLORS.accent : songTempoColor,
+        }}
+      />
+      <View
+        aria-hidden
+        className="absolute self-center"
+        style={{ top: dialSize * (FIELD_TOP + FIELD_HEIGHT), pointerEvents: 'none' }}
+      >
+        <Text
+          testID="stage-tempo-unit"
+          variant="label"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="tracking-[1px]"
+        >
+          {unit}
+        </Text>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+interface TransportButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  leadingIcon?: IconName;
+  trailingIcon?: IconName;
+  isHighlighted?: boolean;
+}
+
+/** A neighbour of the play button. */
+export function TransportButton({
+  label,
+  leadingIcon,
+  trailingIcon,
+  isHighlighted = false,
+  ...props
+}: TransportButtonProps): ReactElement {
+  const tone = isHighlighted ? 'screen' : 'primary';
+  return (
+    <Touchable
+      aria-label={label}
+      className={`h-transport flex-row items-center justify-center gap-1.5 rounded-button px-1 ${isHighlighted ? 'bg-accent' : 'bg-raised'}`}
+      {...props}
+    >
+      {leadingIcon && <Icon name={leadingIcon} size={18} color={tone} />}
+      <Text
+        variant="row"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="shrink uppercase tracking-[0.5px]"
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={tone} />}
+    </Touchable>
+  );
+}

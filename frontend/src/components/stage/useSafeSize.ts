@@ -1,0 +1,11 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../hooks/useLayout';
+import type { Size } from './stageMetrics';
+
+/** The size of the window inside the safe area. It is known before the first layout pass. */
+export function useSafeSize(): Size {
+  const { width, height } = useLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return { width: width - left - right, height: height - top - bottom };
+}

@@ -1,23 +1,41 @@
-import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '../ui/Icon';
 
-/** Starts a drag on touch-down. Screen readers use the row's move actions instead. */
-export function DragHandle(): ReactElement {
+// Below the scroll view's own threshold, so the handle wins even while JavaScript is busy.
+const ACTIVATION_DISTANCE = 2;
+
+/** Starts a drag, which `listGesture` then follows. Screen readers use the row's move actions. */
+export const DragHandle = memo(function DragHandle({
+  listGesture,
+}: {
+  listGesture: PanGesture;
+}): ReactElement {
   const startDrag = useReorderableDrag();
-  // A mouse sends no touch events, and phones send no pointer events.
-  const startProps =
-    Platform.OS === 'web' ? { onPointerDown: startDrag } : { onTouchStart: startDrag };
-  return (
-    <View
-      {...startProps}
-      testID="song-drag-handle"
-      aria-hidden
-      className="w-12 select-none items-center justify-center web:cursor-grab web:touch-none"
-    >
-      <Icon name="menu-outline" color="secondary" />
-    </View>
+  const [isPressed, setIsPressed] = useState(false);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(ACTIVATION_DISTANCE)
+        .simultaneousWithExternalGesture(listGesture)
+        .runOnJS(true)
+        .onBegin(() => setIsPressed(true))
+        .onStart(startDrag)
+        .onFinalize(() => setIsPressed(false)),
+    [listGesture, startDrag],
   );
-}
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="song-drag-handle"
+        aria-hidden
+        className="w-12 items-center justify-center web:cursor-grab"
+      >
+        <Icon name="menu-outline" color={isPressed ? 'accent' : 'secondary'} />
+      </View>
+    </GestureDetector>
+  );
+});

@@ -3,7 +3,6 @@ import type { Setlist, Song } from '@steady-set/core/setlist/records';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ListRenderItemInfo } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { useRowDraftStore, useStores } from '../../hooks/useStores';
@@ -13,9 +12,12 @@ import { getRowExtent } from './rowLayout';
 import { SongListFooter } from './SongListFooter';
 import { SongRow } from './SongRow';
 import { useSongRowHeight } from './SongSummary';
+import { useDragProps } from './useDragProps';
 import { useSongListScroll } from './useSongListScroll';
 
-const DRAG_ACTIVATION_DISTANCE = 8;
+const INITIAL_ROW_COUNT = 14;
+// A dragged row changes its own fill instead.
+const NO_CELL_ANIMATIONS = { opacity: 1, transform: [] };
 
 interface SongListProps {
   setlist: Setlist;
@@ -49,11 +51,8 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
   const rowHeight = useSongRowHeight();
   const [expandedHeight, setExpandedHeight] = useState(rowHeight);
   const metrics = { rowHeight, expandedIndex, expandedHeight };
-  const { listRef, listProps, setFieldOffset } = useSongListScroll(songs, metrics);
-  // Vertical only, so that the swipe back still reaches the navigator.
-  const [panGesture] = useState(() =>
-    Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
-  );
+  const { listRef, listProps, viewportHeight, setFieldOffset } = useSongListScroll(songs, metrics);
+  const { resetWindowSize, ...dragProps } = useDragProps(Math.max(1, viewportHeight / rowHeight));
 
   function getRowKey(song: Song, index: number): string {
     // The list finds drop positions through onLayout, which a browser sends for a resized row but
@@ -62,6 +61,7 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
   }
 
   function moveSong({ from, to }: ReorderableListReorderEvent): void {
+    resetWindowSize();
     const song = songs[from];
     if (song) library.getState().moveSong(setlist.id, song.id, to);
   }
@@ -81,6 +81,7 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
         index={index}
         isLast={index === songs.length - 1}
         height={rowHeight}
+        listGesture={dragProps.panGesture}
         onSelect={onSelectSong}
       />
     );
@@ -89,6 +90,7 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
   return (
     <ReorderableList
       {...listProps}
+      {...dragProps}
       ref={listRef}
       testID="song-list"
       data={songs}
@@ -96,9 +98,9 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
       keyExtractor={getRowKey}
       getItemLayout={(_, index) => ({ index, ...getRowExtent(metrics, index) })}
       onReorder={moveSong}
-      panGesture={panGesture}
-      initialNumToRender={14}
-      windowSize={3}
+      cellAnimations={NO_CELL_ANIMATIONS}
+      shouldUpdateActiveItem
+      initialNumToRender={INITIAL_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       ListEmptyComponent={

@@ -3,6 +3,8 @@ import { getNotesPreview } from '@steady-set/core/setlist/search';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { useIsActive } from 'react-native-reorderable-list';
 
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { IconButton } from '../ui/IconButton';
@@ -16,6 +18,7 @@ interface SongRowProps {
   index: number;
   isLast: boolean;
   height: number;
+  listGesture: PanGesture;
   onSelect: (song: Song) => void;
 }
 
@@ -24,17 +27,22 @@ export const SongRow = memo(function SongRow({
   index,
   isLast,
   height,
+  listGesture,
   onSelect,
 }: SongRowProps): ReactElement {
   const { t } = useTranslation();
   const { openDraft, closeDraft } = useStores().rowDraft.getState();
   const isActive = useLibraryStore((state) => state.activeSongId === song.id);
+  const isDragged = useIsActive();
   const moveActions = useMoveActions(song, index, isLast).filter((action) => !action.disabled);
   const notesPreview = getNotesPreview(song.notes);
   const label = useSongLabel(song, notesPreview);
 
   return (
-    <View className="flex-row pl-4 pr-1" style={{ height }}>
+    <View
+      className={`flex-row rounded-button pl-4 pr-1 ${isDragged ? 'bg-raised' : ''}`}
+      style={{ height }}
+    >
       <Touchable
         testID="song-row"
         aria-label={label}
@@ -65,7 +73,7 @@ export const SongRow = memo(function SongRow({
         aria-expanded={false}
         onPress={() => openDraft(song)}
       />
-      <DragHandle />
+      <DragHandle listGesture={listGesture} />
     </View>
   );
 });

@@ -12,6 +12,7 @@ import { getRevealOffset, getRowExtent, type Extent, type RowMetrics } from './r
 interface SongListScroll {
   listRef: RefObject<FlatList<Song> | null>;
   listProps: Partial<ReorderableListProps<Song>>;
+  viewportHeight: number;
   /** `fieldOffset` is the focused field's distance from the top of the expanded row. */
   setFieldOffset: (fieldOffset: number) => void;
 }
@@ -83,11 +84,14 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
 
   return {
     listRef,
+    viewportHeight,
     setFieldOffset,
     listProps: {
-      // The padding lets the last row's last field scroll clear of the keyboard.
       contentContainerStyle: {
         flexGrow: 1,
+        // In a browser, a row dragged past the end would otherwise extend the content.
+        overflow: 'hidden',
+        // Lets the last row's last field scroll clear of the keyboard.
         paddingBottom: isEditing && isKeyboardVisible ? viewportHeight : 0,
       },
       onScroll: useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y)),

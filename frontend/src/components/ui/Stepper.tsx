@@ -44,8 +44,8 @@ export function Stepper({
         testID={testID}
         label={label}
         isOnCard={isOnCard}
-        className="w-16 grow"
-        style={{ textAlign: 'center' }}
+        className="w-12 grow"
+        style={{ textAlign: 'center', paddingLeft: 0, paddingRight: 0 }}
       />
       <IconButton
         icon="add"

@@ -111,6 +111,10 @@ export function createMemoryBackend({
       return signIn(validRequest.email);
     },
 
+    async checkToken(token) {
+      authenticateUser(token);
+    },
+
     async sync(token, request) {
       await applyFailure();
       assertRecordCount(request);

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { consumeCallerQuota, consumeCode, sendCode } from './accounts/codes';
 import { deleteAccount } from './accounts/deletion';
-import { createSession, deleteSession } from './accounts/sessions';
+import { authenticateUser, createSession, deleteSession } from './accounts/sessions';
 import { deleteExpiredData } from './db/cleanup';
 import type { Database } from './db/schema';
 import { syncRecords } from './sync/records';
@@ -33,6 +33,10 @@ export function createPostgresBackend({
       const now = clock.now();
       await consumeCode({ database, authSecret, now }, request);
       return createSession(database, authSecret, request.email, now);
+    },
+
+    async checkToken(token) {
+      await authenticateUser(database, token, clock.now());
     },
 
     async checkHealth() {

@@ -100,6 +100,16 @@ describe('limits', () => {
     expect(response.json().message).toBe('The limit is 2097152 bytes per request body');
   });
 
+  test('a large body with an unknown token answers 401 without being parsed', async () => {
+    const { server } = await createTestServer();
+    const headers = { authorization: 'Bearer unknown', 'content-type': 'application/json' };
+    const payload = '{'.repeat(100_000);
+
+    const response = await server.inject({ method: 'POST', url: '/sync', headers, payload });
+
+    expect(response.statusCode).toBe(401);
+  });
+
   test('too many requests answer 429 and name the limit', async () => {
     const { server } = await createTestServer({ requestsPerMinute: 2 });
     await server.inject('/health');

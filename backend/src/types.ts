@@ -14,6 +14,8 @@ export interface Mailer {
 /** What the routes serve. Its methods take requests that have passed the schemas in core. */
 export interface ServerBackend extends Omit<Backend, 'requestCode'> {
   requestCode(request: CodeRequest, callerAddress: string): Promise<void>;
+  /** Rejects with `unauthorized` unless `token` is valid. */
+  checkToken(token: string): Promise<void>;
   checkHealth(): Promise<void>;
   /** Deletes expired codes and sessions, and erases the content of old tombstones. */
   deleteExpiredData(): Promise<void>;

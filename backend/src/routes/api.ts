@@ -5,16 +5,23 @@ import { syncRequestSchema } from '@steady-set/core/sync/protocol';
 import { codeRequestSchema, verifyRequestSchema } from '@steady-set/core/sync/signIn';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { assertRecordCount } from '../sync/requestSize';
 import type { ServerBackend } from '../types';
 
 export const HEALTH_PATH = '/health';
+const MAX_SMALL_BODY_BYTES = 16 * 1024;
 
 function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new BackendError('unauthorized', 'A bearer token is required');
   return token;
+}
+
+/** False for a chunked body, whose length is unknown. */
+function hasSmallBody(request: FastifyRequest): boolean {
+  return Number(request.headers['content-length'] ?? Infinity) <= MAX_SMALL_BODY_BYTES;
 }
 
 export function registerRoutes(server: FastifyInstance, backend: ServerBackend): void {
@@ -44,9 +51,21 @@ export function registerRoutes(server: FastifyInstance, backend: ServerBackend):
     {
       schema: { body: syncRequestSchema },
       bodyLimit: MAX_BODY_BYTES,
-      // Refuses a request without a token before its body is read.
-      onRequest: async (request) => void getBearerToken(request),
-      preValidation: async (request) => assertRecordCount(request.body),
+      async onRequest(request) {
+        const token = getBearerToken(request);
+        // Only a signed-in user can make the server read and parse a large body.
+        if (!hasSmallBody(request)) await backend.checkToken(token);
+      },
+      async preValidation(request) {
+        assertRecordCount(request.body);
+        // Listing every issue of a large body can take seconds; z.validate stops at the first.
+        if (!hasSmallBody(request) && !z.validate(syncRequestSchema, request.body)) {
+          throw new BackendError(
+            'invalidRequest',
+            'body: a field is missing or has the wrong type',
+          );
+        }
+      },
     },
     (request) => backend.sync(getBearerToken(request), request.body),
   );

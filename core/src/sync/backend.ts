@@ -45,6 +45,10 @@ export class BackendError extends Error {
   }
 }
 
+export function getErrorCode(error: unknown): BackendErrorCode {
+  return error instanceof BackendError ? error.code : 'serverError';
+}
+
 /** Every method rejects with a `BackendError`. */
 export interface Backend {
   requestCode(request: CodeRequest): Promise<void>;

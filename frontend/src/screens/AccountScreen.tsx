@@ -23,7 +23,11 @@ export function AccountScreen(): ReactElement {
           {account && !needsSignIn ? (
             <AccountDetails email={account.email} lastSyncAt={account.lastSyncAt} />
           ) : (
-            <SignInForm initialEmail={account?.email ?? ''} isSessionExpired={needsSignIn} />
+            <SignInForm
+              key={account?.email}
+              initialEmail={account?.email ?? ''}
+              isSessionExpired={needsSignIn}
+            />
           )}
         </AccountLayout>
       ) : (

@@ -1,5 +1,5 @@
 import type { Timestamp } from '@steady-set/core/setlist/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,9 +7,10 @@ import { useAccountStore, useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { DeleteAccountButton } from './DeleteAccountButton';
-import { ErrorNotice, getErrorCode, type AccountErrorCode } from './ErrorNotice';
+import { ErrorNotice } from './ErrorNotice';
 
 const SYNC_TIME_FORMAT: Intl.DateTimeFormatOptions = {
   year: 'numeric',
@@ -30,15 +31,7 @@ export function AccountDetails({ email, lastSyncAt }: AccountDetailsProps): Reac
   const stores = useStores();
   const isSyncing = useAccountStore((state) => state.isSyncing);
   const syncError = useAccountStore((state) => state.syncError);
-  const [signOutError, setSignOutError] = useState<AccountErrorCode | null>(null);
-
-  async function signOut(): Promise<void> {
-    try {
-      await stores.account.getState().signOut();
-    } catch (error) {
-      setSignOutError(getErrorCode(error));
-    }
-  }
+  const foreignSetlistCount = useAccountStore((state) => state.foreignSetlistCount);
 
   return (
     <>
@@ -65,13 +58,18 @@ export function AccountDetails({ email, lastSyncAt }: AccountDetailsProps): Reac
         onPress={() => stores.account.getState().syncNow()}
       />
       {syncError && <ErrorNotice code={syncError} />}
+      {foreignSetlistCount > 0 && (
+        <Notice
+          status="warning"
+          message={t('account.foreignSetlists', { count: foreignSetlistCount })}
+        />
+      )}
       <View className="gap-3 pt-4">
-        {signOutError && <ErrorNotice code={signOutError} />}
         <Button
           testID="account-sign-out"
           variant="secondary"
           label={t('account.signOut')}
-          onPress={signOut}
+          onPress={() => stores.account.getState().signOut()}
         />
         <DeleteAccountButton />
         <Text variant="caption" tone="secondary" className="text-center">

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getErrorCode, type BackendErrorCode } from '@steady-set/core/sync/backend';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, extractCode } from '@steady-set/core/sync/signIn';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -11,7 +12,6 @@ import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
-import { getErrorCode, type AccountErrorCode } from './ErrorNotice';
 
 const formSchema = z.object({ code: z.string().length(CODE_LENGTH) });
 
@@ -25,7 +25,7 @@ const CODE_STYLE: TextStyle = {
 interface CodeFormProps {
   email: string;
   /** Reports failures other than a wrong code, which is shown under the field. */
-  onErrorChange: (code: AccountErrorCode | null) => void;
+  onErrorChange: (code: BackendErrorCode | null) => void;
 }
 
 export function CodeForm({ email, onErrorChange }: CodeFormProps): ReactElement {

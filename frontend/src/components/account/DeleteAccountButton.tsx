@@ -1,3 +1,4 @@
+import { getErrorCode, type BackendErrorCode } from '@steady-set/core/sync/backend';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { useShowToast } from '../ui/Toast';
-import { ErrorNotice, getErrorCode, type AccountErrorCode } from './ErrorNotice';
+import { ErrorNotice } from './ErrorNotice';
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function DeleteAccountButton(): ReactElement {
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const [errorCode, setErrorCode] = useState<AccountErrorCode | null>(null);
+  const [errorCode, setErrorCode] = useState<BackendErrorCode | null>(null);
 
   function openDialog(): void {
     setErrorCode(null);

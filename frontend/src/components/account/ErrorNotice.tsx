@@ -1,11 +1,8 @@
-import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
+import type { BackendErrorCode } from '@steady-set/core/sync/backend';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../ui/Notice';
-
-/** `deviceError` is a failure of the keychain or of local storage. */
-export type AccountErrorCode = BackendErrorCode | 'deviceError';
 
 const MESSAGE_KEYS = {
   noConnection: 'account.errors.noConnection',
@@ -21,14 +18,9 @@ const MESSAGE_KEYS = {
   notFound: 'account.errors.serverError',
   serverError: 'account.errors.serverError',
   unavailable: 'account.errors.serverError',
-  deviceError: 'account.errors.deviceError',
-} as const satisfies Record<AccountErrorCode, string>;
+} as const satisfies Record<BackendErrorCode, string>;
 
-export function getErrorCode(error: unknown): AccountErrorCode {
-  return error instanceof BackendError ? error.code : 'deviceError';
-}
-
-export function ErrorNotice({ code }: { code: AccountErrorCode }): ReactElement {
+export function ErrorNotice({ code }: { code: BackendErrorCode }): ReactElement {
   const { t } = useTranslation();
   return <Notice testID="account-error" status="warning" message={t(MESSAGE_KEYS[code])} />;
 }

@@ -1,4 +1,4 @@
-import { BackendError } from '@steady-set/core/sync/backend';
+import { BackendError, getErrorCode, type BackendErrorCode } from '@steady-set/core/sync/backend';
 import { RESEND_INTERVAL_SECONDS } from '@steady-set/core/sync/signIn';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
-import { ErrorNotice, getErrorCode, type AccountErrorCode } from './ErrorNotice';
+import { ErrorNotice } from './ErrorNotice';
 import { useCountdown } from './useCountdown';
 
 interface SignInFormProps {
@@ -22,7 +22,7 @@ export function SignInForm({ initialEmail, isSessionExpired }: SignInFormProps):
   const [email, setEmail] = useState(initialEmail);
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [isSending, setIsSending] = useState(false);
-  const [errorCode, setErrorCode] = useState<AccountErrorCode | null>(
+  const [errorCode, setErrorCode] = useState<BackendErrorCode | null>(
     isSessionExpired ? 'unauthorized' : null,
   );
   const { remainingSeconds, startCountdown } = useCountdown();
@@ -81,6 +81,14 @@ export function SignInForm({ initialEmail, isSessionExpired }: SignInFormProps):
         </>
       ) : (
         <EmailForm initialEmail={email} isSending={isSending} onSubmit={sendCode} />
+      )}
+      {isSessionExpired && (
+        <Button
+          testID="account-sign-out"
+          variant="link"
+          label={t('account.signOut')}
+          onPress={() => stores.account.getState().signOut()}
+        />
       )}
     </>
   );

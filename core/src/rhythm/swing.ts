@@ -11,11 +11,15 @@ export interface Swing {
 const PAIR_STEPS = { eighth: 4, sixteenth: 2 } as const;
 
 /** Swing never moves a counted beat, so in x/8 it always applies to sixteenths. */
-export function getSwing({ signature, swing, swingUnit }: SongContent): Swing {
-  return {
-    pairSteps: Math.min(PAIR_STEPS[swingUnit], METERS[signature].stepsPerBeat),
-    ratio: swing / 100,
-  };
+export function getSwingUnit({
+  signature,
+  swingUnit,
+}: Pick<SongContent, 'signature' | 'swingUnit'>): SongContent['swingUnit'] {
+  return METERS[signature].denominator === 8 ? 'sixteenth' : swingUnit;
+}
+
+export function getSwing(song: SongContent): Swing {
+  return { pairSteps: PAIR_STEPS[getSwingUnit(song)], ratio: song.swing / 100 };
 }
 
 /** Moves the point `fromRatio` of each pair to `toRatio`, and scales both sides linearly. */

@@ -1,5 +1,6 @@
 // A loop is one bar of one layer, repeated without end in both directions. Its hits are numbered
 // across repetitions: hit 0 is the first hit of bar 0, and hit -1 is the last hit of the bar before.
+import { softenDenseHits } from './headroom';
 import { mixClips, type Clip, type Samples } from './mix';
 import type { SoundBank } from './soundBank';
 import type { Hit } from './types';
@@ -20,7 +21,7 @@ export function createLoop(hits: readonly Hit[], barSeconds: number, bank: Sound
   return {
     frameCount,
     playbackRate: frameCount / exactFrameCount,
-    clips: hits.map(({ phase, sound }) => ({
+    clips: softenDenseHits(hits, barSeconds).map(({ phase, sound }) => ({
       startFrame: Math.round(phase * frameCount),
       samples: bank.getSamples(sound),
     })),
@@ -44,13 +45,10 @@ function getPrecedingClips(loop: Loop, firstHitIndex: number, hitIndex: number):
   return getClips(loop, Math.max(firstHitIndex, hitIndex - loop.clips.length), hitIndex);
 }
 
-/** Returns how long the hits from `firstHitIndex` to before `hitIndex` sound after its start. */
-export function countTailFrames(loop: Loop, firstHitIndex: number, hitIndex: number): number {
-  const { startFrame } = getClip(loop, hitIndex);
-  const tailLengths = getPrecedingClips(loop, firstHitIndex, hitIndex).map(
-    (clip) => clip.startFrame + clip.samples.length - startFrame,
-  );
-  return Math.max(0, ...tailLengths);
+/** Returns the frame by which the hits in a range have rung out; `-Infinity` if it is empty. */
+export function getRingOutFrame(loop: Loop, firstHitIndex: number, endHitIndex: number): number {
+  const clips = getPrecedingClips(loop, firstHitIndex, endHitIndex);
+  return Math.max(...clips.map(({ startFrame, samples }) => startFrame + samples.length));
 }
 
 /** Renders one repetition, which starts with the tails of the repetition before it. */
@@ -65,11 +63,13 @@ export function renderHead(loop: Loop, firstHitIndex: number, frameCount: number
   return mixClips(clips, getClip(loop, firstHitIndex).startFrame, frameCount);
 }
 
-/** Renders the frames that `countTailFrames` counts, without the hits from `endHitIndex` on. */
-export function renderTail(loop: Loop, firstHitIndex: number, endHitIndex: number): Samples {
-  return mixClips(
-    getPrecedingClips(loop, firstHitIndex, endHitIndex),
-    getClip(loop, endHitIndex).startFrame,
-    countTailFrames(loop, firstHitIndex, endHitIndex),
-  );
+/** Renders the hits in a range, from `startFrame` until they have rung out. */
+export function renderTail(
+  loop: Loop,
+  firstHitIndex: number,
+  endHitIndex: number,
+  startFrame: number,
+): Samples {
+  const frameCount = getRingOutFrame(loop, firstHitIndex, endHitIndex) - startFrame;
+  return mixClips(getPrecedingClips(loop, firstHitIndex, endHitIndex), startFrame, frameCount);
 }

@@ -105,4 +105,5 @@ export const CLICK_DYNAMICS: Record<ClickLevel, Dynamics> = {
   subdivision: { peak: 0.17, pitchRatio: 0.89 },
 };
 
-export const DRUM_PEAKS: Record<DrumVoice, number> = { kick: 0.25, snare: 0.19, hihat: 0.08 };
+export const DRUM_PEAKS: Record<DrumVoice, number> = { kick: 0.22, snare: 0.18, hihat: 0.075 };
+export const SOFT_HIT_GAIN = 0.6;

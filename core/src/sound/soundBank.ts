@@ -1,5 +1,5 @@
-import { CLICK_DYNAMICS, CLICK_PATCHES, DRUM_PATCHES, DRUM_PEAKS } from './patches';
 import { mixClips } from './mix';
+import { CLICK_DYNAMICS, CLICK_PATCHES, DRUM_PATCHES, DRUM_PEAKS, SOFT_HIT_GAIN } from './patches';
 import { synthesizePatch } from './synthesis';
 import type { Sound } from './types';
 
@@ -15,6 +15,10 @@ export function createSoundBank(sampleRate: number): SoundBank {
   function synthesizeSound(sound: Sound): Float32Array {
     if (sound.layer === 'click') {
       return synthesizePatch(CLICK_PATCHES[sound.timbre], CLICK_DYNAMICS[sound.level], sampleRate);
+    }
+    if (sound.isSoft) {
+      const fullSamples = getSamples({ layer: 'drums', voices: sound.voices });
+      return fullSamples.map((sample) => sample * SOFT_HIT_GAIN);
     }
     const [firstVoice] = sound.voices;
     if (firstVoice && sound.voices.length === 1) {

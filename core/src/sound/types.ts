@@ -11,7 +11,7 @@ export type ClickLevel = 'downbeat' | 'accent' | 'beat' | 'subdivision';
 
 export type Sound =
   | { layer: 'click'; timbre: ClickTimbre; level: ClickLevel }
-  | { layer: 'drums'; voices: DrumVoice[] };
+  | { layer: 'drums'; voices: DrumVoice[]; isSoft?: boolean };
 
 export interface Hit {
   /** The fraction of the bar that precedes the hit. */

@@ -9,14 +9,14 @@ const LEAD_MARGIN_SECONDS = 0.006;
 export interface AudioClock {
   /** Discards the samples, which are invalid once the context has been suspended. */
   reset(): void;
-  /** Samples the clock. Returns the offset from `performance.now()` to the time being heard. */
+  /** Samples the clock. Returns the offset from the frame clock to the time being heard. */
   measureOffsetSeconds(): number;
   /** Returns how far ahead of `currentTime` a source must start in order to be on time. */
   getLeadSeconds(): number;
 }
 
 /**
- * `currentTime` advances in steps of one device buffer, so its offset from `performance.now()` is a
+ * `currentTime` advances in steps of one device buffer, so its offset from the frame clock is a
  * sawtooth. The maximum over a second is steady, and the median lies half a step below it.
  */
 export function createAudioClock(output: AudioOutput): AudioClock {
@@ -28,7 +28,7 @@ export function createAudioClock(output: AudioOutput): AudioClock {
       offsets = [];
     },
     measureOffsetSeconds() {
-      const offset = output.getContext().currentTime - performance.now() / 1000;
+      const offset = output.getContext().currentTime - output.getFrameClockSeconds();
       offsets = [...offsets, offset].slice(-WINDOW_SAMPLE_COUNT);
       const sortedOffsets = [...offsets].sort((left, right) => left - right);
       const medianOffset = sortedOffsets[Math.floor(offsets.length / 2)] ?? offset;

@@ -18,5 +18,5 @@ export function createAudioGraph(output: AudioOutput, settings: MonitorSettings)
   const clock = createAudioClock(output);
   const mixer = createMixer(context, settings);
   const pool = createSourcePool(context);
-  return { context, clock, mixer, pool, scheduler: createScheduler(context, clock, mixer, pool) };
+  return { context, clock, mixer, pool, scheduler: createScheduler(context, mixer, pool) };
 }

@@ -52,6 +52,7 @@ export function createAudioOutput(): AudioOutput {
       heartbeatListener = null;
       void queueStateChange(() => audioContext?.suspend());
     },
+    getFrameClockSeconds: () => performance.now() / 1000,
     getHeardOffsetSeconds: (renderOffsetSeconds) => renderOffsetSeconds - OUTPUT_LATENCY_SECONDS,
   };
 }

@@ -52,6 +52,7 @@ export function createAudioOutput(): AudioOutput {
       await getContext().resume();
     },
     close: cancelHeartbeat,
+    getFrameClockSeconds: () => performance.now() / 1000,
     getHeardOffsetSeconds(renderOffsetSeconds) {
       const { contextTime, performanceTime } = getContext().getOutputTimestamp();
       // Both are 0 until the first block has reached the device.

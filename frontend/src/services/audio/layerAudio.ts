@@ -1,6 +1,7 @@
 import {
-  countTailFrames,
   createLoop,
+  getClip,
+  getRingOutFrame,
   renderBar,
   renderHead,
   renderTail,
@@ -18,6 +19,15 @@ import { RENDER_QUANTUM_FRAMES } from './sourcePool';
 const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 /** A renderer that interpolates reads past the frame at which a head is stopped. */
 const HEAD_PADDING_FRAMES = 2;
+/** A loop stops this far from any hit, since its 32-bit rate drifts by up to 10 frames an hour. */
+const STOP_MARGIN_FRAMES = 128;
+
+interface Ending {
+  /** The loop frame at which `barBuffer` stops; `-Infinity` if it plays no hit. */
+  stopFrame: number;
+  /** What still sounds from `stopFrame` on. */
+  tailBuffer: GraphBuffer | null;
+}
 
 /** The buffers for one layer of one segment. Hit indexes are those of `Loop`. */
 export interface LayerAudio {
@@ -27,8 +37,7 @@ export interface LayerAudio {
   barBuffer: GraphBuffer;
   /** Replaces `barBuffer` while that holds tails of unplayed hits; `null` if it holds none. */
   getHead(firstHitIndex: number): { buffer: GraphBuffer; frameCount: number } | null;
-  /** What still sounds when `barBuffer` stops at `endHitIndex`; `null` for silence. */
-  getTail(firstHitIndex: number, endHitIndex: number): GraphBuffer | null;
+  getEnding(firstHitIndex: number, endHitIndex: number): Ending;
 }
 
 /** Returns a function that renders the audible layers of a segment, cached by content. */
@@ -45,8 +54,9 @@ export function createSegmentRenderer(context: GraphContext): (segment: Segment)
       loop,
       barBuffer: getBuffer(barKey, () => renderBar(loop)),
       getHead(firstHitIndex) {
-        const tailFrames = countTailFrames(loop, -Infinity, firstHitIndex);
-        if (tailFrames === 0) return null;
+        const { startFrame } = getClip(loop, firstHitIndex);
+        const tailFrames = getRingOutFrame(loop, -Infinity, firstHitIndex) - startFrame;
+        if (tailFrames <= 0) return null;
         // A native source that starts and stops within one quantum plays an extra frame.
         const frameCount = Math.max(tailFrames, RENDER_QUANTUM_FRAMES);
         const buffer = getBuffer(`${barKey} head ${firstHitIndex % hits.length}`, () =>
@@ -54,12 +64,19 @@ export function createSegmentRenderer(context: GraphContext): (segment: Segment)
         );
         return { buffer, frameCount };
       },
-      getTail(firstHitIndex, endHitIndex) {
-        if (countTailFrames(loop, firstHitIndex, endHitIndex) === 0) return null;
-        const hitCount = Math.min(endHitIndex - firstHitIndex, hits.length);
-        return getBuffer(`${barKey} tail ${endHitIndex % hits.length} ${hitCount}`, () =>
-          renderTail(loop, firstHitIndex, endHitIndex),
+      getEnding(firstHitIndex, endHitIndex) {
+        const ringOutFrame = getRingOutFrame(loop, firstHitIndex, endHitIndex);
+        const stopFrame = Math.min(
+          ringOutFrame + STOP_MARGIN_FRAMES,
+          getClip(loop, endHitIndex).startFrame - STOP_MARGIN_FRAMES,
         );
+        if (ringOutFrame <= stopFrame) return { stopFrame, tailBuffer: null };
+        const hitCount = Math.min(endHitIndex - firstHitIndex, hits.length);
+        const tailKey = `${barKey} tail ${endHitIndex % hits.length} ${hitCount}`;
+        const tailBuffer = getBuffer(tailKey, () =>
+          renderTail(loop, firstHitIndex, endHitIndex, stopFrame),
+        );
+        return { stopFrame, tailBuffer };
       },
     };
   }

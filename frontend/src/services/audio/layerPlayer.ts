@@ -39,13 +39,12 @@ export function startLayerPlayer(
     return barIndex * hits.length + earlierHits.length;
   }
 
-  function getClockFrame(hitIndex: number): number {
-    const elapsedFrames = getClip(loop, hitIndex).startFrame / loop.playbackRate;
-    return Math.round(timing.originTime * sampleRate + elapsedFrames);
+  function getClockFrame(loopFrame: number): number {
+    return Math.round(timing.originTime * sampleRate + loopFrame / loop.playbackRate);
   }
 
   const firstHitIndex = findHitIndex(startTime);
-  const startFrame = getClockFrame(firstHitIndex);
+  const startFrame = getClockFrame(getClip(loop, firstHitIndex).startFrame);
   const head = audio.getHead(firstHitIndex);
   const headFrames = head?.frameCount ?? 0;
   const headSource = head && pool.startSource(destination, { buffer: head.buffer, startFrame });
@@ -69,12 +68,17 @@ export function startLayerPlayer(
     if (hitIndex === endHitIndex) return;
     endHitIndex = hitIndex;
 
-    const stopFrame = getClockFrame(endHitIndex);
+    const ending = audio.getEnding(firstHitIndex, endHitIndex);
+    const stopFrame = getClockFrame(ending.stopFrame);
     for (const source of [headSource, barSource, tailSource]) source?.stopAt(stopFrame);
-    const buffer = audio.getTail(firstHitIndex, endHitIndex);
+    const buffer = ending.tailBuffer;
     tailSource = buffer && pool.startSource(destination, { buffer, startFrame: stopFrame });
   }
 
   endAt(timing.endTime);
-  return { isLate: barSource.isLate, endAt, getEndTime: () => endTime };
+  return {
+    isLate: barSource.isLate || Boolean(headSource?.isLate),
+    endAt,
+    getEndTime: () => endTime,
+  };
 }

@@ -48,9 +48,8 @@ export interface AudioOutput {
   open(onHeartbeat: () => void): Promise<void>;
   /** Ends the heartbeat. Call when nothing is sounding. */
   close(): void;
-  /**
-   * Converts an offset from `performance.now()` to the time being rendered into an offset to the
-   * time being heard.
-   */
+  /** Reads the clock that also stamps animation frames and touches. */
+  getFrameClockSeconds(): number;
+  /** Both offsets are from the frame clock: to the time being rendered, and to that being heard. */
   getHeardOffsetSeconds(renderOffsetSeconds: number): number;
 }

@@ -22,7 +22,7 @@ interface PoolEntry {
 }
 
 export interface Source {
-  /** True if the audio thread may have passed `startFrame`. A late source stays late. */
+  /** True if `startFrame` was missed. The source is then cancelled, since it would stay late. */
   isLate: boolean;
   /** Has no effect if the source already ends by `frame`. */
   stopAt(frame: number): void;
@@ -77,10 +77,9 @@ export function createSourcePool(context: GraphContext): SourcePool {
       const byteCount = buffer.length * Float32Array.BYTES_PER_ELEMENT;
       const entry = { node, startFrame, stopFrame, byteCount };
       entries.add(entry);
-      return {
-        isLate: getCurrentFrame() + RENDER_QUANTUM_FRAMES > startFrame,
-        stopAt: (frame) => stopEntry(entry, frame),
-      };
+      const isLate = getCurrentFrame() + RENDER_QUANTUM_FRAMES > startFrame;
+      if (isLate) stopEntry(entry, startFrame);
+      return { isLate, stopAt: (frame) => stopEntry(entry, frame) };
     },
 
     stopAll: () => entries.forEach((entry) => stopEntry(entry, getCurrentFrame())),

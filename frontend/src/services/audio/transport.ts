@@ -21,6 +21,9 @@ const SCHEDULE_AHEAD_SECONDS = 32;
 /** Visuals lag the audio clock by the output latency and the user's visual delay. */
 const HISTORY_SECONDS = 2;
 const MIN_EDIT_INTERVAL_SECONDS = 0.08;
+const LEAD_BACKOFF_FACTOR = 1.5;
+
+type EditFactory = (timeline: Timeline, time: number) => TimelineEdit | null;
 
 /** One playback, from Play to its end. */
 export interface Transport extends Pick<
@@ -44,44 +47,47 @@ export function startTransport(
   let pendingRequest: PlaybackRequest | null = null;
   let nextUpdateTime = 0;
   let lastEditTime = 0;
+  let timeline: Timeline = { segments: [], isComplete: false };
+  let reportedTimeline = timeline;
 
   /** Never decreases, even when the lead does, so that edits apply in order. */
-  function getEditTime(): number {
-    lastEditTime = Math.max(lastEditTime, context.currentTime + clock.getLeadSeconds());
+  function getEditTime(leadFactor = 1): number {
+    const earliestTime = context.currentTime + clock.getLeadSeconds() * leadFactor;
+    lastEditTime = Math.max(lastEditTime, earliestTime);
     return lastEditTime;
   }
 
-  mixer.setVolumes(songIndex, firstRequest.song);
-  scheduler.prerender(createTimeline(firstRequest, 0));
-  const startTime = getEditTime();
-  let timeline = createTimeline(firstRequest, startTime, songIndex);
+  /** Schedules an edit's first segment. After a missed deadline, it retries with a longer lead. */
+  function scheduleEdit(createEdit: EditFactory, leadFactor = 1): void {
+    const time = getEditTime(leadFactor);
+    const edit = createEdit(extendTimeline(timeline, time), time);
+    if (!edit) return;
+    const isOnTime = scheduler.replaceFrom(Math.max(time, edit.changeTime), edit.timeline);
+    if (isOnTime) timeline = edit.timeline;
+    else scheduleEdit(createEdit, leadFactor * LEAD_BACKOFF_FACTOR);
+  }
 
   function scheduleAhead(): void {
     const { currentTime } = context;
     timeline = extendTimeline(timeline, currentTime + SCHEDULE_AHEAD_SECONDS);
     timeline = pruneTimeline(timeline, currentTime - HISTORY_SECONDS);
-    scheduler.schedule(timeline);
-  }
+    const isOnTime = scheduler.append(timeline);
+    // A stall outlasted the schedule, so the sound rejoins the unchanged timeline.
+    if (!isOnTime) scheduleEdit((current, time) => ({ timeline: current, changeTime: time }));
 
-  /** The segment with the nearest deadline is scheduled before the later ones are compiled. */
-  function rescheduleFrom(time: number): void {
-    scheduler.cancelFrom(time);
-    scheduler.schedule(timeline);
-    scheduleAhead();
+    if (timeline === reportedTimeline) return;
+    reportedTimeline = timeline;
     emit({ type: 'timelineChanged', timeline });
   }
 
-  function applyEdit(createEdit: (timeline: Timeline, time: number) => TimelineEdit | null): void {
+  function applyEdit(createEdit: EditFactory): void {
     // Rendering can outlast the lead, so a first pass fills the cache before the clock is read.
     const draftTime = getEditTime();
     const draftEdit = createEdit(extendTimeline(timeline, draftTime), draftTime);
     if (draftEdit) scheduler.prerender(draftEdit.timeline);
 
-    const time = getEditTime();
-    const edit = createEdit(extendTimeline(timeline, time), time);
-    if (!edit) return;
-    timeline = edit.timeline;
-    rescheduleFrom(Math.max(time, edit.changeTime));
+    scheduleEdit(createEdit);
+    scheduleAhead();
   }
 
   /** Returns the request of a segue that has started by `time` but has not been reported. */
@@ -103,7 +109,11 @@ export function startTransport(
     nextUpdateTime = context.currentTime + MIN_EDIT_INTERVAL_SECONDS;
   }
 
-  rescheduleFrom(startTime);
+  mixer.setVolumes(songIndex, firstRequest.song);
+  applyEdit((_, time) => ({
+    timeline: createTimeline(firstRequest, time, songIndex),
+    changeTime: time,
+  }));
 
   return {
     update(request) {
@@ -120,9 +130,7 @@ export function startTransport(
     stop: () => scheduler.cancelFrom(getEditTime()),
     advance() {
       applyPendingRequest();
-      const previousTimeline = timeline;
       scheduleAhead();
-      if (timeline !== previousTimeline) emit({ type: 'timelineChanged', timeline });
 
       const { currentTime } = context;
       const segueRequest = findStartedSegue(currentTime);

@@ -1,0 +1,136 @@
+import { METERS, SIGNATURES } from '@steady-set/core/rhythm/signature';
+import { getBarStatus } from '@steady-set/core/timeline/barStatus';
+import { getTimelinePosition } from '@steady-set/core/timeline/timeline';
+import fc from 'fast-check';
+import { expect, it, vi } from 'vitest';
+
+import { calculateBars } from '../../../test/audio/expectedPerformance';
+import { findTimingErrors } from '../../../test/audio/onsets';
+import { renderOffline } from '../../../test/audio/renderOffline';
+import { createRequest } from '../../../test/audio/requests';
+
+// Every sound is cut to 4 ms, so that each onset of the densest pattern follows silence.
+vi.mock('@steady-set/core/sound/synthesis', async (importOriginal) => {
+  const synthesis = await importOriginal();
+  return {
+    synthesizePatch: (patch, ...parameters) =>
+      synthesis.synthesizePatch({ ...patch, durationSeconds: 0.004 }, ...parameters),
+  };
+});
+
+const integer = (min, max) => fc.integer({ min, max });
+const optional = (arbitrary, nil = null) => fc.option(arbitrary, { nil, freq: 2 });
+const steps = fc.array(fc.boolean(), { minLength: 20, maxLength: 20 });
+const pattern = fc.record({ kick: steps, snare: steps, hihat: steps });
+const bpm = integer(70, 300);
+const signature = fc.constantFrom(...SIGNATURES);
+
+const section = fc.record({
+  bars: integer(1, 3),
+  bpm: optional(bpm),
+  signature: optional(signature),
+  pattern: optional(pattern),
+  drums: fc.boolean(),
+  vamp: fc.boolean(),
+});
+
+const song = signature.chain((songSignature) => {
+  const { beatCount, groupings } = METERS[songSignature];
+  const accent = fc.constantFrom('accent', 'normal', 'silent');
+  return fc.record({
+    signature: fc.constant(songSignature),
+    bpm,
+    pattern,
+    tempoUnit: fc.constantFrom('beat', 'dottedQuarter'),
+    subdivision: integer(1, 4),
+    clickSound: integer(1, 5),
+    drumBars: optional(integer(1, 5), 0),
+    countInBars: integer(0, 2),
+    clickBars: optional(integer(2, 8), 0),
+    clickEnding: fc.constantFrom('stop', 'silent'),
+    accents: optional(fc.array(accent, { minLength: beatCount, maxLength: beatCount }), []),
+    grouping: fc.constantFrom([], ...groupings),
+    swing: optional(integer(50, 75), 50),
+    swingUnit: fc.constantFrom('eighth', 'sixteenth'),
+    sections: fc.array(section, { maxLength: 4 }),
+    stopAfterSections: fc.boolean(),
+  });
+});
+
+const practice = fc.record({
+  speedTrainer: optional(
+    fc.record({
+      startBpm: bpm,
+      targetBpm: bpm,
+      stepBpm: integer(1, 60),
+      barsPerStep: integer(1, 3),
+    }),
+  ),
+  gapTrainer: optional(
+    fc.record({ audibleBars: integer(1, 3), silentBars: integer(1, 2), hidesFlash: fc.boolean() }),
+  ),
+  timerSeconds: optional(integer(4, 20)),
+});
+
+const medley = fc.record({
+  firstSong: song,
+  secondSong: song,
+  practice,
+  segueBarIndex: integer(1, 9),
+  sampleRate: fc.constantFrom(44100, 48000),
+});
+
+/** Exits each vamp in its last written bar, and queues the segue in the first song's last bar. */
+async function renderMedley({ firstSong, secondSong, practice, segueBarIndex, sampleRate }) {
+  const firstRequest = createRequest(firstSong, practice);
+  const secondRequest = createRequest(secondSong, practice);
+  const firstBars = calculateBars(firstRequest, {
+    firstBarIndex: -firstSong.countInBars,
+    endBarIndex: segueBarIndex,
+    startTime: 0,
+  });
+  const segueBar = firstBars.at(-1);
+  const secondRange = { firstBarIndex: 0, endBarIndex: 6, startTime: segueBar.endTime };
+  const secondBars = calculateBars(secondRequest, secondRange);
+  const bars = [...firstBars, ...secondBars];
+  const actions = bars.map((bar) => [
+    (bar.startTime + bar.endTime) / 2,
+    (engine) => {
+      if (bar.section.isLastBar) engine.exitVamp();
+      if (bar === segueBar) engine.queueSegue(secondRequest);
+    },
+  ]);
+  const silenceSeconds = secondBars.length < secondRange.endBarIndex ? 1 : 0;
+  const durationSeconds = bars.at(-1).endTime + silenceSeconds + 0.025;
+  const options = { durationSeconds, sampleRate, actions, routing: 'clickLeft' };
+  return { bars, ...(await renderOffline(firstRequest, options)) };
+}
+
+it('renders the onsets of random medleys as calculated independently', async () => {
+  const property = fc.asyncProperty(medley, async (parameters) => {
+    const { bars, left, right } = await renderMedley(parameters);
+
+    const getExpectedTimes = (layer) => bars.flatMap((bar) => bar[layer].map(({ time }) => time));
+    expect(findTimingErrors(left.times, getExpectedTimes('clicks'))).toEqual([]);
+    expect(findTimingErrors(right.times, getExpectedTimes('drums'))).toEqual([]);
+  });
+  await fc.assert(property, { seed: 7, numRuns: 100, endOnFailure: true });
+});
+
+it('shows the bar, beat and step of each hit in random medleys', async () => {
+  const property = fc.asyncProperty(medley, async (parameters) => {
+    const { bars, originTime, getTimelineAt } = await renderMedley(parameters);
+
+    for (const { barIndex, clicks, drums } of bars) {
+      const isCountIn = barIndex < 0;
+      const barNumber = barIndex + 1 + (isCountIn ? parameters.firstSong.countInBars : 0);
+      for (const { time, ...expectedIndex } of [...clicks, ...drums]) {
+        const timeline = getTimelineAt(time);
+        const audioTime = originTime + time + 0.0001;
+        expect(getTimelinePosition(timeline, audioTime)).toMatchObject(expectedIndex);
+        expect(getBarStatus(timeline, audioTime)).toMatchObject({ isCountIn, barNumber });
+      }
+    }
+  });
+  await fc.assert(property, { seed: 11, numRuns: 30, endOnFailure: true });
+});

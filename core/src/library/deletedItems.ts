@@ -54,7 +54,10 @@ export function listDeletedItems(documents: DocumentMap, now: number): DeletedIt
     .sort((left, right) => compareText(right.deletedAt, left.deletedAt));
 }
 
-/** Returns `null` if the item's content has been erased. Songs return to their old positions. */
+/**
+ * Returns `null` if the item's content has been erased. Songs return to their old positions, and
+ * a song of a deleted setlist brings the whole setlist back.
+ */
 export function restoreDeletedItem(
   document: SetlistDocument,
   item: DeletedItem,
@@ -63,9 +66,7 @@ export function restoreDeletedItem(
   if (!listDocumentItems(document, now).some(({ id }) => id === item.id)) return null;
   const songs = document.tombstones
     .filter(hasContent)
-    .filter((song) =>
-      item.kind === 'song' ? song.id === item.id : wasDeletedWithSetlist(document, song),
-    )
+    .filter((song) => song.id === item.id || wasDeletedWithSetlist(document, song))
     .map((song) => setDeleted(song, false, now));
   return putUnsentSongs(isVisible(document) ? document : undeleteRecord(document, now), songs);
 }

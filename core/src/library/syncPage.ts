@@ -12,6 +12,7 @@ import {
 } from './document';
 import { mergeRecords } from './mergeDocument';
 import { acknowledgeRecords, isSong, type RecordGroup, type SyncRecord } from './outbox';
+import { hasContent } from './retention';
 
 /** One request that the server accepted, and its reply. */
 interface SyncPage {
@@ -33,7 +34,9 @@ function groupBySetlist(records: readonly SyncRecord[]): Map<string, RecordGroup
 }
 
 function isContentReplaced(song: Song, mergedSong: Song = song): boolean {
-  return song !== mergedSong && !isEqual(pickSongContent(song), pickSongContent(mergedSong));
+  // An erased song cannot be opened again, so its earlier version would be unreachable.
+  if (song === mergedSong || !hasContent(mergedSong)) return false;
+  return !isEqual(pickSongContent(song), pickSongContent(mergedSong));
 }
 
 function receiveRecords(

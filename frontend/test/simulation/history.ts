@@ -9,13 +9,17 @@ function getValue(record) {
   return !record || record.deleted ? DELETED : (record.notes ?? record.name);
 }
 
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 function indexRecords(documents) {
   const records = [...documents.values()].flatMap(({ record, songs, tombstones }) => [
     record,
     ...songs,
     ...tombstones,
   ]);
-  return new Map(records.map((record) => [record.id, record]));
+  return indexById(records);
 }
 
 function isAncestor(version, descendant) {
@@ -73,8 +77,10 @@ export function createHistory() {
       unsavedVersions.delete(app);
     },
 
-    assertNoLostEdit(documents) {
-      const records = indexRecords(documents);
+    assertNoLostEdit({ documents, setlists }) {
+      // A song counts as live only if the user can see it.
+      const setlistRecords = [...documents.values()].map(({ record }) => record);
+      const records = indexById([...setlistRecords, ...setlists.flatMap(({ songs }) => songs)]);
       for (const [id, versions] of recordVersions) {
         if (!records.has(id) && !versions.some(({ isSaved }) => isSaved)) continue;
         const expectedValues = listPossibleWinners(versions).map(({ value }) => value);

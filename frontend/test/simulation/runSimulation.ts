@@ -114,7 +114,7 @@ async function assertOutcome(world) {
   const { setlists, documents } = devices[0].app.library;
   for (const { app, index } of devices)
     assert.deepEqual(app.library.setlists, setlists, `Device ${index} diverged after sign-in`);
-  history.assertNoLostEdit(documents);
+  history.assertNoLostEdit({ documents, setlists });
   history.assertNoLostOrder(documents);
   for (const [setlistId, uploaders] of uploadersBySetlistId)
     assert.equal(uploaders.size, 1, `Setlist ${setlistId} was uploaded to two accounts`);

@@ -31,7 +31,7 @@ export function createAccountStore(
   { account: { backend, credentials: credentialStore }, clock, device }: Services,
   { storage, library }: { storage: StorageStore; library: LibraryStore },
 ): AccountStore {
-  const { readValue, writeValue, subscribeToValue, flushWrites } = storage.getState();
+  const { readValue, writeValue, subscribeToValue, waitForWrites } = storage.getState();
 
   return createStore<AccountState>((set, get) => {
     let signIn: { token: string; scheduler: SyncScheduler } | null = null;
@@ -62,14 +62,24 @@ export function createAccountStore(
       set(SIGNED_OUT);
     }
 
+    /** `storedRecord` is `null` for a new sign-in, which starts with a full exchange. */
     function startSignIn(
       { token, userId, email }: Credentials,
-      record: AccountRecord,
-    ): SyncScheduler {
+      storedRecord: AccountRecord | null,
+    ): void {
       signIn?.scheduler.stop();
       library.getState().setOwner(userId);
-      const options = { backend: getBackend(), clock, storage, library, token, record };
-      const scheduler = createSyncScheduler(createSyncSession(options), {
+      const record = storedRecord ?? createAccountRecord(userId);
+      const session = createSyncSession({
+        backend: getBackend(),
+        clock,
+        storage,
+        library,
+        token,
+        record,
+      });
+      if (!storedRecord) session.resetProgress();
+      const scheduler = createSyncScheduler(session, {
         onStart: () => set({ isSyncing: true }),
         onSuccess: (lastSyncAt) =>
           set({ isSyncing: false, syncError: null, account: { userId, email, lastSyncAt } }),
@@ -78,7 +88,15 @@ export function createAccountStore(
       signIn = { token, scheduler };
       set({ ...SIGNED_OUT, account: { userId, email, lastSyncAt: record.lastSyncAt } });
       updateForeignSetlistCount();
-      return scheduler;
+      void scheduler.requestSync('changes');
+    }
+
+    /** The token is saved last, so that no launch resumes with an earlier sign-in's progress. */
+    async function saveCredentials(credentials: Credentials): Promise<void> {
+      await waitForWrites();
+      // If this fails, the sign-in lasts until the app closes.
+      if (signIn?.token === credentials.token)
+        await credentialStore.save(credentials).catch(ignoreError);
     }
 
     /** A token can outlive a reinstall and a backup restores a record, so both must be present. */
@@ -86,7 +104,7 @@ export function createAccountStore(
       if (!credentials || credentials.userId !== record?.userId) {
         if (signIn) endSignIn();
       } else if (credentials.token !== signIn?.token) {
-        void startSignIn(credentials, record).requestSync('changes');
+        startSignIn(credentials, record);
       }
     }
 
@@ -129,12 +147,8 @@ export function createAccountStore(
       async verifyCode(email, code) {
         const session = await getBackend().verifyCode({ email, code });
         const credentials = { ...session, email: codeRequestSchema.parse({ email }).email };
-        const record = createAccountRecord(session.userId);
-        void startSignIn(credentials, record).requestSync('everything');
-        // The token is saved last: a launch must never resume with an earlier sign-in's cursor
-        // or marks. If a save fails, the sign-in lasts until the app closes.
-        if ((await flushWrites()) && signIn?.token === session.token)
-          await credentialStore.save(credentials).catch(ignoreError);
+        startSignIn(credentials, null);
+        void saveCredentials(credentials);
       },
 
       async syncNow() {

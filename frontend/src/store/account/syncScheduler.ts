@@ -2,7 +2,7 @@ import type { Timestamp } from '@steady-set/core/setlist/records';
 import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
 
 import { getBackoffMs } from '../backoff';
-import type { SyncSession } from './syncSession';
+import type { SyncScope, SyncSession } from './syncSession';
 
 const CHANGE_DEBOUNCE_MS = 10_000;
 const RETRY_DELAY_RANGE_MS = { min: 15_000, max: 300_000 } as const;
@@ -16,7 +16,7 @@ interface SyncObserver {
 /** Decides when a session exchanges records. One exchange runs at a time. */
 export interface SyncScheduler {
   /** Resolves after an exchange that started after this call. Never rejects. */
-  requestSync(scope: 'changes' | 'everything'): Promise<void>;
+  requestSync(scope: SyncScope): Promise<void>;
   handleLibraryChange(): void;
   handleLifecycleChange(isForeground: boolean): void;
   /** Also closes the session. The observer is not called again. */
@@ -30,7 +30,7 @@ export function createSyncScheduler(session: SyncSession, observer: SyncObserver
   let timer: ReturnType<typeof setTimeout> | undefined;
   let activeSync: Promise<void> | null = null;
   let queuedSync: Promise<void> | null = null;
-  let isFullExchangeRequested = false;
+  let nextScope: SyncScope = 'changes';
 
   function scheduleSync(delayMs: number): void {
     clearTimeout(timer);
@@ -57,17 +57,16 @@ export function createSyncScheduler(session: SyncSession, observer: SyncObserver
   async function runSync(): Promise<void> {
     queuedSync = null;
     if (isStopped) return;
-    if (isFullExchangeRequested) session.requestFullExchange();
-    isFullExchangeRequested = false;
     clearTimeout(timer);
     observer.onStart();
-    activeSync = session.exchange().then(handleSuccess, handleFailure);
+    activeSync = session.exchange(nextScope).then(handleSuccess, handleFailure);
+    nextScope = 'changes';
     await activeSync;
     activeSync = null;
   }
 
-  function requestSync(scope: 'changes' | 'everything'): Promise<void> {
-    if (scope === 'everything') isFullExchangeRequested = true;
+  function requestSync(scope: SyncScope): Promise<void> {
+    if (scope === 'everything') nextScope = scope;
     if (activeSync) queuedSync ??= activeSync.then(runSync);
     return queuedSync ?? runSync();
   }

@@ -33,13 +33,16 @@ interface SyncSessionOptions {
   record: AccountRecord;
 }
 
+/** `everything` sends and receives every record, which repairs a server restored from a backup. */
+export type SyncScope = 'changes' | 'everything';
+
 /** The exchange of records for one sign-in. */
 export interface SyncSession {
   hasUnsentRecords(): boolean;
-  /** Makes the next `exchange` send and receive every record. Call it between exchanges. */
-  requestFullExchange(): void;
+  /** Marks every record unsent and clears the cursor. Both are saved, so a relaunch resumes. */
+  resetProgress(): void;
   /** Sends unsent records and receives changes. Resolves to the time at which it finished. */
-  exchange(): Promise<Timestamp>;
+  exchange(scope: SyncScope): Promise<Timestamp>;
   /** After this, replies are dropped and nothing is written. */
   close(): void;
 }
@@ -67,7 +70,7 @@ export function createSyncSession(options: SyncSessionOptions): SyncSession {
     if ((await flushWrites()) && !isClosed) writeValue(ACCOUNT_KEY, record);
   }
 
-  function requestFullExchange(): void {
+  function resetProgress(): void {
     library.getState().putSyncedDocuments(listOwnDocuments().map(markAllUnsent));
     record = { ...record, since: null };
     storage.getState().writeValue(ACCOUNT_KEY, record);
@@ -85,7 +88,7 @@ export function createSyncSession(options: SyncSessionOptions): SyncSession {
     putSyncedDocuments(applySyncPage(documents, page, clock.now()));
 
     const wasServerRestored = since !== null && reply.since < since;
-    if (wasServerRestored) requestFullExchange();
+    if (wasServerRestored) resetProgress();
     else await saveRecord({ since: reply.since });
     return wasServerRestored || reply.hasMore;
   }
@@ -124,8 +127,13 @@ export function createSyncSession(options: SyncSessionOptions): SyncSession {
 
   return {
     hasUnsentRecords: () => listOwnDocuments().some(hasUnsentRecords),
-    requestFullExchange,
-    async exchange() {
+    resetProgress,
+    async exchange(scope) {
+      if (scope === 'everything') {
+        // A first request ensures that nothing changes locally when offline or after a 401.
+        await exchangePage([]);
+        if (!isClosed) resetProgress();
+      }
       await exchangePages();
       await reloadMissingNames();
       const lastSyncAt = formatTimestamp(clock.now());

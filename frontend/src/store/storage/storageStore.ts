@@ -7,6 +7,9 @@ import { createKeyGuard } from './keyGuard';
 import type { StorageState, StorageStore } from './types';
 import { createWriteQueue } from './writeQueue';
 
+/** Each attempt reads the next fallback key. The limit ends the search if every read fails. */
+const MAX_READ_ATTEMPTS = 4;
+
 const DISMISSED_KEYS_KEY = 'dismissedKeys';
 const dismissedKeysSchema = z.object({ version: z.literal(1), keys: z.array(z.string()) });
 
@@ -37,16 +40,16 @@ export function createStorageStore({ storage }: Pick<Services, 'storage'>): Stor
     }
 
     async function readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
-      const currentKey = guard.getWritableKey(key);
-      const text = await storage.getItem(currentKey).catch(() => {
-        guard.reportUnreadable(currentKey);
-        return null;
-      });
-      if (text === null) return null;
-      const value = parseValue(text, schema);
-      if (value !== null) return value;
-      guard.reportUnreadable(currentKey);
-      return readValue(key, schema);
+      for (let attempt = 0; attempt < MAX_READ_ATTEMPTS; attempt++) {
+        const currentKey = guard.getWritableKey(key);
+        try {
+          const text = await storage.getItem(currentKey);
+          return text === null ? null : schema.parse(JSON.parse(text));
+        } catch {
+          guard.reportUnreadable(currentKey);
+        }
+      }
+      return null;
     }
 
     function writeValue(key: string, value: unknown): void {
@@ -71,6 +74,7 @@ export function createStorageStore({ storage }: Pick<Services, 'storage'>): Stor
       },
       openCollection: (options) => createCollection({ storage, queue, guard }, options),
       flushWrites: queue.flush,
+      waitForWrites: queue.waitForSuccess,
       retryWrites: () => void queue.flush(),
       dismissUnreadableKeys() {
         const keys = get().unreadableKeys;

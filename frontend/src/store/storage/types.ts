@@ -29,7 +29,7 @@ export interface StorageState {
   dismissedKeys: readonly string[];
   /** Resolves to `null` when `key` is missing or unreadable; never rejects. */
   readValue: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | null>;
-  /** Queues a write of `value` as JSON; `null` removes the key. Writes run in order and are retried. */
+  /** Queues a write of `value` as JSON; `null` removes the key. Failed writes are retried. */
   writeValue: (key: string, value: unknown) => void;
   /** Reports each value that another browser tab writes to `key`; `null` if removed or invalid. */
   subscribeToValue: <Value>(
@@ -40,6 +40,8 @@ export interface StorageState {
   openCollection: <Item>(options: CollectionOptions<Item>) => Collection<Item>;
   /** Waits for the queued writes and resolves to whether all of them succeeded. */
   flushWrites: () => Promise<boolean>;
+  /** Resolves once the queued writes have succeeded, however many retries that takes. */
+  waitForWrites: () => Promise<void>;
   retryWrites: () => void;
   dismissUnreadableKeys: () => void;
 }

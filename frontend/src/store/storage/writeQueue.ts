@@ -9,6 +9,7 @@ export interface WriteQueue {
   enqueue(key: string, write: Write): void;
   /** Retries failed writes, then resolves to whether every write has succeeded. */
   flush(): Promise<boolean>;
+  waitForSuccess(): Promise<void>;
 }
 
 /**
@@ -18,6 +19,7 @@ export interface WriteQueue {
 export function createWriteQueue(onSettled: (hasFailedWrite: boolean) => void): WriteQueue {
   const pendingWrites = new Map<string, Write>();
   const failedWrites = new Map<string, Write>();
+  const successListeners: (() => void)[] = [];
   let activeDrain: Promise<boolean> | null = null;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -47,6 +49,7 @@ export function createWriteQueue(onSettled: (hasFailedWrite: boolean) => void): 
     failureCount = hasFailedWrite ? failureCount + 1 : 0;
     if (hasFailedWrite)
       retryTimer = setTimeout(flush, getBackoffMs(failureCount, RETRY_DELAY_RANGE_MS));
+    else successListeners.splice(0).forEach((listener) => listener());
     onSettled(hasFailedWrite);
     return !hasFailedWrite;
   }
@@ -63,5 +66,9 @@ export function createWriteQueue(onSettled: (hasFailedWrite: boolean) => void): 
       void flush();
     },
     flush,
+    waitForSuccess() {
+      void flush();
+      return new Promise((resolve) => successListeners.push(resolve));
+    },
   };
 }

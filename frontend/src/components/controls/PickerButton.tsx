@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon } from '../ui/Icon';
@@ -21,12 +22,14 @@ export function PickerButton({ label, valueText, ...props }: PickerButtonProps):
       className="min-h-touch flex-row items-center gap-1 rounded-input border border-raised bg-card pl-3 pr-2"
       {...props}
     >
-      <Text {...textProps} variant="label" tone="secondary" className="flex-1">
-        {label}
-      </Text>
-      <Text {...textProps} variant="control">
-        {valueText}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-1.5">
+        <Text {...textProps} variant="label" tone="secondary">
+          {label}
+        </Text>
+        <Text {...textProps} variant="control">
+          {valueText}
+        </Text>
+      </View>
       <Icon name="chevron-down" size={14} />
     </Touchable>
   );

@@ -22,10 +22,10 @@ export function TapButton({ onTap, testID, className = '' }: TapButtonProps): Re
       className={`min-h-transport min-w-transport items-center justify-center rounded-button border border-accent px-4 ${className}`}
     >
       <Text
-        variant="button"
+        variant="row"
         tone="accent"
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        className="uppercase tracking-[1px]"
+        className="uppercase tracking-[0.5px]"
       >
         {t('stage.tap')}
       </Text>

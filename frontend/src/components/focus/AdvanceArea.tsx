@@ -19,8 +19,10 @@ export function AdvanceArea({
   const exitVampOrGoToNextSong = useStageStore((state) => state.exitVampOrGoToNextSong);
   const startPointRef = useRef({ pageX: 0, pageY: 0 });
 
-  function recordStartPoint({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+  /** Observes the touch without capturing it. */
+  function recordStartPoint({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): false {
     startPointRef.current = { pageX, pageY };
+    return false;
   }
 
   function handlePress({ nativeEvent }: GestureResponderEvent): void {
@@ -33,7 +35,7 @@ export function AdvanceArea({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPressIn={recordStartPoint}
+      onStartShouldSetResponderCapture={recordStartPoint}
       onPress={handlePress}
       className={`select-none outline-none ${className}`}
       {...props}

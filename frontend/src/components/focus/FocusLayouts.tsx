@@ -55,7 +55,7 @@ export function LandscapeFocus(props: FocusLayoutProps): ReactElement {
   const { isTablet } = useLayout();
   const { width, height } = useSafeSize();
   const scale = Math.min(width / 760, height / 400);
-  const nameBox = { width: width / 2 - GUTTERS_WIDTH, height: height * 0.3 };
+  const nameBox = { width: width / 2 - GUTTERS_WIDTH, height: height * 0.29 };
   const beatBar = (
     <AdvanceArea isLocked={isLocked} className={isTablet ? 'px-4' : ''}>
       <StageBeatBar height={Math.round(height * 0.18)} />
@@ -65,19 +65,15 @@ export function LandscapeFocus(props: FocusLayoutProps): ReactElement {
     <>
       <FocusHeader {...props}>{!isTablet && beatBar}</FocusHeader>
       {isTablet && beatBar}
-      <View className="flex-1 flex-row">
+      <View className={`flex-1 flex-row ${isTablet ? 'pt-7' : 'pt-1'}`}>
         <View className="w-1/2 pb-2">
-          <AdvanceArea
-            testID="focus-song"
-            isLocked={isLocked}
-            className="flex-1 justify-center px-4"
-          >
+          <AdvanceArea testID="focus-song" isLocked={isLocked} className="flex-1 px-4">
             <SongName scale={scale} box={nameBox} />
             <SongTempo scale={scale} />
           </AdvanceArea>
           <FocusStatus scale={scale} isLocked={isLocked} />
         </View>
-        <View className="w-1/2" style={{ paddingTop: 12 * scale }}>
+        <View className="w-1/2" style={{ paddingTop: 6 * scale }}>
           <SongNotes scale={scale} isLocked={isLocked} />
           <AdvanceArea isLocked={isLocked} className="px-4">
             <NextSong scale={scale} />

@@ -7,7 +7,7 @@ import { useTempoText } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 import { useActiveSetlist } from './useActiveSetlist';
 
-// Both lines must fit in the collapsed sheet.
+// Both lines must fit in the song bar.
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 function NextSongLine(): ReactElement {

@@ -9,6 +9,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { Badge } from '../ui/Badge';
 
+const MIN_ROW_LENGTH = 2;
+
 function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
@@ -38,20 +40,27 @@ function getSongLabels(song: SongContent, t: TFunction): string[] {
   ].filter((label) => typeof label === 'string');
 }
 
-/** One badge for each option in force, on one line that scrolls when they do not fit. */
-export function OptionBadges({ testID }: { testID: string }): ReactElement | null {
+interface OptionBadgesProps {
+  warning?: string;
+  testID: string;
+}
+
+/** One badge for each option in force, on up to two rows that scroll when they do not fit. */
+export function OptionBadges({ warning, testID }: OptionBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const remainingSeconds = usePlaybackStore(
     (state) => state.barStatus?.timerRemainingSeconds ?? null,
   );
-  const tempoNotSet = useStageStore((state) => state.workingSong.tempoNotSet);
   const labels = useStageStore(
     useShallow(({ practice, workingSong }) => [
+      ...(warning ? [warning] : []),
       ...getPracticeLabels(practice, remainingSeconds, t),
       ...getSongLabels(workingSong, t),
     ]),
   );
-  if (labels.length === 0 && !tempoNotSet) return null;
+  if (labels.length === 0) return null;
+  const firstRowLength = Math.max(MIN_ROW_LENGTH, Math.ceil(labels.length / 2));
+  const rows = [labels.slice(0, firstRowLength), labels.slice(firstRowLength)];
 
   return (
     <ScrollView
@@ -62,12 +71,17 @@ export function OptionBadges({ testID }: { testID: string }): ReactElement | nul
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       className="w-full grow-0"
-      contentContainerClassName="grow items-center justify-center gap-1"
+      contentContainerClassName="grow items-center justify-center"
     >
-      {tempoNotSet && <Badge tone="warning" label={t('common.tempoNotSet')} />}
-      {labels.map((label) => (
-        <Badge key={label} label={label} />
-      ))}
+      <View className="items-center gap-px">
+        {rows.map((rowLabels, rowIndex) => (
+          <View key={rowIndex} className="flex-row gap-1">
+            {rowLabels.map((label) => (
+              <Badge key={label} label={label} tone={label === warning ? 'warning' : 'accent'} />
+            ))}
+          </View>
+        ))}
+      </View>
     </ScrollView>
   );
 }

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SetlistSheet } from './SetlistSheet';
 import { StageBeatBar } from './StageBeatBar';
 import { StageHeader } from './StageHeader';
-import {
-  getPhoneLandscapeMetrics,
-  getPhonePortraitMetrics,
-  SHEET_HANDLE_HEIGHT,
-} from './stageMetrics';
+import { getPhoneLandscapeMetrics, getPhonePortraitMetrics } from './stageMetrics';
 import { StageOptions } from './StageOptions';
 import { StageTransport } from './StageTransport';
 import { TempoPanel } from './TempoPanel';
@@ -22,51 +19,44 @@ interface PhoneStageProps {
 /** One column. The expanded sheet stops below the beat bar, which stays in view. */
 export function PhonePortraitStage({ onFindSong }: PhoneStageProps): ReactElement {
   const { beatBarHeight, dialSize } = getPhonePortraitMetrics(useSafeSize());
-  const insets = useSafeAreaInsets();
   return (
     <>
       <StageHeader />
       <View className="px-4 pb-1.5">
         <StageBeatBar height={beatBarHeight} />
       </View>
-      <View className="flex-1">
-        <View className="flex-1 px-4" style={{ marginBottom: SHEET_HANDLE_HEIGHT + insets.bottom }}>
-          <View className="grow pb-2.5">
-            <TempoPanel dialSize={dialSize} onFindSong={onFindSong} />
-          </View>
-          <StageOptions />
-          <StageTransport />
+      <SetlistSheet>
+        <View className="grow pb-2.5">
+          <TempoPanel dialSize={dialSize} onFindSong={onFindSong} />
         </View>
-        <SetlistSheet />
-      </View>
+        <StageOptions />
+        <StageTransport />
+      </SetlistSheet>
     </>
   );
 }
 
-/** The beat bar moves into the header, and the sheet covers the left column only. */
+/** Two columns. The sheet covers the left one only, so the transport stays in view. */
 export function PhoneLandscapeStage({ onFindSong }: PhoneStageProps): ReactElement {
   const { beatBarHeight, dialSize } = getPhoneLandscapeMetrics(useSafeSize());
   const insets = useSafeAreaInsets();
+  // The keyboard covers half the screen; the tempo field clears it only without the beat bar.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
-    <>
-      <StageHeader>
-        <StageBeatBar height={beatBarHeight} />
-      </StageHeader>
-      <View className="flex-1 flex-row">
-        <View className="w-1/2">
-          <View
-            className="flex-1 px-4 pb-2"
-            style={{ marginBottom: SHEET_HANDLE_HEIGHT + insets.bottom }}
-          >
-            <TempoPanel dialSize={dialSize} onFindSong={onFindSong} />
-          </View>
-          <SetlistSheet />
+    <View className="flex-1 flex-row">
+      <SetlistSheet>
+        <View className="grow gap-1 py-2">
+          {!isKeyboardVisible && <StageBeatBar height={beatBarHeight} />}
+          <TempoPanel dialSize={dialSize} onFindSong={onFindSong} />
         </View>
-        <View className="w-1/2 justify-between px-4 pt-1" style={{ marginBottom: insets.bottom }}>
+      </SetlistSheet>
+      <View className="flex-1" style={{ marginBottom: insets.bottom }}>
+        <StageHeader />
+        <View className="flex-1 justify-between px-4 pt-1">
           <StageOptions />
           <StageTransport />
         </View>
       </View>
-    </>
+    </View>
   );
 }

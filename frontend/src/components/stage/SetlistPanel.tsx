@@ -1,5 +1,5 @@
-import type { Song } from '@steady-set/core/setlist/records';
-import { useState, type ReactElement, type ReactNode } from 'react';
+// The parts of the active setlist, shared by the phone's sheet and the tablet's side panel.
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -13,12 +13,53 @@ import { SaveAsSongDialog } from './SaveAsSongDialog';
 import { useActiveSetlist } from './useActiveSetlist';
 import { useLeaveStage } from './useLeaveStage';
 
-function NoSetlistState({ onSaveAsSong }: { onSaveAsSong: () => void }): ReactElement {
+function SaveAsSongButton({ isIconOnly = false }: { isIconOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const buttonProps = {
+    testID: 'stage-save-as-song',
+    label: t('stage.saveAs.title'),
+    onPress: () => setIsOpen(true),
+  };
+  return (
+    <>
+      {isIconOnly ? (
+        <IconButton {...buttonProps} icon="save-outline" size={22} color="secondary" />
+      ) : (
+        <Button {...buttonProps} icon="save-outline" variant="secondary" />
+      )}
+      <SaveAsSongDialog isVisible={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+export function SetlistHeading({ children }: { children: ReactNode }): ReactElement {
+  const setlist = useActiveSetlist();
+  return (
+    <View className="min-h-12 flex-row items-center justify-end pl-4 pr-1.5">
+      {setlist && (
+        <>
+          <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+            {setlist.name}
+          </Text>
+          <SaveAsSongButton isIconOnly />
+        </>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function SetlistSongs(
+  props: Omit<ComponentProps<typeof SongList>, 'setlist'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const setlist = useActiveSetlist();
   const hasSetlists = useLibraryStore((state) => state.setlists.length > 0);
   const leaveStage = useLeaveStage();
+  if (setlist) return <SongList setlist={setlist} {...props} />;
   return (
-    <ScrollView contentContainerClassName="grow">
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
       <EmptyState
         icon="list-outline"
         title={t('stage.noSetlist.title')}
@@ -29,53 +70,8 @@ function NoSetlistState({ onSaveAsSong }: { onSaveAsSong: () => void }): ReactEl
           label={hasSetlists ? t('stage.noSetlist.choose') : t('stage.noSetlist.create')}
           onPress={() => leaveStage('Setlists')}
         />
-        <Button
-          testID="stage-save-as-song"
-          variant="secondary"
-          label={t('stage.saveAs.title')}
-          onPress={onSaveAsSong}
-        />
+        <SaveAsSongButton />
       </EmptyState>
     </ScrollView>
-  );
-}
-
-interface SetlistPanelProps {
-  onSelectSong: (song: Song) => void;
-  /** Shown beside the setlist's name. */
-  badge?: ReactNode;
-  isOnCard?: boolean;
-}
-
-/** The active setlist: the content of the phone's sheet and of the tablet's side panel. */
-export function SetlistPanel({ badge, ...listProps }: SetlistPanelProps): ReactElement {
-  const { t } = useTranslation();
-  const setlist = useActiveSetlist();
-  const [isSaveOpen, setIsSaveOpen] = useState(false);
-  return (
-    <View testID="stage-setlist" className="flex-1">
-      {setlist ? (
-        <>
-          <View className="min-h-12 flex-row items-center gap-1 pl-4 pr-1.5">
-            <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
-              {setlist.name}
-            </Text>
-            {badge}
-            <IconButton
-              testID="stage-save-as-song"
-              icon="duplicate-outline"
-              size={22}
-              color="secondary"
-              label={t('stage.saveAs.title')}
-              onPress={() => setIsSaveOpen(true)}
-            />
-          </View>
-          <SongList setlist={setlist} {...listProps} />
-        </>
-      ) : (
-        <NoSetlistState onSaveAsSong={() => setIsSaveOpen(true)} />
-      )}
-      <SaveAsSongDialog isVisible={isSaveOpen} onClose={() => setIsSaveOpen(false)} />
-    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,8 +6,7 @@ import { IconButton } from '../ui/IconButton';
 import { Wordmark } from '../ui/Wordmark';
 import { useLeaveStage } from './useLeaveStage';
 
-/** `children` replaces the wordmark. */
-export function StageHeader({ children }: { children?: ReactNode }): ReactElement {
+export function StageHeader(): ReactElement {
   const { t } = useTranslation();
   const leaveStage = useLeaveStage();
   return (
@@ -24,13 +23,9 @@ export function StageHeader({ children }: { children?: ReactNode }): ReactElemen
         label={t('stage.openPattern')}
         onPress={() => leaveStage('PatternEditor')}
       />
-      {children ? (
-        <View className="flex-1 px-2 py-1">{children}</View>
-      ) : (
-        <View className="flex-1 items-center">
-          <Wordmark />
-        </View>
-      )}
+      <View className="flex-1 items-center">
+        <Wordmark />
+      </View>
       <IconButton
         testID="open-focus"
         icon="expand-outline"

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { FONT_SIZES } from '../../constants/tokens';
 import { usePlaybackStore } from '../../hooks/useStores';
+import { StopNotice } from '../controls/StopNotice';
 import { StorageNotice } from '../storage/StorageNotice';
-import { IconButton } from '../ui/IconButton';
-import { Notice } from '../ui/Notice';
 import { OptionBadges } from './OptionBadges';
 import { SectionLine } from './SectionLine';
 import { ToolButton } from './ToolButton';
@@ -16,6 +15,8 @@ interface StatusRowProps {
   /** The size of the section line. The row is three times as high. */
   fontSize?: number;
   isLocked?: boolean;
+  /** Shown as the first badge. */
+  warning?: string;
 }
 
 /** Mute, restart and the state of playback. Its height is fixed, so no notice moves a control. */
@@ -23,6 +24,7 @@ export function StatusRow({
   testIDPrefix,
   fontSize = FONT_SIZES.body,
   isLocked = false,
+  warning,
 }: StatusRowProps): ReactElement {
   const { t } = useTranslation();
   const isPlaying = usePlaybackStore((state) => state.source === 'stage');
@@ -31,28 +33,12 @@ export function StatusRow({
   const stopReason = usePlaybackStore((state) => state.stopReason);
   const toggleMute = usePlaybackStore((state) => state.toggleMute);
   const restartBar = usePlaybackStore((state) => state.restartBar);
-  const clearStopReason = usePlaybackStore((state) => state.clearStopReason);
   const style = { height: fontSize * 3 };
 
   if (stopReason) {
     return (
       <View className="z-10 justify-center" style={style}>
-        <Notice
-          testID={`${testIDPrefix}-stop-notice`}
-          status={stopReason === 'audioUnavailable' ? 'danger' : 'warning'}
-          message={t(`stage.stopReasons.${stopReason}`)}
-        >
-          <IconButton
-            testID={`${testIDPrefix}-stop-notice-close`}
-            icon="close"
-            size={20}
-            color="secondary"
-            label={t('common.close')}
-            disabled={isLocked}
-            onPress={clearStopReason}
-            className="-mx-3"
-          />
-        </Notice>
+        <StopNotice testIDPrefix={testIDPrefix} isLocked={isLocked} />
       </View>
     );
   }
@@ -79,7 +65,7 @@ export function StatusRow({
             isLocked={isLocked}
           />
         ) : (
-          <OptionBadges testID={`${testIDPrefix}-badges`} />
+          <OptionBadges testID={`${testIDPrefix}-badges`} warning={warning} />
         )}
       </View>
       <ToolButton

@@ -8,7 +8,7 @@ import { CurrentSong } from './CurrentSong';
 import { OverflowScroll } from './OverflowScroll';
 import { PositionBadge } from './PositionBadge';
 import { SaveToSongButton } from './SaveToSongButton';
-import { SetlistPanel } from './SetlistPanel';
+import { SetlistHeading, SetlistSongs } from './SetlistPanel';
 import { StageBeatBar } from './StageBeatBar';
 import { StageHeader } from './StageHeader';
 import { getTabletMetrics } from './stageMetrics';
@@ -33,7 +33,7 @@ function WorkingPatternGrid(): ReactElement {
 
 function SongHeading(): ReactElement {
   return (
-    <View className="flex-row items-center gap-3 pb-3">
+    <View className="mb-3 min-h-12 flex-row items-center gap-3">
       <CurrentSong />
       <SaveToSongButton />
     </View>
@@ -44,7 +44,12 @@ function SidePanel({ width }: { width: number }): ReactElement {
   const selectSong = useStageStore((state) => state.selectSong);
   return (
     <View className="mb-3 border-r border-hairline" style={{ width }}>
-      <SetlistPanel onSelectSong={selectSong} badge={<PositionBadge testID="stage-position" />} />
+      <SetlistHeading>
+        <View className="pl-1 pr-2.5">
+          <PositionBadge testID="stage-position" />
+        </View>
+      </SetlistHeading>
+      <SetlistSongs onSelectSong={selectSong} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 
 import { COLORS, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useIntegerInput } from '../../hooks/useIntegerInput';
-import { useStageStore } from '../../hooks/useStores';
+import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { useTempoText } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 import { useSoundingTempo } from './useSoundingTempo';
@@ -30,10 +30,23 @@ export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
   });
   const songTempoColor = tempo.tempoNotSet ? COLORS.secondary : COLORS.primary;
 
+  // On a phone, neither a press on Play nor Android's back button blurs a field. Without these
+  // effects the field would show a typed tempo while the old one plays.
+  const inputRef = useRef<TextInput>(null);
+  const isPlaying = usePlaybackStore((state) => state.source === 'stage');
+  useEffect(() => {
+    if (isPlaying) inputRef.current?.blur();
+  }, [isPlaying]);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <>
       <TextInput
         {...inputProps}
+        ref={inputRef}
         testID="stage-bpm"
         aria-label={`${t('stage.tempo')}, ${unit}`}
         readOnly={tempo.isOverridden}

@@ -19,9 +19,10 @@ export function TempoPanel({ dialSize, onFindSong }: TempoPanelProps): ReactElem
   const { t } = useTranslation();
   const [isPracticeOpen, setIsPracticeOpen] = useState(false);
   const isPracticeOn = useStageStore((state) => Object.values(state.practice).some(Boolean));
+  const tempoNotSet = useStageStore((state) => state.workingSong.tempoNotSet);
   return (
     <View className="grow">
-      <StatusRow testIDPrefix="stage" />
+      <StatusRow testIDPrefix="stage" warning={tempoNotSet ? t('common.tempoNotSet') : undefined} />
       <View className="grow flex-row items-center justify-between">
         <NudgeButton direction="decrease" />
         <TempoDial size={dialSize} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
@@ -11,7 +12,7 @@ interface TransportButtonProps extends Omit<TouchableProps, 'children'> {
   isHighlighted?: boolean;
 }
 
-/** A neighbour of the play button. */
+/** A button beside Play. The icon wraps to a second line when the label needs the width. */
 export function TransportButton({
   label,
   leadingIcon,
@@ -23,7 +24,7 @@ export function TransportButton({
   return (
     <Touchable
       aria-label={label}
-      className={`h-transport flex-row items-center justify-center gap-1.5 rounded-button px-1 ${isHighlighted ? 'bg-accent' : 'bg-raised'}`}
+      className={`h-transport flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-button px-1 ${isHighlighted ? 'bg-accent' : 'bg-raised'}`}
       {...props}
     >
       {leadingIcon && <Icon name={leadingIcon} size={18} color={tone} />}
@@ -31,7 +32,7 @@ export function TransportButton({
         variant="row"
         tone={tone}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="shrink uppercase tracking-[0.5px]"
       >
         {label}

@@ -1,6 +1,6 @@
 import { clampToRange } from '@steady-set/core/clamp';
 
-export const SHEET_HANDLE_HEIGHT = 72;
+export const SONG_BAR_HEIGHT = 72;
 
 // Sizes of the parts that do not scale. The beat bar and the dial share the remaining space.
 const HEADER_HEIGHT = 48;
@@ -34,17 +34,17 @@ function fitDialSize(tempoPanel: Size): number {
 
 export function getPhonePortraitMetrics({ width, height }: Size): StageMetrics {
   const sharedHeight =
-    height - HEADER_HEIGHT - OPTIONS_HEIGHT - TRANSPORT_HEIGHT - SHEET_HANDLE_HEIGHT - 2 * GAP;
+    height - HEADER_HEIGHT - OPTIONS_HEIGHT - TRANSPORT_HEIGHT - SONG_BAR_HEIGHT - 2 * GAP;
   const beatBarHeight = Math.round(clampToRange(sharedHeight * 0.29, { min: 64, max: 128 }));
   const dialSize = fitDialSize({ width: width - 2 * GUTTER, height: sharedHeight - beatBarHeight });
   return { beatBarHeight, dialSize };
 }
 
 export function getPhoneLandscapeMetrics({ width, height }: Size): StageMetrics {
-  const beatBarHeight = Math.round(clampToRange(height * 0.17, { min: 52, max: 96 }));
+  const beatBarHeight = Math.round(clampToRange(height * 0.16, { min: 52, max: 96 }));
   const dialSize = fitDialSize({
     width: width / 2 - 2 * GUTTER,
-    height: height - beatBarHeight - SHEET_HANDLE_HEIGHT - 2 * GAP,
+    height: height - beatBarHeight - SONG_BAR_HEIGHT - 3 * GAP,
   });
   return { beatBarHeight, dialSize };
 }

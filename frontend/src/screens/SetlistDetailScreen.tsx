@@ -2,11 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { SetlistMenu } from '../components/setlist/SetlistMenu';
+import { ListLayout, useHasSidePanel } from '../components/setlist/ListLayout';
+import { SetlistActions } from '../components/setlist/SetlistActions';
+import { SetlistSidePanel } from '../components/setlist/SetlistSidePanel';
 import { SongList } from '../components/setlist/SongList';
-import { StorageNotice } from '../components/storage/StorageNotice';
+import { ActionSheet } from '../components/ui/ActionSheet';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
@@ -27,6 +28,7 @@ export function SetlistDetailScreen({
     state.setlists.find(({ id }) => id === route.params.setlistId),
   );
   const hasChanges = useRowDraftStore((state) => hasDraftChanges(state.draft));
+  const hasSidePanel = useHasSidePanel();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   usePreventRemove(hasChanges, ({ data }) => closeDraft(() => navigation.dispatch(data.action)));
@@ -48,6 +50,8 @@ export function SetlistDetailScreen({
     [stage, navigation],
   );
 
+  const showSetlists = (): void => navigation.popTo('Setlists');
+
   if (!setlist) {
     return (
       <Screen testID="setlist-detail-screen">
@@ -57,7 +61,7 @@ export function SetlistDetailScreen({
           title={t('setlists.notFoundTitle')}
           hint={t('setlists.notFoundHint')}
         >
-          <Button label={t('setlists.showSetlists')} onPress={() => navigation.popTo('Setlists')} />
+          <Button label={t('setlists.showSetlists')} onPress={showSetlists} />
         </EmptyState>
       </Screen>
     );
@@ -68,25 +72,32 @@ export function SetlistDetailScreen({
       <Header
         title={setlist.name}
         trailing={
-          <IconButton
-            testID="setlist-menu"
-            icon="ellipsis-horizontal"
-            label={t('setlists.optionsFor', { name: setlist.name })}
-            onPress={() => closeDraft(() => setIsMenuVisible(true))}
-            className="-mr-2.5"
-          />
+          !hasSidePanel && (
+            <IconButton
+              testID="setlist-menu"
+              icon="ellipsis-horizontal"
+              label={t('setlists.optionsFor', { name: setlist.name })}
+              onPress={() => closeDraft(() => setIsMenuVisible(true))}
+              className="-mr-2.5"
+            />
+          )
         }
       />
-      <View className="w-full max-w-[720px] flex-1 self-center">
-        <StorageNotice className="px-4 pb-2" />
-        <SongList setlist={setlist} onSelectSong={loadSong} />
-      </View>
-      <SetlistMenu
-        setlist={setlist}
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        onDeleted={() => navigation.popTo('Setlists')}
-      />
+      <SetlistActions setlist={setlist} onDeleted={showSetlists}>
+        {(actions) => (
+          <ListLayout
+            sidePanel={hasSidePanel && <SetlistSidePanel setlist={setlist} actions={actions} />}
+          >
+            <SongList setlist={setlist} onSelectSong={loadSong} hasActions={!hasSidePanel} />
+            <ActionSheet
+              title={setlist.name}
+              actions={actions}
+              isVisible={isMenuVisible}
+              onClose={() => setIsMenuVisible(false)}
+            />
+          </ListLayout>
+        )}
+      </SetlistActions>
     </Screen>
   );
 }

@@ -56,6 +56,23 @@ describe('Setlists', () => {
     expect(stores.library.getState().setlists).toHaveLength(2);
   });
 
+  it('keeps a typed name when the dialog is dismissed', async () => {
+    await openSetlists();
+    fireEvent.press(screen.getByTestId('setlists-create'));
+    fireEvent.changeText(screen.getByTestId('setlist-name'), 'Wedding');
+    fireEvent(screen.getByTestId('modal'), 'requestClose');
+    fireEvent.press(screen.getByTestId('setlists-create'));
+    expect(await screen.findByDisplayValue('Wedding')).toBeVisible();
+  });
+
+  it('returns here after a setlist is deleted from its side panel', async () => {
+    await openSetlists({ window: TABLET_WINDOW });
+    fireEvent.press(screen.getAllByTestId('setlist-row')[1]);
+    fireEvent.press(await screen.findByTestId('setlist-delete'));
+    fireEvent.press(screen.getByTestId('dialog-confirm'));
+    expect(await screen.findAllByTestId('setlist-row')).toHaveLength(1);
+  });
+
   it('renames a setlist', async () => {
     await openSetlists();
     selectMenuAction('Sunday', 'setlist-rename');

@@ -9,7 +9,7 @@ import { useRowDraftStore, useStores } from '../../hooks/useStores';
 import { EmptyState } from '../ui/EmptyState';
 import { ExpandedSongRow } from './ExpandedSongRow';
 import { getRowExtent } from './rowLayout';
-import { SongListFooter } from './SongListFooter';
+import { SongListActions } from './SongListActions';
 import { SongRow } from './SongRow';
 import { useSongRowHeight } from './SongSummary';
 import { useDragProps } from './useDragProps';
@@ -24,6 +24,8 @@ interface SongListProps {
   onSelectSong: (song: Song) => void;
   /** Set it when the list sits on the card colour, as in a sheet. */
   isOnCard?: boolean;
+  /** Set it to false when the screen shows `SongListActions` elsewhere. */
+  hasActions?: boolean;
 }
 
 /** A song that sync deleted keeps its row until its edit ends. */
@@ -115,11 +117,18 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
 }
 
 /** The songs of a setlist, on Setlist detail and on Stage. It fills its parent. */
-export const SongList = memo(function SongList(props: SongListProps): ReactElement {
+export const SongList = memo(function SongList({
+  hasActions = true,
+  ...props
+}: SongListProps): ReactElement {
   return (
     <View className="flex-1">
       <SongRows key={props.setlist.id} {...props} />
-      <SongListFooter setlist={props.setlist} />
+      {hasActions && (
+        <View className="px-4 py-2">
+          <SongListActions setlist={props.setlist} />
+        </View>
+      )}
     </View>
   );
 });

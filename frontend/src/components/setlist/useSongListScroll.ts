@@ -9,6 +9,8 @@ import type { ReorderableListProps } from 'react-native-reorderable-list';
 import { useStores } from '../../hooks/useStores';
 import { getRevealOffset, getRowExtent, type Extent, type RowMetrics } from './rowLayout';
 
+const ROUNDING_TOLERANCE = 4;
+
 interface SongListScroll {
   listRef: RefObject<FlatList<Song> | null>;
   listProps: Partial<ReorderableListProps<Song>>;
@@ -25,6 +27,7 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
   // A hidden list cannot scroll, so the song waits here until the list is visible.
   const pendingSongIdRef = useRef(library.getState().activeSongId);
   const previousSongsRef = useRef(songs);
+  const contentHeightRef = useRef(0);
   const scrollOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [fieldOffset, setFieldOffset] = useState(0);
@@ -100,7 +103,10 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
         if (nativeEvent.layout.height > 0) setViewportHeight(nativeEvent.layout.height);
       },
       // An offset past the old content's end is reachable only after the new layout.
-      onContentSizeChange() {
+      onContentSizeChange(_, contentHeight) {
+        // Pixel rounding changes the height slightly as rows mount during a scroll.
+        if (Math.abs(contentHeight - contentHeightRef.current) <= ROUNDING_TOLERANCE) return;
+        contentHeightRef.current = contentHeight;
         revealExpandedRow();
         revealPendingSong();
       },

@@ -12,7 +12,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CopySongsSheet } from './CopySongsSheet';
 
-export function SongListFooter({ setlist }: { setlist: Setlist }): ReactElement {
+/** Add song, copy songs, and the link to missing tempos. */
+export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeDraft } = useStores().rowDraft.getState();
@@ -27,7 +28,7 @@ export function SongListFooter({ setlist }: { setlist: Setlist }): ReactElement 
   }
 
   return (
-    <View className="gap-2 px-4 py-2">
+    <View className="gap-2">
       {missingTempoCount > 0 && (
         <Touchable
           testID="setlist-missing-tempos"
@@ -41,7 +42,7 @@ export function SongListFooter({ setlist }: { setlist: Setlist }): ReactElement 
           <Icon name="chevron-forward" size={20} color="warning" />
         </Touchable>
       )}
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AddButton
           testID="add-song"
           label={t('setlists.addSong')}

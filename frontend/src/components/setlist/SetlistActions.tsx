@@ -7,25 +7,24 @@ import { useTranslation } from 'react-i18next';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { ExportSheet } from '../files/ExportSheet';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import type { SheetAction } from '../ui/ActionSheet';
 import { useShowToast } from '../ui/Toast';
 import { DeleteDialog } from './DeleteDialog';
 import { SetlistNameDialog } from './SetlistNameDialog';
 
-interface SetlistMenuProps {
+interface SetlistActionsProps {
   setlist: Setlist;
-  isVisible: boolean;
-  onClose: () => void;
   onDeleted?: () => void;
+  /** Renders the actions, as a sheet or as rows. */
+  children: (actions: SheetAction[]) => ReactElement;
 }
 
-/** The sheet of actions on one setlist, and the dialogs that they open. */
-export function SetlistMenu({
+/** The actions on one setlist, and the dialogs that they open. */
+export function SetlistActions({
   setlist,
-  isVisible,
-  onClose,
   onDeleted,
-}: SetlistMenuProps): ReactElement {
+  children,
+}: SetlistActionsProps): ReactElement {
   const { t } = useTranslation();
   const { library } = useStores();
   const isActive = useLibraryStore((state) => state.activeSetlistId === setlist.id);
@@ -41,8 +40,10 @@ export function SetlistMenu({
 
   function duplicateSetlist(): void {
     const { setlists, addSetlists } = library.getState();
+    // The Save / Discard prompt may have just saved a newer version.
+    const { songs } = setlists.find(({ id }) => id === setlist.id) ?? setlist;
     const name = createCopyName(setlist.name, setlists, MAX_SETLIST_NAME_LENGTH);
-    if (checkEdit(addSetlists([{ name, songs: setlist.songs.map(pickSongContent) }])))
+    if (checkEdit(addSetlists([{ name, songs: songs.map(pickSongContent) }])))
       showToast({ status: 'success', message: t('setlists.duplicated', { name }) });
   }
 
@@ -87,7 +88,7 @@ export function SetlistMenu({
 
   return (
     <>
-      <ActionSheet title={setlist.name} isVisible={isVisible} onClose={onClose} actions={actions} />
+      {children(actions)}
       <SetlistNameDialog
         title={t('setlists.rename')}
         confirmLabel={t('common.save')}

@@ -1,6 +1,7 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import type { OverlayProps } from './Overlay';
@@ -22,21 +23,15 @@ interface ActionSheetProps extends Omit<OverlayProps, 'onClosed' | 'children'> {
 
 /** Runs the selected action after the sheet has closed, so that it can present another modal. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
-  const selectedActionRef = useRef<(() => void) | null>(null);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   function selectAction(onSelect: () => void): void {
-    selectedActionRef.current = onSelect;
+    deferAction(onSelect);
     sheetProps.onClose();
   }
 
-  function runSelectedAction(): void {
-    const onSelect = selectedActionRef.current;
-    selectedActionRef.current = null;
-    onSelect?.();
-  }
-
   return (
-    <Sheet {...sheetProps} onClosed={runSelectedAction}>
+    <Sheet {...sheetProps} onClosed={runDeferredAction}>
       <View>
         {actions.map(({ onSelect, ...rowProps }, index) => (
           <ListRow key={index} {...rowProps} onPress={() => selectAction(onSelect)} />

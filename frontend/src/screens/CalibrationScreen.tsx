@@ -14,7 +14,7 @@ import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
 import { useCalibration } from '../hooks/useCalibration';
-import { useSettingsStore } from '../hooks/useStores';
+import { usePlaybackStore, useSettingsStore } from '../hooks/useStores';
 
 const BEAT_BAR_HEIGHT = 88;
 
@@ -22,6 +22,7 @@ export function CalibrationScreen(): ReactElement {
   const { t } = useTranslation();
   const { song, status, isPlaying, tapCount, togglePlayback, recordTap } = useCalibration();
   const delayMs = useSettingsStore((state) => state.settings.visualDelayMs);
+  const stopReason = usePlaybackStore((state) => state.stopReason);
   const isMeasuring = status === 'measuring';
 
   const measureStep = (
@@ -37,6 +38,7 @@ export function CalibrationScreen(): ReactElement {
         onPress={togglePlayback}
       />
       <CalibrationPad isEnabled={isMeasuring} tapCount={tapCount} onTap={recordTap} />
+      {stopReason && <Notice status="warning" message={t(`stage.stopReasons.${stopReason}`)} />}
       {status === 'saved' && (
         <Notice
           testID="calibration-result"

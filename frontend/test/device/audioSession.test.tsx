@@ -62,6 +62,8 @@ if (Platform.OS === 'ios') {
   test('Stage says so when the system refuses audio', async () => {
     const { services } = await renderOnDevice();
     nativeState.isSessionRefused = true;
+    // The library logs each native error that it parses.
+    jest.spyOn(console, 'log').mockImplementationOnce(() => undefined);
     await pressControl('stage-play');
     expect(await screen.findByText(stopReasons.audioUnavailable)).toBeOnTheScreen();
     expect(services.audioEngine.request).toBeNull();

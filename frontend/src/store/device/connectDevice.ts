@@ -37,9 +37,24 @@ function connectKeepAwake(device: DeviceServices, { settings, playback }: Stores
   playback.subscribe(updateLock);
 }
 
+interface DeviceConnection {
+  /** Call when the root view unmounts. Android keeps the process after the app is swiped away. */
+  handleAppClosed: () => void;
+}
+
 /** Binds the device to the stores for the life of the process, whichever screen is open. */
-export function connectDevice(device: DeviceServices, stores: Stores, i18n: I18n): void {
+export function connectDevice(
+  device: DeviceServices,
+  stores: Stores,
+  i18n: I18n,
+): DeviceConnection {
   connectLanguage(device, stores, i18n);
   connectKeepAwake(device, stores);
-  connectNowPlaying(device, stores, i18n);
+  const hideMediaControls = connectNowPlaying(device, stores, i18n);
+  return {
+    handleAppClosed() {
+      stores.playback.getState().stop();
+      hideMediaControls();
+    },
+  };
 }

@@ -23,9 +23,9 @@ function getNowPlayingInfo({ stage, playback }: Stores, i18n: I18n): NowPlayingI
 
 /**
  * The media controls appear at the first Play and stay after Stop, so that the next song can be
- * started from the lock screen.
+ * started from the lock screen. Returns a function that hides them.
  */
-export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: I18n): void {
+export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: I18n): () => void {
   const { stage, playback } = stores;
   let shownInfo: NowPlayingInfo | null = null;
   let editTimeout: ReturnType<typeof setTimeout> | undefined;
@@ -39,6 +39,14 @@ export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: 
     device.nowPlaying.show(info);
   }
 
+  function hideControls(): void {
+    // Hiding ends Android's foreground service, which a playing song needs.
+    if (playback.getState().source === 'stage') return;
+    clearTimeout(editTimeout);
+    shownInfo = null;
+    device.nowPlaying.hide();
+  }
+
   const commandHandlers: Record<RemoteCommand, () => void> = {
     play() {
       if (playback.getState().source !== 'stage') stage.getState().togglePlayback();
@@ -46,12 +54,7 @@ export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: 
     stop: () => playback.getState().stop(),
     next: () => stage.getState().exitVampOrGoToNextSong(),
     previous: () => stage.getState().goToPreviousSong(),
-    dismiss() {
-      // Hiding ends Android's foreground service, which a playing song needs.
-      if (playback.getState().source === 'stage') return;
-      shownInfo = null;
-      device.nowPlaying.hide();
-    },
+    dismiss: hideControls,
   };
 
   device.nowPlaying.subscribe((command) => commandHandlers[command]());
@@ -76,4 +79,6 @@ export function connectNowPlaying(device: DeviceServices, stores: Stores, i18n: 
     // Android pauses timers in the background, editTimeout included.
     updateControls();
   });
+
+  return hideControls;
 }

@@ -38,7 +38,7 @@ export function createApp(services: Services): AppInstance {
   const i18n = createI18n();
   const KeyListener = services.device.keys.Listener;
   const context = { stores, device: services.device };
-  connectDevice(services.device, stores, i18n);
+  const { handleAppClosed } = connectDevice(services.device, stores, i18n);
   const storesLoaded = loadStores(stores);
 
   function App(): ReactElement | null {
@@ -48,6 +48,9 @@ export function createApp(services: Services): AppInstance {
     useEffect(() => {
       void storesLoaded.then(() => setAreStoresLoaded(true));
     }, []);
+
+    // Android keeps the process after a swipe from recents and only unmounts the root view.
+    useEffect(() => handleAppClosed, []);
 
     // After a font error the system face takes over; the metronome must still open.
     if (!areStoresLoaded || !(areFontsLoaded || fontError)) return null;

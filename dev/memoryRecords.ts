@@ -4,7 +4,8 @@ import type { SyncReply, SyncRequest } from '@steady-set/core/sync/protocol';
 
 import {
   createReply,
-  getEntryKey,
+  indexEntries,
+  listEntriesSince,
   planChanges,
   type Entry,
   type SyncState,
@@ -27,13 +28,10 @@ export function syncMemoryRecords(
   pageSize: number,
 ): SyncReply {
   const { changes, state } = planChanges(request, records.entries, records.state, now);
-  for (const entry of changes) records.entries.set(getEntryKey(entry.kind, entry.record.id), entry);
+  records.entries = indexEntries([...records.entries.values(), ...changes]);
   records.state = state;
 
-  const since = new Date(request.since ?? 0);
-  const entries = [...records.entries.values()]
-    .filter(({ changedAt }) => changedAt > since)
-    .sort((left, right) => left.changedAt.getTime() - right.changedAt.getTime());
+  const entries = listEntriesSince(records.entries, new Date(request.since ?? 0));
   return createReply(entries, state.lastChangedAt, pageSize);
 }
 

@@ -5,7 +5,7 @@ import { deleteAccount } from './accounts/deletion';
 import { authenticateUser, createSession, deleteSession } from './accounts/sessions';
 import { deleteExpiredData } from './db/cleanup';
 import type { Database } from './db/schema';
-import { syncRecords } from './sync/records';
+import { syncRecords } from './sync/syncRecords';
 import type { Clock, Mailer, ServerBackend } from './types';
 
 interface PostgresBackendOptions {

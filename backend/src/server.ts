@@ -2,7 +2,12 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { BackendError } from '@steady-set/core/sync/backend';
-import Fastify, { type FastifyInstance, type FastifyRequest, type LogLevel } from 'fastify';
+import Fastify, {
+  LogController,
+  type FastifyInstance,
+  type FastifyRequest,
+  type LogLevel,
+} from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { HOUR_MS } from './accounts/rules';
@@ -83,6 +88,8 @@ export async function createServer({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: RECEIVE_TIMEOUT_MS,
     logger: { level: logLevel, serializers: LOG_SERIALIZERS },
+    // Only refused and failed requests are logged, by handleError.
+    logController: new LogController({ disableRequestLogging: true }),
     // The default message lists every issue, which can be longer than the request.
     schemaErrorFormatter: ([issue], part) =>
       new Error(`${part}${issue?.instancePath}: ${issue?.message}`),

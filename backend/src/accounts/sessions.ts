@@ -6,9 +6,11 @@ import type { SyncState } from '../sync/changes';
 import { DAY_MS, SESSION_LIFETIME_MS } from './rules';
 import { deriveUserId, generateToken, hashToken } from './secrets';
 
-export interface User extends SyncState {
+/** A user's row joined with one of its sessions. */
+export interface SessionUser extends SyncState {
   id: string;
   email: string;
+  expiresAt: Date;
 }
 
 /** Also creates the user at the address's first sign-in. */
@@ -37,34 +39,44 @@ export function createSession(
   });
 }
 
-/** Renews the session. With `lockUser`, holds the user's row lock until the transaction ends. */
-export async function authenticateUser(
+/** Throws `unauthorized` if `user`, the row found for `token`, is missing or has expired. */
+export async function renewSession(
   database: Database,
   token: string,
+  user: SessionUser | undefined,
   now: number,
-  { lockUser = false } = {},
-): Promise<User> {
-  const tokenHash = hashToken(token);
-  const user = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['id', 'email', 'lastChangedAt', 'recordCount', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', new Date(now))
-    .$if(lockUser, (query) => query.forUpdate('users'))
-    .executeTakeFirst();
-  if (!user) throw new BackendError('unauthorized', 'The token is not valid');
-
+): Promise<SessionUser> {
+  if (!user || user.expiresAt.getTime() <= now) {
+    throw new BackendError('unauthorized', 'The token is not valid');
+  }
   // Renewing at most daily keeps a sync without changes free of writes.
   const expiresAt = new Date(now + SESSION_LIFETIME_MS);
   if (expiresAt.getTime() - user.expiresAt.getTime() >= DAY_MS) {
     await database
       .updateTable('sessions')
       .set({ expiresAt })
-      .where('tokenHash', '=', tokenHash)
+      .where('tokenHash', '=', hashToken(token))
       .execute();
   }
   return user;
+}
+
+/** With `lockUser`, holds the user's row lock until the transaction ends. */
+export async function authenticateUser(
+  database: Database,
+  token: string,
+  now: number,
+  { lockUser = false } = {},
+): Promise<SessionUser> {
+  const user = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('expiresAt')
+    .where('tokenHash', '=', hashToken(token))
+    .$if(lockUser, (query) => query.forUpdate('users'))
+    .executeTakeFirst();
+  return renewSession(database, token, user, now);
 }
 
 export async function deleteSession(database: Database, token: string): Promise<void> {

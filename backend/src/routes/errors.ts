@@ -25,7 +25,8 @@ export function handleError(
   const { code: errorCode, message, retryAfterSeconds } = convertError(error, request);
   const code = errorCode === 'noConnection' ? 'unavailable' : errorCode;
   const status = ERROR_STATUSES[code];
-  if (status >= 500) request.log.error({ err: error.cause ?? error }, message);
+  if (status >= 500) request.log.error({ req: request, err: error.cause ?? error }, message);
+  else request.log.info({ req: request, code }, 'Request refused');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   reply.code(status);
   return { error: code, message, retryAfterSeconds };

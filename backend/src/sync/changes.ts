@@ -1,7 +1,11 @@
 // The server's sync rules, apart from storage.
 import type { SetlistRecord, Song } from '@steady-set/core/setlist/records';
 import { BackendError } from '@steady-set/core/sync/backend';
-import { MAX_RECORDS_PER_ACCOUNT, takePage } from '@steady-set/core/sync/limits';
+import {
+  MAX_RECORDS_PER_ACCOUNT,
+  MAX_RECORDS_PER_PAGE,
+  takePage,
+} from '@steady-set/core/sync/limits';
 import { mergeSetlist, mergeSong } from '@steady-set/core/sync/merge';
 import type { SyncReply, SyncRequest } from '@steady-set/core/sync/protocol';
 
@@ -20,8 +24,20 @@ export interface SyncState {
   recordCount: number;
 }
 
-export function getEntryKey(kind: Entry['kind'], id: string): string {
+function getEntryKey(kind: Entry['kind'], id: string): string {
   return `${kind}:${id}`;
+}
+
+/** Of two entries for one record, the later in `entries` is kept. */
+export function indexEntries(entries: Entry[]): Map<string, Entry> {
+  return new Map(entries.map((entry) => [getEntryKey(entry.kind, entry.record.id), entry]));
+}
+
+/** Returns the entries changed after `since`, oldest first. */
+export function listEntriesSince(entries: ReadonlyMap<string, Entry>, since: Date): Entry[] {
+  return [...entries.values()]
+    .filter(({ changedAt }) => changedAt.getTime() > since.getTime())
+    .sort((left, right) => left.changedAt.getTime() - right.changedAt.getTime());
 }
 
 function getDeletionTime(
@@ -35,7 +51,7 @@ function getDeletionTime(
 }
 
 /**
- * Merges `request` into `storedEntries`, which is keyed by `getEntryKey`. Returns the entries to
+ * Merges `request` into `storedEntries`, which comes from `indexEntries`. Returns the entries to
  * write, one per id, and the account's next state.
  */
 export function planChanges(
@@ -78,7 +94,11 @@ export function planChanges(
 }
 
 /** `entries` are the changes after the request's `since`, oldest first. */
-export function createReply(entries: Entry[], lastChangedAt: Date, pageSize: number): SyncReply {
+export function createReply(
+  entries: Entry[],
+  lastChangedAt: Date,
+  pageSize = MAX_RECORDS_PER_PAGE,
+): SyncReply {
   const page = takePage(entries.slice(0, pageSize));
   const hasMore = page.length < entries.length;
   const lastEntry = page.at(-1);

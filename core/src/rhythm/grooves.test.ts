@@ -20,12 +20,9 @@ describe('starter grooves', () => {
     expect(songs.map(findGroove)).toEqual(grooves);
   });
 
-  it.each([
-    ['4/4', 'eighth'],
-    ['6/8', 'sixteenth'],
-  ])('set triplet swing for the %s shuffle on the %s', (signature, swingUnit) => {
-    const song = applyGroove(createSongContent({ signature }), 'shuffle');
-    expect(song).toMatchObject({ swing: 67, swingUnit });
+  it('set triplet swing on eighths for the shuffle', () => {
+    const song = applyGroove(createSongContent({ swingUnit: 'sixteenth' }), 'shuffle');
+    expect(song).toMatchObject({ swing: 67, swingUnit: 'eighth' });
   });
 
   it('are straight again after the shuffle', () => {

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { SWING_RANGE, type SongContent } from '../setlist/song';
 import type { Pattern } from './pattern';
-import { getStepsPerBar, METERS, type Signature } from './signature';
+import { getStepsPerBar, type Signature } from './signature';
 import { getWrittenBeats, type GroupedMeter } from './stepGroups';
 
 type GrooveName =
@@ -100,9 +100,6 @@ export function findGroove(song: SongContent): Groove | undefined {
 /** The shuffle sets swing. Other grooves remove the shuffle's swing and keep any other amount. */
 export function createGroovePatch(groove: Groove, song: SongContent): Partial<SongContent> {
   const pattern = createGroovePattern(groove, song);
-  if (isSwungGroove(groove)) {
-    const swingUnit = METERS[song.signature].denominator === 4 ? 'eighth' : 'sixteenth';
-    return { pattern, swing: SHUFFLE_SWING, swingUnit };
-  }
+  if (isSwungGroove(groove)) return { pattern, swing: SHUFFLE_SWING, swingUnit: 'eighth' };
   return song.swing === SHUFFLE_SWING ? { pattern, swing: SWING_RANGE.min } : { pattern };
 }

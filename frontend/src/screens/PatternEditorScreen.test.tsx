@@ -30,11 +30,15 @@ describe('Pattern editor', () => {
     expect(screen.getByLabelText('Drum staff in 4/4. Kick: 1, 3')).toBeOnTheScreen();
   });
 
-  it('marks the swing of the shuffle on the staff', async () => {
+  it.each([
+    ['4/4', 'Swing 8ths 67%'],
+    ['6/8', 'Swing 16ths 67%'],
+  ])('marks the %s shuffle as "%s" on the staff', async (signature, expectedMark) => {
     await openPatternEditor();
+    pressControl(`pattern-signature-${signature}`);
     fireEvent.press(screen.getByLabelText('Shuffle'));
     pressControl('pattern-view-notation');
-    expect(screen.getByTestId('staff-swing')).toHaveTextContent('Swing 8ths 67%');
+    expect(screen.getByTestId('staff-swing')).toHaveTextContent(expectedMark);
   });
 
   it('shows the bar on one row on a tablet', async () => {
@@ -66,6 +70,13 @@ describe('Pattern editor', () => {
     pressControl('pattern-kick-3');
     await waitFor(() => expect(services.audioEngine.request.song.pattern.kick[2]).toBe(true));
     expect(services.audioEngine.request.song.drumBars).toBe(0);
+  });
+
+  it('says so when audio cannot start', async () => {
+    const { services } = await openPatternEditor();
+    await act(async () => pressControl('pattern-play'));
+    act(() => services.audioEngine.emit({ type: 'failed' }));
+    expect(screen.getByTestId('pattern-stop-notice')).toBeOnTheScreen();
   });
 
   it('resizes a pattern with hits only after a confirmation', async () => {

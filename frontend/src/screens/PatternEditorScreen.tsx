@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { BeatBar } from '../components/beat/BeatBar';
 import { SignatureControl } from '../components/controls/SignatureControl';
+import { StopNotice } from '../components/controls/StopNotice';
 import { PatternPanel } from '../components/pattern/PatternPanel';
 import { Button } from '../components/ui/Button';
 import { Field } from '../components/ui/Field';
@@ -70,6 +71,9 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
           />
         }
       />
+      <View className="px-4">
+        <StopNotice testIDPrefix="pattern" />
+      </View>
       <View className={`flex-1 ${hasSideTransport ? 'flex-row' : ''}`}>
         <View className="flex-1">
           <ScrollContent isWide>

@@ -2,6 +2,7 @@ import { applySyncPage } from '@steady-set/core/library/syncPage';
 import { DEFAULT_SECTION } from '@steady-set/core/setlist/section';
 import { applySongPatch } from '@steady-set/core/setlist/song';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
@@ -110,6 +111,15 @@ describe('Song editor', () => {
   it('shows the pattern unfolded on a tablet', async () => {
     await openSongEditor({}, { window: TABLET_WINDOW });
     expect(screen.getByTestId('song-group-pattern')).toBeExpanded();
+  });
+
+  it('keeps typed text when rotation changes the number of columns', async () => {
+    const app = await openSongEditor();
+    await typeText('song-notes', 'Brushes');
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 844, height: 390 } }));
+    expect(screen.getByTestId('song-notes')).toHaveDisplayValue('Brushes');
+    await pressControls('song-cancel', 'unsaved-save');
+    expect(getSavedSongs(app)[0].notes).toBe('Brushes');
   });
 
   it('resets custom accents so that the click follows a new grouping', async () => {

@@ -1,5 +1,6 @@
 import { DRUM_VOICES } from '@steady-set/core/rhythm/pattern';
 import { getCountName } from '@steady-set/core/rhythm/stepGroups';
+import { getSwingUnit } from '@steady-set/core/rhythm/swing';
 import { SWING_RANGE, type SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -32,14 +33,14 @@ interface PatternNotationProps {
 export function PatternNotation({ song, source, hasPlayhead }: PatternNotationProps): ReactElement {
   const { t } = useTranslation();
   const playheadStep = usePlayheadStep(song, source, hasPlayhead);
-  const { pattern, signature, grouping, swing, swingUnit } = song;
+  const { pattern, signature, grouping, swing } = song;
   return (
     <View className="gap-1 py-2">
       <View className="min-h-5 flex-row flex-wrap gap-x-4">
         {grouping.length > 0 && <Text variant="notice">({grouping.join('+')})</Text>}
         {swing > SWING_RANGE.min && (
           <Text testID="staff-swing" variant="notice">
-            {t(`pattern.swingMarks.${swingUnit}`, { swing })}
+            {t(`pattern.swingMarks.${getSwingUnit(song)}`, { swing })}
           </Text>
         )}
       </View>

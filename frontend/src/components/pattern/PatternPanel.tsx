@@ -39,7 +39,7 @@ export function PatternPanel({
 
   return (
     <View className="gap-4">
-      <View className="flex-row flex-wrap gap-4">
+      <View className="flex-row flex-wrap gap-x-10 gap-y-4">
         <View className="grow basis-56">
           <Segments
             testID="pattern-view"

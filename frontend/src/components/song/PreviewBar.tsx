@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { usePreviewPlayback } from '../../hooks/usePreviewPlayback';
 import { BeatBar } from '../beat/BeatBar';
+import { StopNotice } from '../controls/StopNotice';
 import { PlayButton } from '../ui/PlayButton';
 import { Text } from '../ui/Text';
 
@@ -19,19 +20,19 @@ interface PreviewBarProps {
 
 export function PreviewBar({ song, sectionIndex }: PreviewBarProps): ReactElement {
   const { t } = useTranslation();
-  const section = sectionIndex === null ? undefined : song.sections[sectionIndex];
   const previewSong = useMemo(
-    () => (section ? createSectionLoopSong(song, section) : song),
-    [song, section],
+    () => (sectionIndex === null ? song : createSectionLoopSong(song, sectionIndex)),
+    [song, sectionIndex],
   );
   const { isPlaying, toggle } = usePreviewPlayback(previewSong);
 
   return (
-    <View className="border-t border-hairline px-4 py-2">
+    <View className="gap-2 border-t border-hairline px-4 py-2">
+      <StopNotice testIDPrefix="song" />
       <View className="w-full max-w-[560px] flex-row items-center gap-3 self-center">
         <View className="flex-1 gap-1">
           <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {section ? t('song.previewSection') : t('song.preview')}
+            {sectionIndex === null ? t('song.preview') : t('song.previewSection')}
           </Text>
           <BeatBar song={previewSong} source="preview" height={BEAT_BAR_HEIGHT} />
         </View>

@@ -22,13 +22,19 @@ import { StepperField } from './StepperField';
 export interface SectionFieldsProps {
   song: SongContent;
   section: Section;
+  index: number;
   onChange: (patch: Partial<Section>) => void;
 }
 
-export function SectionFields({ song, section, onChange }: SectionFieldsProps): ReactElement {
+export function SectionFields({
+  song,
+  section,
+  index,
+  onChange,
+}: SectionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const getTempoText = useTempoText();
-  const loopSong = createSectionLoopSong(song, section);
+  const loopSong = createSectionLoopSong(song, index);
   const { signature } = loopSong;
   // Switching "Own pattern" off and on again brings the pattern back.
   const [removedPattern, setRemovedPattern] = useState<Section['pattern']>(null);

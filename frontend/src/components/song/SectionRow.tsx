@@ -1,4 +1,4 @@
-import { createSectionLoopSong } from '@steady-set/core/setlist/previewSongs';
+import { getSectionContent } from '@steady-set/core/timeline/sectionContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,6 @@ import { SectionFields, type SectionFieldsProps } from './SectionFields';
 import { joinSummary } from './summary';
 
 interface SectionRowProps extends SectionFieldsProps {
-  index: number;
   isExpanded: boolean;
   onToggle: () => void;
   onMove: (toIndex: number) => void;
@@ -32,10 +31,10 @@ export function SectionRow({
 }: SectionRowProps): ReactElement {
   const { t } = useTranslation();
   const getTempoText = useTempoText();
-  const name = section.name.trim() || t('song.sections.numbered', { number: index + 1 });
+  const name = section.name.trim() || t('stage.section.unnamed', { number: index + 1 });
   const summary = joinSummary([
     t('stage.barCount', { count: section.bars }),
-    section.bpm !== null && getTempoText(createSectionLoopSong(song, section)).text,
+    section.bpm !== null && getTempoText(getSectionContent(song, index)).text,
     section.signature,
     section.vamp && t('song.sections.vamp'),
     section.drums ? section.pattern && t('song.sections.ownPattern') : t('song.pattern.none'),
@@ -84,7 +83,7 @@ export function SectionRow({
       </View>
       {isExpanded && (
         <View className="gap-3 py-3">
-          <SectionFields song={song} section={section} onChange={onChange} />
+          <SectionFields song={song} section={section} index={index} onChange={onChange} />
           <Button
             testID="section-remove"
             variant="destructive"

@@ -52,7 +52,7 @@ export function SectionsGroup({
       testID="song-group-sections"
       icon="layers-outline"
       title={t('song.sections.title')}
-      summary={count > 0 ? t('song.sections.count', { count }) : t('song.sections.none')}
+      summary={count > 0 ? t('stage.badges.sections', { count }) : t('song.sections.none')}
       onToggle={() => onExpand(null)}
     >
       <Text variant="caption" tone="secondary">

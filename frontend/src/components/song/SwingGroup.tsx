@@ -1,15 +1,24 @@
+import { METERS } from '@steady-set/core/rhythm/signature';
+import { getSwingUnit } from '@steady-set/core/rhythm/swing';
 import { SWING_RANGE, SWING_UNITS } from '@steady-set/core/setlist/song';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Slider } from '../ui/Slider';
+import { Text } from '../ui/Text';
 import { FoldedGroup } from './FoldedGroup';
 import { SegmentsField } from './SegmentsField';
 import type { SongFieldsProps } from './types';
 
 export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const swingMark = t(`pattern.swingMarks.${song.swingUnit}`, { swing: song.swing });
+  const swingMark = t(`pattern.swingMarks.${getSwingUnit(song)}`, { swing: song.swing });
+  // Only x/4 has a choice of unit, and a section can be in x/4 when its song is not.
+  const hasUnitChoice = [song, ...song.sections].some(
+    ({ signature }) => signature !== null && METERS[signature].denominator === 4,
+  );
+
   return (
     <FoldedGroup
       testID="song-group-swing"
@@ -17,23 +26,29 @@ export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
       title={t('song.swing.title')}
       summary={song.swing > SWING_RANGE.min ? swingMark : t('song.swing.straight')}
     >
-      <Slider
-        testID="song-swing"
-        label={t('song.swing.amount')}
-        value={song.swing}
-        valueText={`${song.swing}%`}
-        range={SWING_RANGE}
-        step={1}
-        onChange={(swing) => onChange({ swing })}
-      />
-      <SegmentsField
-        testID="song-swing-unit"
-        label={t('song.swing.unit')}
-        hint={t('song.swing.hint')}
-        options={SWING_UNITS.map((value) => ({ value, label: t(`song.swing.units.${value}`) }))}
-        value={song.swingUnit}
-        onChange={(swingUnit) => onChange({ swingUnit })}
-      />
+      <View>
+        <Slider
+          testID="song-swing"
+          label={t('song.swing.amount')}
+          value={song.swing}
+          valueText={`${song.swing}%`}
+          range={SWING_RANGE}
+          step={1}
+          onChange={(swing) => onChange({ swing })}
+        />
+        <Text variant="caption" tone="secondary">
+          {t('song.swing.hint')}
+        </Text>
+      </View>
+      {hasUnitChoice && (
+        <SegmentsField
+          testID="song-swing-unit"
+          label={t('song.swing.unit')}
+          options={SWING_UNITS.map((value) => ({ value, label: t(`song.swing.units.${value}`) }))}
+          value={song.swingUnit}
+          onChange={(swingUnit) => onChange({ swingUnit })}
+        />
+      )}
     </FoldedGroup>
   );
 }

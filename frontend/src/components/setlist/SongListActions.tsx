@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Setlist } from '@steady-set/core/setlist/records';
+import { MAX_SONGS_PER_SETLIST, type Setlist } from '@steady-set/core/setlist/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { AddButton } from '../ui/AddButton';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeDraft } = useStores().rowDraft.getState();
+  const checkEdit = useEditFeedback();
   const hasSongsToCopy = useLibraryStore((state) =>
     state.setlists.some(({ songs }) => songs.length > 0),
   );
@@ -25,6 +27,11 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
 
   function openScreen(route: 'SongEditor' | 'MissingTempos'): void {
     closeDraft(() => navigation.navigate(route, { setlistId: setlist.id }));
+  }
+
+  function addSong(): void {
+    if (setlist.songs.length < MAX_SONGS_PER_SETLIST) openScreen('SongEditor');
+    else checkEdit({ ok: false, error: 'tooManySongs' });
   }
 
   return (
@@ -46,7 +53,7 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
         <AddButton
           testID="add-song"
           label={t('setlists.addSong')}
-          onPress={() => openScreen('SongEditor')}
+          onPress={addSong}
           className="shrink"
         />
         {hasSongsToCopy && (

@@ -35,9 +35,16 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
   const { rowHeight, expandedIndex, expandedHeight } = metrics;
   const isEditing = expandedIndex >= 0;
 
+  const getViewport = (): Extent => ({ offset: scrollOffset.get(), length: viewportHeight });
+  const isInView = (target: Extent): boolean =>
+    getRevealOffset(target, getViewport()) === scrollOffset.get();
+
   function revealExtent(target: Extent): void {
-    const offset = getRevealOffset(target, { offset: scrollOffset.get(), length: viewportHeight });
-    if (offset !== scrollOffset.get()) listRef.current?.scrollToOffset({ offset, animated: false });
+    if (isInView(target)) return;
+    listRef.current?.scrollToOffset({
+      offset: getRevealOffset(target, getViewport()),
+      animated: false,
+    });
   }
 
   function revealExpandedRow(): void {
@@ -55,6 +62,16 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
     if (index < 0 || isEditing) return;
     // Twice the height also shows the song that comes next.
     revealExtent({ offset: getRowExtent(metrics, index).offset, length: 2 * rowHeight });
+  }
+
+  /** An active song that is in view stays there, as when a sheet settles or the device rotates. */
+  function resizeViewport(height: number): void {
+    // A browser reports a height of 0 for a screen lower in the stack.
+    if (height === 0 || height === viewportHeight) return;
+    const { activeSongId } = library.getState();
+    const activeIndex = songs.findIndex((song) => song.id === activeSongId);
+    if (isInView(getRowExtent(metrics, activeIndex))) pendingSongIdRef.current ??= activeSongId;
+    setViewportHeight(height);
   }
 
   const handleEditorChange = useEffectEvent(revealExpandedRow);
@@ -98,10 +115,7 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
         paddingBottom: isEditing && isKeyboardVisible ? viewportHeight : 0,
       },
       onScroll: useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y)),
-      onLayout({ nativeEvent }) {
-        // A browser reports a height of 0 for a screen lower in the stack.
-        if (nativeEvent.layout.height > 0) setViewportHeight(nativeEvent.layout.height);
-      },
+      onLayout: ({ nativeEvent }) => resizeViewport(nativeEvent.layout.height),
       // An offset past the old content's end is reachable only after the new layout.
       onContentSizeChange(_, contentHeight) {
         // Pixel rounding changes the height slightly as rows mount during a scroll.

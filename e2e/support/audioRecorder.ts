@@ -1,4 +1,4 @@
-import { findOnsets } from '../../frontend/test/audio/onsets';
+import { findOnsets } from '../../core/test/onsets';
 
 /** Runs in the page. Capture happens on the audio thread, so a JavaScript stall loses nothing. */
 function installInPage() {

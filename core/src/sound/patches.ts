@@ -35,7 +35,7 @@ const COWBELL: Patch = {
 const RIM: Patch = {
   durationSeconds: 0.03,
   tones: [
-    { frequencyHz: 440, amplitude: 0.7, decaySeconds: 0.006 },
+    { frequencyHz: 440, amplitude: 0.55, decaySeconds: 0.004 },
     { frequencyHz: 1720, amplitude: 0.6, decaySeconds: 0.003 },
   ],
   noise: { frequencyHz: 1800, amplitude: 1.2, decaySeconds: 0.006 },
@@ -51,7 +51,7 @@ const CLAVE: Patch = {
 /** A rising chirp, unlike any of the five clicks. */
 const COUNT_IN: Patch = {
   durationSeconds: 0.05,
-  tones: [{ frequencyHz: 1760, amplitude: 1, decaySeconds: 0.05, startPitchRatio: 0.45 }],
+  tones: [{ frequencyHz: 2000, amplitude: 1, decaySeconds: 0.08, startPitchRatio: 0.5 }],
   drive: 1,
 };
 
@@ -70,8 +70,8 @@ export const DRUM_PATCHES: Record<DrumVoice, Patch> = {
     durationSeconds: 0.18,
     tones: [
       { frequencyHz: 54, amplitude: 1, decaySeconds: 0.045, startPitchRatio: 4 },
-      { frequencyHz: 330, amplitude: 0.8, decaySeconds: 0.016, startPitchRatio: 1.8 },
-      { frequencyHz: 1400, amplitude: 0.6, decaySeconds: 0.004 },
+      { frequencyHz: 360, amplitude: 1, decaySeconds: 0.02, startPitchRatio: 1.9 },
+      { frequencyHz: 1400, amplitude: 0.7, decaySeconds: 0.005 },
     ],
     noise: { frequencyHz: 1500, amplitude: 0.25, decaySeconds: 0.004 },
     drive: 2,

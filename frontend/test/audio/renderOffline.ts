@@ -1,6 +1,6 @@
 import { createAudioEngine } from '../../src/services/audio/audioEngine';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/services/audio/outputTypes';
-import { findOnsets, getRelativeTimes } from './onsets';
+import { findOnsets, getRelativeTimes } from '../../../core/test/onsets';
 import { createSimulatedContext } from './simulatedContext';
 
 /** The real engine on a simulated audio clock. */

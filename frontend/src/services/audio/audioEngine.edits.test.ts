@@ -1,8 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGridTimes, findTimingErrors, getIntervals } from '../../../test/audio/onsets';
+import {
+  createGridTimes,
+  findTimingErrors,
+  getDownbeatIndexes,
+  getIntervals,
+} from '../../../../core/test/onsets';
 import { renderOffline } from '../../../test/audio/renderOffline';
-import { createPattern, createRequest } from '../../../test/audio/requests';
+import { createPattern, createRequest } from '../../../../core/test/requests';
 
 /** The engine's lead on a clock without steps. */
 const LEAD_SECONDS = 0.028;
@@ -10,10 +15,6 @@ const LEAD_SECONDS = 0.028;
 /** Returns an action that takes effect at `time`. */
 function createAction(time, methodName, song) {
   return [time - LEAD_SECONDS, (engine) => engine[methodName](song && createRequest(song))];
-}
-
-function getDownbeatIndexes(onsets) {
-  return onsets.flatMap(({ peak }, index) => (peak > 0.44 ? [index] : []));
 }
 
 describe('an edit while playing', () => {

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { findTimingErrors, getIntervals } from '../../../test/audio/onsets';
+import { findTimingErrors, getIntervals } from '../../../../core/test/onsets';
 import { createOfflineEngine } from '../../../test/audio/renderOffline';
-import { createPattern, createRequest } from '../../../test/audio/requests';
+import { createPattern, createRequest } from '../../../../core/test/requests';
 
 beforeEach(() => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });

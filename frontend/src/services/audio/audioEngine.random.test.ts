@@ -5,9 +5,9 @@ import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 
 import { calculateBars } from '../../../test/audio/expectedPerformance';
-import { findTimingErrors } from '../../../test/audio/onsets';
+import { findTimingErrors } from '../../../../core/test/onsets';
 import { renderOffline } from '../../../test/audio/renderOffline';
-import { createRequest } from '../../../test/audio/requests';
+import { createRequest } from '../../../../core/test/requests';
 
 // Every sound is cut to 4 ms, so that each onset of the densest pattern follows silence.
 vi.mock('@steady-set/core/sound/synthesis', async (importOriginal) => {

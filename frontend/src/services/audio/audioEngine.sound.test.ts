@@ -3,9 +3,9 @@ import { createSoundBank } from '@steady-set/core/sound/soundBank';
 import { getPeak } from '@steady-set/core/sound/synthesis';
 import { describe, expect, it } from 'vitest';
 
-import { createGridTimes, findTimingErrors } from '../../../test/audio/onsets';
+import { createGridTimes, findTimingErrors } from '../../../../core/test/onsets';
 import { renderOffline } from '../../../test/audio/renderOffline';
-import { createPattern, createRequest } from '../../../test/audio/requests';
+import { createPattern, createRequest } from '../../../../core/test/requests';
 
 const SAMPLE_RATE = 48000;
 const EVERY_STEP = 'x'.repeat(16);

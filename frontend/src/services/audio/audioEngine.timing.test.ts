@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGridTimes, findTimingErrors, getIntervals } from '../../../test/audio/onsets';
+import { createGridTimes, findTimingErrors, getIntervals } from '../../../../core/test/onsets';
 import { createOfflineEngine, renderOffline } from '../../../test/audio/renderOffline';
-import { createPattern, createRequest } from '../../../test/audio/requests';
+import { createPattern, createRequest } from '../../../../core/test/requests';
 
 const QUARTER_HIHATS = createPattern({ hihat: 'x...x...x...x...' });
 

@@ -1,6 +1,6 @@
-import { PRACTICE_OFF } from '@steady-set/core/rhythm/practice';
-import { DEFAULT_SECTION } from '@steady-set/core/setlist/section';
-import { createSongContent } from '@steady-set/core/setlist/song';
+import { PRACTICE_OFF } from '../src/rhythm/practice';
+import { DEFAULT_SECTION } from '../src/setlist/section';
+import { createSongContent } from '../src/setlist/song';
 
 /** Each voice is a string with `x` for a hit: `{ kick: 'x...x...' }`. */
 export function createPattern({ kick = '', snare = '', hihat = '' }, stepsPerBar = 16) {
@@ -20,3 +20,9 @@ export function createRequest({ sections = [], ...song } = {}, practice = {}) {
     practice: { ...PRACTICE_OFF, ...practice },
   };
 }
+
+export const ROCK_PATTERN = createPattern({
+  hihat: 'x.x.x.x.x.x.x.x.',
+  snare: '....x.......x..x',
+  kick: 'x......xx.x.....',
+});

@@ -42,3 +42,13 @@ export function findTimingErrors(actualTimes, expectedTimes) {
     expected: expectedTimes[index],
   })).filter(({ actual, expected }) => !(Math.abs(actual - expected) <= 0.0001));
 }
+
+/** For a recording at full click volume without drums. */
+export function getDownbeatIndexes(onsets) {
+  return onsets.flatMap(({ peak }, index) => (peak > 0.44 ? [index] : []));
+}
+
+/** The count-in sound is longer than the default click. */
+export function isCountInSound({ durationSeconds }) {
+  return durationSeconds > 0.04;
+}

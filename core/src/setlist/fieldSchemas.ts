@@ -69,9 +69,16 @@ export function getDefaultValues<Fields>(table: FieldTable<Fields>): Fields {
   return Object.fromEntries(entries) as Fields;
 }
 
+function omitUndefinedValues(fields: object): object {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+}
+
 /** The schema omits fields that are missing from its input and drops unknown ones. */
 export function createPatchSchema<Fields>(table: FieldTable<Fields>): z.ZodType<Partial<Fields>> {
   const definitions = Object.entries<FieldDefinition<unknown>>(table);
-  const entries = definitions.map(([name, { schema }]) => [name, schema.exactOptional()]);
-  return z.object(Object.fromEntries(entries)) as z.ZodType<Partial<Fields>>;
+  // Not exactOptional: it runs the schema of each missing field, which slows sparse input.
+  const entries = definitions.map(([name, { schema }]) => [name, schema.optional()]);
+  return z.object(Object.fromEntries(entries)).transform(omitUndefinedValues) as z.ZodType<
+    Partial<Fields>
+  >;
 }

@@ -97,6 +97,13 @@ test('dismissing the notification during a song keeps the foreground service', a
   expect(nativeState.notification).toMatchObject({ state: 'playing' });
 });
 
+test('closing the app stops the click and removes the notification', async () => {
+  const { services } = await renderLockedPhone();
+  screen.unmount();
+  await waitFor(() => expect(nativeState.notification).toBeNull());
+  expect(services.audioEngine.request).toBeNull();
+});
+
 test.each([
   ['background', null],
   ['inactive', 'preview'],

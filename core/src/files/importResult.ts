@@ -13,32 +13,34 @@ export const COLUMN_ROLES = [
 ] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 
-type NoticeKind =
-  | 'clampedValue'
-  | 'adjustedValue'
-  | 'truncatedText'
-  | 'missingName'
-  | 'roundedTempo'
-  | 'guessedTempo'
-  | 'unreadTempo'
-  | 'possibleTempo'
-  | 'guessedSignature'
-  | 'unsupportedSignature'
-  | 'guessedTitle'
-  | 'guessedName'
-  | 'guessedColumn'
-  | 'ignoredColumns'
-  | 'extraCells'
-  | 'unbalancedQuote'
-  | 'skippedLine'
-  | 'mergedLine'
-  | 'splitLine'
-  | 'skippedLyrics'
-  | 'skippedFile';
+/** In the order in which the preview lists them: what can lose or alter a song comes first. */
+export const NOTICE_KINDS = [
+  'skippedFile',
+  'extraCells',
+  'unbalancedQuote',
+  'clampedValue',
+  'adjustedValue',
+  'truncatedText',
+  'missingName',
+  'unsupportedSignature',
+  'guessedColumn',
+  'possibleTempo',
+  'unreadTempo',
+  'guessedTitle',
+  'skippedLine',
+  'guessedTempo',
+  'guessedSignature',
+  'guessedName',
+  'mergedLine',
+  'splitLine',
+  'ignoredColumns',
+  'roundedTempo',
+  'skippedLyrics',
+] as const;
 
 /** One guess, correction or omission. The preview lists each of them. */
 export interface ImportNotice {
-  kind: NoticeKind;
+  kind: (typeof NOTICE_KINDS)[number];
   /** The name of the song, setlist or file that the notice is about. */
   subject?: string;
   lineNumber?: number;

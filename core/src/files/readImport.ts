@@ -1,7 +1,8 @@
 import { MAX_SONGS_PER_SETLIST } from '../setlist/records';
 import { isChordChart } from './chart/isChordChart';
 import { readChart } from './chart/readChart';
-import { detectDelimiter, type TextOrigin } from './csv/detectDelimiter';
+import { detectDelimiter } from './csv/detectDelimiter';
+import type { TextOrigin } from './csv/isHeaderlessTable';
 import { readCsv } from './csv/readCsv';
 import { getTitleFromFileName } from './fileName';
 import { createFailure, type ImportResult, type SongTable } from './importResult';
@@ -14,46 +15,45 @@ import { buildDraft } from './table/buildDraft';
 const SPREADSHEET_EXTENSION = /\.(csv|tsv|tab)$/i;
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT = /^"?sep=([,;|\t])"?(?=\n)/i;
-// Valid UTF-8, but not plain text: control characters, PDF, RTF, XML or HTML.
+/** Valid UTF-8, but not plain text: control characters, PDF, RTF, XML or HTML. */
 const NOT_PLAIN_TEXT = /[\u0000-\u0008]|^\s*(%PDF-|\{\\rtf|<\?xml|<!doctype|<html)/i;
+/** Chat apps and assistants wrap tables in a Markdown code block. */
+const CODE_BLOCK = /^\s*```\w*(\n[\s\S]*)```\s*$/;
 
-/** Builds the draft of `table`, or the failure for a table with no songs or too many. */
-export function readTable(table: SongTable): ImportResult {
-  if (table.rows.length > MAX_ROW_COUNT) return createFailure('tooManySongs');
-  const draft = buildDraft(table);
+/** Builds the draft of `table`. A reader gives `null` when it has stopped at the row limit. */
+export function readTable(table: SongTable | null, fileName = ''): ImportResult {
+  if (!table || table.rows.length > MAX_ROW_COUNT) return createFailure('tooManySongs');
+  const draft = buildDraft({ ...table, title: table.title || getTitleFromFileName(fileName) });
   const songCount = draft.rows.filter((row) => !row.isSkipped).length;
   if (songCount > MAX_SONGS_PER_SETLIST) return createFailure('tooManySongs');
   return songCount === 0 ? createFailure('noSongs') : draft;
 }
 
-function findTable(text: string, fileName: string, origin: TextOrigin): SongTable | null {
-  const sharedTable = readSharedText(text);
-  if (sharedTable) return sharedTable;
-  const hintedDelimiter = DELIMITER_HINT.exec(text)?.[1];
-  if (hintedDelimiter) return readCsv(text.replace(DELIMITER_HINT, ''), hintedDelimiter);
-
-  // A header row is the stronger sign, since a notes column can hold chords.
-  const match = detectDelimiter(text, origin);
-  if (!match?.hasHeader && isChordChart(text, fileName)) return readChart(text, fileName);
-  return match && readCsv(text, match.delimiter);
-}
-
 function readText(rawText: string, fileName: string, origin: TextOrigin): ImportResult {
-  const jsonResult = readJson(rawText);
+  const text = rawText
+    .replace(/^\uFEFF+/, '')
+    .replace(/\r\r\n|\r\n?|[\v\f]/g, '\n')
+    .replace(CODE_BLOCK, '$1');
+  const jsonResult = readJson(text);
   if (jsonResult) return jsonResult;
-  if (NOT_PLAIN_TEXT.test(rawText)) return createFailure('notUtf8');
-  const text = rawText.replace(/^\uFEFF+/, '').replace(/\r\r?\n?|[\v\f]/g, '\n');
+  if (NOT_PLAIN_TEXT.test(text)) return createFailure('notUtf8');
   if (text.trim() === '') return createFailure('empty');
 
-  const table = findTable(text, fileName, origin);
-  if (table) return readTable({ ...table, title: table.title || getTitleFromFileName(fileName) });
-  if (origin !== 'list') return { ...createFailure('plainText'), text };
+  const sharedTable = readSharedText(text);
+  if (sharedTable) return readTable(sharedTable, fileName);
+  const hintedDelimiter = DELIMITER_HINT.exec(text)?.[1];
+  if (hintedDelimiter) {
+    return readTable(readCsv(text.replace(DELIMITER_HINT, ''), hintedDelimiter), fileName);
+  }
 
-  const listText = text.replace(/[\u2028\u2029]/g, '\n');
-  const lineCount = listText.split('\n').filter((line) => line.trim() !== '').length;
-  if (lineCount > MAX_ROW_COUNT) return createFailure('tooManySongs');
-  const list = readList(listText);
-  return readTable({ ...list, title: list.title || getTitleFromFileName(fileName) });
+  // A header row outweighs chords, since a notes column can hold them.
+  const csv = detectDelimiter(text, origin);
+  if (!csv?.hasHeader && isChordChart(text, fileName)) {
+    return readTable(readChart(text, fileName), fileName);
+  }
+  if (csv) return readTable(readCsv(text, csv.delimiter), fileName);
+  if (origin === 'list') return readTable(readList(text), fileName);
+  return { ...createFailure('plainText'), text };
 }
 
 /** Reads a picked file. Its content decides the format; plain text is a failure with the text. */

@@ -45,5 +45,7 @@ export function parseTags(line: string): ChartTag[] {
   }
   const [, label, value = ''] = LABELLED_LINE.exec(line) ?? [];
   const kind = label && findTagKind(label);
-  return kind ? [{ kind, label: label.trim(), value }] : [];
+  // A lyric such as "Time: the great healer" has no number.
+  const isLyric = kind === 'time' && !/\d/.test(value);
+  return kind && !isLyric ? [{ kind, label: label.trim(), value }] : [];
 }

@@ -13,7 +13,7 @@ export function getCellKind(cell: string): CellKind {
   if (/^~?\d+([.,]\d+)? ?[bp]pm$|^(bpm:?|[♩♪]\.? ?=) ?\d+$/i.test(cell)) return 'tempo';
   if (/^\d\d? ?\/ ?(2|4|8|16)$/.test(cell)) return 'signature';
   if (isMusicalKey(cell)) return 'key';
-  return /^\d[\d:/.'’"+TZ -]*$|^[a-z]+:\S+$|^(true|false)$/i.test(cell) ? 'other' : 'text';
+  return /^\d[\d\s:/.,'’"+ETZ-]*$|^[a-z]+:\S+$|^(true|false)$/i.test(cell) ? 'other' : 'text';
 }
 
 /** Returns the most frequent kind among the non-empty `values`. */

@@ -3,6 +3,8 @@ import { getHeaderTopic, isKnownHeader } from '../table/headers';
 import { getCellKind, getColumnKind, getColumnValues, type CellKind } from './cellKinds';
 import { getFilledCells, type CsvRow } from './parseRows';
 
+/** Applies to tables without a header row, where a title looks like a song. */
+export const MAX_TITLE_ROW_COUNT = 3;
 const SEARCHED_ROW_COUNT = 20;
 const VALUE_KINDS: readonly CellKind[] = ['number', 'tempo', 'signature'];
 
@@ -31,7 +33,7 @@ function scoreHeaderRow(row: CsvRow, followingRows: readonly CsvRow[]): number {
   return hasSongTopic || labelsNumericColumn(row, followingRows) ? knownHeaders.length : 0;
 }
 
-export interface HeaderMatch {
+interface HeaderMatch {
   /** -1 when `rows` has no header row. */
   index: number;
   score: number;
@@ -39,9 +41,14 @@ export interface HeaderMatch {
 
 export function findHeaderRow(rows: readonly CsvRow[]): HeaderMatch {
   const searchedRows = rows.slice(0, SEARCHED_ROW_COUNT);
-  const scores = searchedRows.map((row, index) =>
-    scoreHeaderRow(row, searchedRows.slice(index + 1)),
-  );
+  const widths = searchedRows.map((row) => getFilledCells(row).length);
+  const scores = searchedRows.map((row, index) => {
+    const rowScore = scoreHeaderRow(row, searchedRows.slice(index + 1));
+    // Under full rows, one known word is a song's name and not a header.
+    const isInsideTable =
+      index > MAX_TITLE_ROW_COUNT || widths.slice(0, index).some((width) => width > 1);
+    return rowScore === 1 && isInsideTable ? 0 : rowScore;
+  });
   const score = Math.max(0, ...scores);
   return { index: score > 0 ? scores.indexOf(score) : -1, score };
 }

@@ -81,14 +81,15 @@ function findNameByHeader(candidates: readonly Candidate[]): Candidate | undefin
 }
 
 function guessMissingRoles(candidates: readonly Candidate[]): void {
-  const getUnassigned = (): Candidate[] => candidates.filter(({ role }) => role === 'ignored');
+  const getUnassigned = (): Candidate[] =>
+    candidates.filter(({ role, topic }) => role === 'ignored' && topic !== 'reference');
   function guessRole(role: ColumnRole, predicate: (candidate: Candidate) => boolean): void {
     if (candidates.some((candidate) => candidate.role === role)) return;
     const match = getUnassigned().find(predicate);
     if (match) Object.assign(match, { role, isGuessed: true });
   }
 
-  const isText = ({ kind, topic }: Candidate): boolean => kind === 'text' && topic !== 'reference';
+  const isText = ({ kind }: Candidate): boolean => kind === 'text';
   guessRole('name', (column) => isText(column) && hasDistinctValues(column));
   guessRole('name', isText);
   guessRole('name', ({ values }) => values.some((value) => getCellKind(value) === 'text'));

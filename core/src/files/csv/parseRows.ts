@@ -1,8 +1,7 @@
 import Papa from 'papaparse';
 
-import { MAX_ROW_COUNT } from '../limits';
-
 const MAX_COLUMN_COUNT = 200;
+const MARKDOWN_BOLD = /\*\*([^*|\n]+)\*\*/g;
 
 /** Text that a spreadsheet would run as a formula. The writer prefixes it with an apostrophe. */
 export const FORMULA_START = /^'*[=+\-@\t\r]/;
@@ -32,10 +31,10 @@ function createRow(allCells: string[], lineNumber: number, hasUnbalancedQuote = 
 }
 
 /** Confines an unbalanced quote to its own line; otherwise it would absorb the rows after it. */
-function parseLineByLine(text: string, delimiter: string): CsvRow[] {
+function parseLineByLine(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   const rows: CsvRow[] = [];
   for (const [index, line] of text.split('\n').entries()) {
-    if (rows.length > MAX_ROW_COUNT) break;
+    if (rows.length === maxRowCount) break;
     const unquotedCells = line.split(delimiter);
     if (isBlankRow(unquotedCells.map((cell) => cell.replaceAll('"', '').trim()))) continue;
     const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
@@ -45,11 +44,12 @@ function parseLineByLine(text: string, delimiter: string): CsvRow[] {
   return rows;
 }
 
-/** Returns the non-empty rows of `text`, at most one more than `MAX_ROW_COUNT`. */
-export function parseRows(text: string, delimiter: string): CsvRow[] {
+/** Returns the first `maxRowCount` non-empty rows of `text`. */
+export function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   // A quote opens a field only directly after the delimiter, but people type a space there.
   const spaceBeforeQuote = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
-  const csvText = text.replace(spaceBeforeQuote, '$1$2');
+  const plainText = delimiter === '|' ? text.replace(MARKDOWN_BOLD, '$1') : text;
+  const csvText = plainText.replace(spaceBeforeQuote, '$1$2');
 
   const rows: CsvRow[] = [];
   let lineNumber = 0;
@@ -62,10 +62,10 @@ export function parseRows(text: string, delimiter: string): CsvRow[] {
       hasQuoteError ||= errors.length > 0;
       const row = createRow(data, lineNumber);
       if (!isBlankRow(row.cells)) rows.push(row);
-      if (hasQuoteError || rows.length > MAX_ROW_COUNT) parser.abort();
+      if (hasQuoteError || rows.length === maxRowCount) parser.abort();
     },
   });
-  return hasQuoteError ? parseLineByLine(csvText, delimiter) : rows;
+  return hasQuoteError ? parseLineByLine(csvText, delimiter, maxRowCount) : rows;
 }
 
 export function getFilledCells({ cells }: Pick<CsvRow, 'cells'>): string[] {

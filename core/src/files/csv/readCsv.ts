@@ -1,16 +1,13 @@
-import type { ImportNotice, SongTable, TableColumn, TableRow } from '../importResult';
-import { MAX_PARSED_TEXT_LENGTH } from '../limits';
-import { parseLine } from '../list/parseLine';
-import { parseSongText } from '../list/parseSongText';
+import type { ImportNotice, SongTable, TableRow } from '../importResult';
+import { MAX_ROW_COUNT } from '../limits';
 import { getFraction, getMode } from '../statistics';
 import { hasTitleHint, isSetHeading, isTotalLabel } from '../table/headings';
 import { getColumnKind, getColumnValues } from './cellKinds';
 import { joinExtraCells, type ColumnShape } from './extraCells';
-import { findHeaderRow } from './headerRow';
+import { findHeaderRow, MAX_TITLE_ROW_COUNT } from './headerRow';
 import { inferColumns } from './inferColumns';
 import { getFilledCells, parseRows, type CsvRow } from './parseRows';
-
-const MAX_TITLE_ROW_COUNT = 3;
+import { stackBlocks } from './stackBlocks';
 
 /** Counts the rows above a table without a header that are a title and not songs. */
 function countTitleRows(rows: readonly CsvRow[]): number {
@@ -55,38 +52,30 @@ function fitRow(row: CsvRow, shapes: readonly ColumnShape[], delimiter: string):
   return { lineNumber: row.lineNumber, cells, isSkipped: false, notices };
 }
 
-/** Typed rows carry list markup, and a row without a delimiter may hold a tempo: "2. Kite (96)". */
-function parseTypedRow(row: TableRow, columns: readonly TableColumn[]): TableRow {
-  const nameIndex = columns.findIndex(({ role }) => role === 'name');
-  const cell = row.cells[row.cells.length === 1 ? 0 : nameIndex] ?? '';
-  if (nameIndex < 0 || cell.length > MAX_PARSED_TEXT_LENGTH) return row;
-  const name = parseLine(cell, row.lineNumber).text || cell;
-  if (row.cells.length > 1) {
-    return { ...row, cells: row.cells.map((text, index) => (index === nameIndex ? name : text)) };
+/** Separates the rows above the table, its header row and its body. */
+function splitSections(rows: readonly CsvRow[]): {
+  preamble: CsvRow[];
+  header?: CsvRow;
+  body: CsvRow[];
+} {
+  const headerIndex = findHeaderRow(rows).index;
+  if (headerIndex < 0) {
+    const titleRowCount = countTitleRows(rows);
+    return { preamble: rows.slice(0, titleRowCount), body: rows.slice(titleRowCount) };
   }
-  const song = parseSongText(name);
-  const values: Record<string, string> = { bpm: song.tempo, signature: song.signature };
-  const fitsColumns =
-    song.details.length === 0 &&
-    Object.keys(values).every(
-      (role) => !values[role] || columns.some((column) => column.role === role),
-    );
-  const cellsByRole: Record<string, string> = fitsColumns
-    ? { ...values, name: song.name }
-    : { name };
-  return { ...row, cells: columns.map(({ role }) => cellsByRole[role] ?? '') };
+  const [header, ...body] = stackBlocks(rows.slice(headerIndex));
+  return { preamble: rows.slice(0, headerIndex), header, body };
 }
 
-export function readCsv(text: string, delimiter: string): SongTable {
-  const allRows = parseRows(text, delimiter);
-  const headerIndex = findHeaderRow(allRows).index;
-  const header = allRows[headerIndex];
-  const preamble = allRows.slice(0, header ? headerIndex : countTitleRows(allRows));
+/** Returns `null` when `text` has more than `MAX_ROW_COUNT` rows. */
+export function readCsv(text: string, delimiter: string): SongTable | null {
+  const allRows = parseRows(text, delimiter, MAX_ROW_COUNT + 1);
+  if (allRows.length > MAX_ROW_COUNT) return null;
+  const { preamble, header, body } = splitSections(allRows);
   const titleRow = preamble.find((row) => !isSetHeading(row.cells.join(' ')));
   const title = titleRow ? getFilledCells(titleRow).join(' ').replace(/^#+ /, '') : '';
 
-  const rows = allRows.filter((row) => row !== header && row !== titleRow);
-  const songRows = rows.filter((row) => !preamble.includes(row) && !isHeadingRow(row, header));
+  const songRows = body.filter((row) => !isHeadingRow(row, header));
   const columnCount = countColumns(header, songRows);
   const regularRows = songRows.filter(({ cells }) => cells.length <= columnCount);
   const columnValues = getColumnValues(regularRows, columnCount);
@@ -97,12 +86,10 @@ export function readCsv(text: string, delimiter: string): SongTable {
   }));
 
   const songRowSet = new Set(songRows);
-  const tableRows = rows.map((row): TableRow => {
-    const { lineNumber, cells } = row;
-    if (!songRowSet.has(row)) return { lineNumber, cells, isSkipped: true, notices: [] };
-    const fittedRow = fitRow(row, shapes, delimiter);
-    return header ? fittedRow : parseTypedRow(fittedRow, columns);
+  const rows = [...preamble.filter((row) => row !== titleRow), ...body].map((row): TableRow => {
+    if (songRowSet.has(row)) return fitRow(row, shapes, delimiter);
+    return { lineNumber: row.lineNumber, cells: row.cells, isSkipped: true, notices: [] };
   });
   const notices: ImportNotice[] = title ? [{ kind: 'guessedTitle', original: title }] : [];
-  return { source: 'csv', title, columns, rows: tableRows, notices };
+  return { source: 'csv', title, columns, rows, notices };
 }

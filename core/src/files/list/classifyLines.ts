@@ -103,6 +103,8 @@ export function classifyLines(lines: readonly ParsedLine[]): LineRole[] {
 
   function classifyLine(line: ParsedLine, index: number): LineRole {
     if (line.style === 'strikethrough' || WEB_ADDRESS.test(line.text)) return 'skipped';
+    const isColumnHeader = isKnownHeader(line.text) && getHeaderTopic(line.text) === 'title';
+    if (!songLine && line.marker === null && isColumnHeader) return 'skipped';
     if (!songLine && isTitle(lines, index, listStyle)) return hasTitle ? 'skipped' : 'title';
     const hasTempo = line.song.tempo !== '';
     if (!hasTempo && isHeading(line, listStyle)) return 'skipped';

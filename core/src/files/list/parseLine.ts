@@ -1,4 +1,5 @@
 import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+import { isSetHeading } from '../table/headings';
 
 // Direction marks, zero-width spaces and word joiners, which chat apps insert.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
@@ -18,14 +19,15 @@ const EMOJI = String.raw`(?:[\u2300-\u23FF\u25A0-\u2668\u266B\u266C\u2670-\u2793
 const LEADING_BULLET = new RegExp(
   String.raw`^(?:${EMOJI}|[•·‣⁃→⇒➔➜➡➤\uF0A7\uF0B7]\uFE0F?|[♩♪](?! ?[.=\d])|\[[ xX]?\]|[-=]*>\s|[*+]\s|[-–—](?![-–—]))\s*`,
 );
-const TRAILING_EMOJI = new RegExp(String.raw`(?:\s*${EMOJI})+$`);
+const TRAILING_EMOJI = new RegExp(String.raw`(?:\s{0,2}${EMOJI}){1,12}$`);
 const INNER_EMOJI = new RegExp(String.raw`\s(?:${EMOJI})+(?=\s+[-–—([\d])`, 'g');
 /** Forms that are never the start of a title: "1.", "2)", "(3)", "#4 -", a keycap or "⑤". */
 const LEADING_NUMBER =
   /^(?:\d{1,4}(?:\.-|\.\)| ?\)|[°º]\.?\s|\.\s|\.(?![\d.])|\/\s)|[([]\d\d?[)\]]|#\d{1,3}[.:)]|(?:\d\uFE0F?\u20E3)+|[\u2460-\u2473])\s*(?:[-–—]\s+)?/;
 const EMPHASIS = /(^|\s)(\*{1,3}|_{1,2}|`)([^\s*_](?:.*?\S)?)\2(?=$|[\s:,.])/g;
-const RULE = /^[-=*_~#.–—─━═\s]+$/;
-const FRAMED_TEXT = /^[-=*_~–—─━═]{2,}\s*(.+?)\s*[-=*_~–—─━═]{2,}$/;
+const RULE = /^[-=*_~#`.–—─━═\s]+$/;
+const FRAME = '-=*_~–—─━═';
+const FRAMED_TEXT = new RegExp(`^[${FRAME}]{2,}(?![${FRAME}])(.*[^${FRAME}])[${FRAME}]{2,}$`);
 
 export interface Line {
   lineNumber: number;
@@ -56,9 +58,10 @@ export function parseLine(rawLine: string, lineNumber: number): Line {
   const headingText = (/^#{1,6}\s+(.+)/.exec(styledText) ?? FRAMED_TEXT.exec(styledText))?.[1];
   const isBold = /^(\*\*|__)\S.*\S\1$/.test(styledText);
   const isHeading = headingText !== undefined && !isBold;
-  const markedText = (isHeading ? headingText : styledText).replace(EMPHASIS, '$1$3');
+  const markedText = (isHeading ? headingText.trim() : styledText).replace(EMPHASIS, '$1$3');
   const numberedText = removeBullets(markedText);
-  const unnumberedText = numberedText.replace(LEADING_NUMBER, '');
+  const isOrdinalHeading = /^\d\.?[°º]/.test(numberedText) && isSetHeading(numberedText);
+  const unnumberedText = isOrdinalHeading ? numberedText : numberedText.replace(LEADING_NUMBER, '');
   const text = removeBullets(unnumberedText).replace(TRAILING_EMOJI, '').replace(INNER_EMOJI, '');
   const struckText = /^~{1,2}([^\s~].*?)~{1,2}$/.exec(isHeading ? styledText : text)?.[1];
 

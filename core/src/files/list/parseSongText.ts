@@ -28,9 +28,10 @@ const LABELLED_TEMPOS = [
 
 const SIGNATURE =
   /(?:\b(?:time(?: signature)?|sig(?:nature)?|met(?:er|re|ro)|comp[aá]s|mesure) ?: ?)?(?<![\w/.])((?:[2-9]|1[1-5])\/(?:2|4|8|16)|¾)(?![\w/])/i;
+const DURATION = /^\d\d?:\d\d$/;
 const BRACKETS = /[([]([^()[\]]*)[)\]]/g;
 const SEPARATOR =
-  /\t|\s[-–—|·•]+\s|[—|]|\s[-–](?=\d)|[-–]\s+(?=\d)|\s{3,}|(?:\s\s|\.{3,}\s*|…+\s*)(?=\d{2,3}\b)/;
+  /\t|\s[-–—|·•]+\s|[—|]|\s[-–](?=\d)|[-–]\s+(?=\d)|\s{3,}|(?:\s\s|\.{3,}\s*|…+\s*)(?=\d{2,3}\b)|(?<=[)\]])\s(?=\d{2,3}\s*(?:\t|$))/;
 const PUNCTUATED_NUMBER = new RegExp(
   String.raw`(?:[,;:=/] +|(?<!\d)[,;:=])(${TEMPO})\s*(?=[,;\t]|$|\s[-–—/(])`,
   'g',
@@ -51,13 +52,15 @@ function matchTempoField(field: string): { tempo: string; keys: string[] } | nul
 function expandBrackets(text: string): string {
   return text.replace(BRACKETS, (group, content: string) => {
     const parts = content.split(/[;|\t]|,\s|(?<!\d),|,(?!\d)|\s[-–—/]\s/).map(trimField);
-    const hasValue = parts.some((part) => isMusicalKey(part) || matchTempoField(part));
+    const hasValue = parts.some(
+      (part) => isMusicalKey(part) || DURATION.test(part) || matchTempoField(part),
+    );
     return hasValue || content.includes(BOUNDARY) ? ['', ...parts, ''].join(BOUNDARY) : group;
   });
 }
 
 function trimField(field: string): string {
-  return field.replace(/^(?:[\s,;:/]|[-–—](?=\s|$))+|(?:[\s,;:]|(?<=\s)[-–—/=@])+$/g, '');
+  return field.replace(/^(?:[\s,;:/]|[-–—](?=\s|$))+|(?:[\s,;:]|(?<=\s)[-–—/=@]){1,12}$/g, '');
 }
 
 function extractSignature(text: string): { signature: string; remainder: string } {

@@ -1,5 +1,5 @@
 import type { ImportNotice, SongTable, TableRow } from '../importResult';
-import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+import { MAX_PARSED_TEXT_LENGTH, MAX_ROW_COUNT } from '../limits';
 import { SEGUE_SYMBOL } from '../symbols';
 import { createColumns } from '../table/columns';
 import { isPlausibleTempo } from '../table/tempoCell';
@@ -13,15 +13,18 @@ import { splitSongs } from './splitSongs';
 // The first detail has its own column, so that an "Artist - Title" list can be reassigned.
 const COLUMNS = createColumns(['name', 'notes', 'notes', 'bpm', 'signature', 'segue']);
 
-function parseLines(rawLines: readonly string[]): ParsedLine[] {
+function parseLines(rawLines: readonly string[]): ParsedLine[] | null {
+  if (rawLines.filter((line) => line.trim() !== '').length > MAX_ROW_COUNT) return null;
   const lines = rawLines
     .flatMap((rawLine, index) => (rawLine.trim() === '' ? [] : parseLine(rawLine, index + 1)))
     .filter((line) => line.text !== '');
-  return removeBareNumbering(lines).flatMap((line) => {
+  const songLines = removeBareNumbering(lines).flatMap((line) => {
     const texts = splitSongs(line.text, lines.length === 1);
     const isSplit = texts[0] !== line.text;
-    return texts.map((text) => ({ ...line, text, isSplit, song: parseSongText(text) }));
+    return texts.map((text) => ({ ...line, text, isSplit }));
   });
+  if (songLines.length > MAX_ROW_COUNT) return null;
+  return songLines.map((line) => ({ ...line, song: parseSongText(line.text) }));
 }
 
 function createSong({ song, lineNumber, text, isSplit }: ParsedLine, rawLine: string): ListedSong {
@@ -62,10 +65,11 @@ function toTableRow({ lineNumber, notices, ...song }: ListedSong): TableRow {
   return { lineNumber, cells, isSkipped: false, notices };
 }
 
-/** Reads text with a song on each line, as people type it. */
-export function readList(text: string): SongTable {
-  const rawLines = text.split('\n');
+/** Reads a list as people type it. Returns `null` when it has more than `MAX_ROW_COUNT` lines. */
+export function readList(text: string): SongTable | null {
+  const rawLines = text.split(/[\n\u2028\u2029]/);
   const lines = parseLines(rawLines);
+  if (!lines) return null;
   const songs: ListedSong[] = [];
   const skippedRows: TableRow[] = [];
   let title = '';

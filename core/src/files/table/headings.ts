@@ -2,9 +2,9 @@
 import { foldText } from '../../text/sanitize';
 import { MAX_PARSED_TEXT_LENGTH } from '../limits';
 
-const ORDINAL = [
-  String.raw`\d{1,2}\.?(?:st|nd|rd|th|ere?|eme|d[oa]|r[oa]|[eoa°ºª])?`,
-  'i{1,3}|iv|[a-d]',
+const NUMERAL = String.raw`\d{1,2}\.?(?:st|nd|rd|th|ere?|eme|d[oa]|r[oa]|[eoa°ºª])?`;
+const NUMBER_WORD = [
+  'i{1,3}|iv',
   'one|two|three|four|first|second|third|fourth',
   'uno|due|tre|prim[oa]|second[oa]|terz[oa]',
   'dos|tres|primera?|segund[oa]|tercera?',
@@ -20,7 +20,10 @@ const INTERMISSION = [
 const LIST_WORD = String.raw`set[ -]?list|song ?list|playlist|scaletta|repertorio|repertoire`;
 const TIME_SUFFIX = String.raw`(?:[\s\d:.,()~'’–—-]|min\w*|[ap]m|h)*`;
 
-const NUMBERED_PART = `(?:${PART}) ?(?:#|n[o°º.] ?)?(?:${ORDINAL})|(?:${ORDINAL}) ?(?:${PART})`;
+const NUMBERED_PART = [
+  `(?:${PART})(?: ?(?:#|n[o°º.] ?)?${NUMERAL}| (?:${NUMBER_WORD}|[a-d]))`,
+  `(?:${NUMERAL} ?|(?:${NUMBER_WORD}) )(?:${PART})`,
+].join('|');
 const NAMED_SET = `(?:${SET_STYLE}) set|set(?: (?:${SET_STYLE}))?`;
 const SET_HEADING = new RegExp(String.raw`^(?:${NUMBERED_PART}|${NAMED_SET})(?:$| ?[:(–—-]| \d)`);
 const OTHER_HEADING = new RegExp(`^(?:${ENCORE}|${INTERMISSION}|${LIST_WORD})${TIME_SUFFIX}$`);

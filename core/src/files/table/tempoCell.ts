@@ -11,7 +11,9 @@ const MIN_UNLABELLED_BPM = 30;
 const PLACEHOLDER = /^([-–—?.x/]*|tb[acd]|#?n[/.]?[ad]\.?|nan|null|none|unknown|0([.,]0+)?)$/i;
 const TEMPO_LABEL = /b\.?p\.?m\.?|ppm|tempo|^q\.?(?= ?=)|[♩♪]\.?|[=@]/gi;
 // Excludes digits that belong to a time, a date, a negative number or a word such as "80s".
-const STANDALONE_NUMBER = /(?<![\w:/-]|\d[.,])\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/g;
+const STANDALONE_NUMBER =
+  /(?<![\w:/-]|\d[.,'’′]|\d ?min )\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/g;
+const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
 const DURATION_UNIT = /^\s*(s|secs?|seconds?|mins?|minutes?|ms|bars?)\b/i;
 
 interface TempoCell {
@@ -55,6 +57,8 @@ function findTempoNumber(text: string): string | undefined {
 export function parseTempoCell(text: string): TempoCell {
   const unlabelledText = text
     .slice(0, MAX_PARSED_TEXT_LENGTH)
+    .normalize('NFKC')
+    .replace(SCIENTIFIC_NUMBER, (number) => String(parseDecimal(number)))
     .replace(TEMPO_LABEL, ' ')
     .replace(/^[\s:']+/, '')
     .trim();

@@ -1,4 +1,4 @@
-import type { ImportNotice } from '@steady-set/core/files/importResult';
+import { NOTICE_KINDS, type ImportNotice } from '@steady-set/core/files/importResult';
 import { truncateCodePoints } from '@steady-set/core/text/sanitize';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +46,9 @@ export const ImportNotices = memo(function ImportNotices({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (notices.length === 0) return null;
 
+  const sortedNotices = NOTICE_KINDS.flatMap((kind) =>
+    notices.filter((notice) => notice.kind === kind),
+  );
   const title = t('files.preview.noticeCount', { count: notices.length });
   const hasOverflow = notices.length > maxInlineCount;
   return (
@@ -66,7 +69,7 @@ export const ImportNotices = memo(function ImportNotices({
         )}
       </View>
       <View className="gap-1.5">
-        {notices.slice(0, maxInlineCount).map((notice, index) => (
+        {sortedNotices.slice(0, maxInlineCount).map((notice, index) => (
           <NoticeText key={index} notice={notice} />
         ))}
       </View>
@@ -78,7 +81,7 @@ export const ImportNotices = memo(function ImportNotices({
         onClose={() => setIsSheetVisible(false)}
       >
         <FlatList
-          data={notices}
+          data={sortedNotices}
           renderItem={({ item }) => <NoticeText notice={item} />}
           initialNumToRender={24}
           tabIndex={0}

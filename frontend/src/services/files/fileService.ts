@@ -61,7 +61,7 @@ async function pickFiles(): Promise<InputFile[]> {
 async function shareFile({ name, mimeType, text }: OutputFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  // As bytes, because iOS drops a leading byte-order mark when it converts a string.
+  // As bytes, so that a CSV's byte-order mark does not depend on native string conversion.
   file.write(new TextEncoder().encode(text));
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

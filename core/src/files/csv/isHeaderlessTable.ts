@@ -1,0 +1,80 @@
+import { MAX_PARSED_TEXT_LENGTH } from '../limits';
+import { parseLine } from '../list/parseLine';
+import { parseSongText } from '../list/parseSongText';
+import { getFraction, getMode } from '../statistics';
+import { isSetHeading } from '../table/headings';
+import { isPlausibleTempo } from '../table/tempoCell';
+import { getColumnKind, getColumnValues, type CellKind } from './cellKinds';
+import { MAX_TITLE_ROW_COUNT } from './headerRow';
+import type { CsvRow } from './parseRows';
+
+const MIN_SENTENCE_WORD_COUNT = 6;
+const MAX_CELL_WORD_COUNT = 12;
+const MAX_TYPED_COLUMN_COUNT = 3;
+
+/** `spreadsheet` is a file named .csv or .tsv; `list` is text that the user says is a list. */
+export type TextOrigin = 'spreadsheet' | 'file' | 'list';
+
+function countWords(text: string): number {
+  return text.split(/\s+/).length;
+}
+
+function isProse({ cells }: CsvRow): boolean {
+  const text = cells.join(' ').trim();
+  const isSentence = /[.!?]$/.test(text) && countWords(text) >= MIN_SENTENCE_WORD_COUNT;
+  return isSentence || cells.some((cell) => countWords(cell) > MAX_CELL_WORD_COUNT);
+}
+
+/** Drops headings, and the title rows above the first row with several cells. */
+function getBodyRows(rows: readonly CsvRow[]): CsvRow[] {
+  const firstIndex = rows.findIndex((row) => row.cells.length > 1);
+  return rows
+    .slice(firstIndex > 0 && firstIndex <= MAX_TITLE_ROW_COUNT ? firstIndex : 0)
+    .filter((row) => row.cells.length > 1 || !isSetHeading(row.cells[0]!));
+}
+
+/** True when someone typed the delimiters, so that values do not keep to their columns. */
+function isTypedList(rows: readonly CsvRow[], kinds: readonly CellKind[]): boolean {
+  const hasTempoInName = ({ cells: [name = ''] }: CsvRow): boolean =>
+    parseSongText(name.slice(0, MAX_PARSED_TEXT_LENGTH)).tempo !== '';
+  const hasListMarker = ({ cells }: CsvRow): boolean =>
+    parseLine(cells.join(' '), 0).marker !== null;
+  const hasStrayValue = ({ cells }: CsvRow): boolean =>
+    cells.some(
+      (cell, index) =>
+        /(->|→)$/.test(cell) || (kinds[index] !== 'signature' && /(^|\d )\d+\/[48]$/.test(cell)),
+    );
+  if (kinds.length > MAX_TYPED_COLUMN_COUNT) return false;
+  return (
+    rows.some(hasTempoInName) || rows.some(hasStrayValue) || getFraction(rows, hasListMarker) >= 0.5
+  );
+}
+
+export function isHeaderlessTable(
+  allRows: readonly CsvRow[],
+  delimiter: string,
+  origin: TextOrigin,
+): boolean {
+  const rows = getBodyRows(allRows);
+  const splitRows = rows.filter((row) => row.cells.length > 1);
+  const minRowCount = allRows.length === 1 && origin !== 'file' ? 1 : 2;
+  if (splitRows.length < Math.max(minRowCount, rows.length * 0.6)) return false;
+
+  const columnValues = getColumnValues(
+    splitRows,
+    getMode(splitRows.map((row) => row.cells.length))!,
+  );
+  const kinds = columnValues.map(getColumnKind);
+  const hasValueColumn = kinds.some((kind) => kind !== 'text' && kind !== 'empty');
+  const isMostlyProse = getFraction(rows, isProse) >= 0.5;
+  if (origin === 'spreadsheet') return hasValueColumn || !isMostlyProse;
+  if (isTypedList(rows, kinds)) return false;
+
+  // The list reader handles "Stay, Go, Stay, 140" without splitting the name.
+  const hasTypedCommas = delimiter === ',' && splitRows[0]!.rawCells[1]!.startsWith(' ');
+  if (origin === 'list') return delimiter !== ',' || (hasValueColumn && !hasTypedCommas);
+  const hasMusicColumn =
+    kinds.some((kind) => kind === 'tempo' || kind === 'signature') ||
+    columnValues.some((values) => getFraction(values, isPlausibleTempo) > 0.5);
+  return hasMusicColumn && kinds.includes('text') && !hasTypedCommas && !isMostlyProse;
+}

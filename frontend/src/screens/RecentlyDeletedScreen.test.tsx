@@ -2,6 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SETLIST = { name: 'Friday', songs: [{ name: 'Night Ferry' }, { name: 'Slow Orbit' }] };
 

@@ -5,6 +5,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderApp } from '../../test/renderApp';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const PATTERN = toggleStep(createEmptyPattern('4/4'), 'kick', 12);
 const SETLISTS = [
   {

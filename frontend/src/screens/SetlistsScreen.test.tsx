@@ -2,6 +2,9 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const SETLISTS = [
   { name: 'Friday', songs: [{ name: 'Night Ferry', notes: 'Brushes' }, { name: 'Slow Orbit' }] },
   { name: 'Sunday', songs: [{ name: 'Copper Sky' }] },

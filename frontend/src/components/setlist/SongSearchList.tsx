@@ -138,7 +138,8 @@ export function SongSearchList({
       <FlatList
         ref={listRef}
         data={matches}
-        keyExtractor={({ song }) => song.id}
+        // Rows hold no state, so each keystroke can reuse them instead of mounting new ones.
+        keyExtractor={(_, index) => String(index)}
         getItemLayout={(_, index) => ({ index, offset: index * rowHeight, length: rowHeight })}
         renderItem={({ item }) => (
           <ResultRow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BeatBar } from '../components/beat/BeatBar';
+import { StopNotice } from '../components/controls/StopNotice';
 import { CalibrationPad } from '../components/settings/CalibrationPad';
 import { Columns } from '../components/settings/Columns';
 import { SettingsGroup } from '../components/settings/SettingsGroup';
@@ -14,7 +15,7 @@ import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
 import { useCalibration } from '../hooks/useCalibration';
-import { usePlaybackStore, useSettingsStore } from '../hooks/useStores';
+import { useSettingsStore } from '../hooks/useStores';
 
 const BEAT_BAR_HEIGHT = 88;
 
@@ -22,7 +23,6 @@ export function CalibrationScreen(): ReactElement {
   const { t } = useTranslation();
   const { song, status, isPlaying, tapCount, togglePlayback, recordTap } = useCalibration();
   const delayMs = useSettingsStore((state) => state.settings.visualDelayMs);
-  const stopReason = usePlaybackStore((state) => state.stopReason);
   const isMeasuring = status === 'measuring';
 
   const measureStep = (
@@ -38,7 +38,7 @@ export function CalibrationScreen(): ReactElement {
         onPress={togglePlayback}
       />
       <CalibrationPad isEnabled={isMeasuring} tapCount={tapCount} onTap={recordTap} />
-      {stopReason && <Notice status="warning" message={t(`stage.stopReasons.${stopReason}`)} />}
+      <StopNotice testIDPrefix="calibration" />
       {status === 'saved' && (
         <Notice
           testID="calibration-result"

@@ -3,7 +3,7 @@ import { SWING_RANGE, type SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';

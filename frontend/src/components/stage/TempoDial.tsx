@@ -19,19 +19,20 @@ interface TurnGestureOptions {
 }
 
 function createTurnGesture({ radius, onTurn, onPressedChange }: TurnGestureOptions): PanGesture {
-  let trackPointer = createDialTracker();
+  // The worklets compiler copies captured variables into each callback, so they share an object.
+  const drag = { trackPointer: createDialTracker() };
   return Gesture.Pan()
     .withTestId('stage-dial')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
     .onBegin(({ x, y }) => {
-      trackPointer = createDialTracker();
-      trackPointer(x - radius, y - radius);
+      drag.trackPointer = createDialTracker();
+      drag.trackPointer(x - radius, y - radius);
       onPressedChange(true);
     })
     .onUpdate(({ x, y }) => {
-      const detentCount = trackPointer(x - radius, y - radius);
+      const detentCount = drag.trackPointer(x - radius, y - radius);
       if (detentCount !== 0) onTurn(detentCount);
     })
     .onFinalize(() => onPressedChange(false));

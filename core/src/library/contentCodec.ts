@@ -5,7 +5,12 @@ import { z } from 'zod';
 import type { Pattern } from '../rhythm/pattern';
 import { getStepsPerBar } from '../rhythm/signature';
 import { DEFAULT_SECTION } from '../setlist/section';
-import { DEFAULT_SONG_CONTENT, songPatchSchema, type SongContent } from '../setlist/song';
+import {
+  DEFAULT_SONG_CONTENT,
+  SONG_FIELD_NAMES,
+  songPatchSchema,
+  type SongContent,
+} from '../setlist/song';
 
 export type StoredFields = Record<string, unknown>;
 
@@ -70,28 +75,38 @@ function expandField(name: string, value: unknown): unknown {
 
 function parseField(name: string, value: unknown): unknown {
   const patch: StoredFields = songPatchSchema.parse({ [name]: expandField(name, value) });
-  if (!Object.hasOwn(patch, name)) throw new Error(`Unknown stored song field: ${name}`);
   return patch[name];
 }
 
 // A library repeats a few hundred tempos, signatures and patterns. Parsing each distinct value
 // once keeps the schema's cost out of the launch time.
-const parsedFields = new Map<string, unknown>();
+const parsedValuesByField = new Map<string, Map<unknown, unknown>>(
+  SONG_FIELD_NAMES.map((name) => [name, new Map()]),
+);
 
 function decodeField(name: string, value: unknown): unknown {
   const isFreeText = typeof value === 'string' && (name === 'name' || name === 'notes');
   if (isFreeText) return value;
+  const parsedValues = parsedValuesByField.get(name);
+  if (!parsedValues) throw new Error(`Unknown stored song field: ${name}`);
   if (typeof value === 'object') return parseField(name, value);
-  const cacheKey = `${name}=${JSON.stringify(value)}`;
-  if (!parsedFields.has(cacheKey)) parsedFields.set(cacheKey, parseField(name, value));
-  return parsedFields.get(cacheKey);
+  if (!parsedValues.has(value)) parsedValues.set(value, parseField(name, value));
+  return parsedValues.get(value);
 }
 
-/** Throws if `stored` has an unknown field or a value of the wrong type. */
+/** Mutates `target`. Throws if `stored` has an unknown field or a value of the wrong type. */
+export function assignStoredFields<Target extends SongContent>(
+  target: Target,
+  stored: StoredFields,
+): Target {
+  const fields: StoredFields = target;
+  for (const name in stored) fields[name] = decodeField(name, stored[name]);
+  if (target.pattern.stepsPerBar !== getStepsPerBar(target.signature))
+    throw new Error(`Stored pattern does not fit signature ${target.signature}`);
+  return target;
+}
+
+/** Throws as `assignStoredFields` does. */
 export function decodeSongContent(stored: StoredFields): SongContent {
-  const content: SongContent & StoredFields = { ...DEFAULT_SONG_CONTENT };
-  for (const name in stored) content[name] = decodeField(name, stored[name]);
-  if (content.pattern.stepsPerBar !== getStepsPerBar(content.signature))
-    throw new Error(`Stored pattern does not fit signature ${content.signature}`);
-  return content;
+  return assignStoredFields({ ...DEFAULT_SONG_CONTENT }, stored);
 }

@@ -2,7 +2,8 @@
 import { z } from 'zod';
 
 import type { Song, Timestamp } from '../setlist/records';
-import { decodeSongContent, encodeSongContent, type StoredFields } from './contentCodec';
+import { DEFAULT_SONG_CONTENT } from '../setlist/song';
+import { assignStoredFields, encodeSongContent, type StoredFields } from './contentCodec';
 import type { SetlistDocument } from './document';
 
 const FORMAT_VERSION = 1;
@@ -54,10 +55,21 @@ function encodeSong(song: Song, isUnsent: boolean): StoredSong {
   return [id, position, positionUpdatedAt, updatedAt, isUnsent ? 1 : 0, encodeSongContent(song)];
 }
 
+/** Copying an object that has every property is much faster than adding properties to a copy. */
+const SONG_TEMPLATE: Song = {
+  id: '',
+  setlistId: '',
+  position: 0,
+  positionUpdatedAt: '',
+  updatedAt: '',
+  deleted: false,
+  ...DEFAULT_SONG_CONTENT,
+};
+
 function decodeSong(stored: StoredSong, setlistId: string, deleted: boolean): Song {
   const [id, position, positionUpdatedAt, updatedAt, , content] = stored;
-  const metadata = { id, setlistId, position, positionUpdatedAt, updatedAt, deleted };
-  return Object.assign(decodeSongContent(content), metadata);
+  const song = { ...SONG_TEMPLATE, id, setlistId, position, positionUpdatedAt, updatedAt, deleted };
+  return assignStoredFields(song, content);
 }
 
 export function encodeDocument(document: SetlistDocument): string {

@@ -1,5 +1,5 @@
 /** `text` is `null` if the key was removed. */
-export type StorageListener = (key: string, text: string | null) => void;
+type StorageListener = (key: string, text: string | null) => void;
 
 /** Each write is atomic for its key: after a crash, the key has its old or its new text. */
 export interface KeyValueStorage {

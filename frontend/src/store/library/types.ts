@@ -11,7 +11,7 @@ import type { StoreApi } from 'zustand';
 
 export type { DeletedItem, ReplacedVersion };
 
-export type EditError = CapacityError | 'notFound';
+type EditError = CapacityError | 'notFound';
 
 /** A refused edit changes nothing. */
 export type EditResult<Value = undefined> =

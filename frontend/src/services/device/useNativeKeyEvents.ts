@@ -1,6 +1,6 @@
 import type { KeyEvent } from '@steady-set/core/settings/keyDebouncer';
 import { useKeyEventListener, type KeyEvent as NativeKeyEvent } from 'expo-key-event';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState, Keyboard, Platform, TextInput } from 'react-native';
 
 import type { KeyHandler } from './types';
@@ -26,21 +26,21 @@ function getEventType(event: NativeKeyEvent): KeyEvent['type'] {
   return event.repeat && Platform.OS === 'android' ? 'repeat' : event.eventType;
 }
 
+/** Android does not let the view consume these keys, so they can move the focus to a button. */
+function canMoveFocus({ key, eventType }: NativeKeyEvent): boolean {
+  return (
+    Platform.OS === 'android' && eventType === 'press' && FOCUS_NAVIGATION_KEY_PATTERN.test(key)
+  );
+}
+
 /** Passes key events to `handler`, and keeps the focus on expo-key-event's hidden view. */
 export function useNativeKeyEvents(handler: KeyHandler | null): void {
+  const takeFocusRef = useRef<(() => void) | null>(null);
+
   const { startListening, stopListening } = useKeyEventListener((event) => {
     const hasModifier = event.ctrlKey || event.altKey || event.metaKey;
     if (!handler || hasModifier || event.key === ANDROID_BACK_KEY || isTextInputFocused()) return;
-
-    // Android does not let the view consume these keys, so they can move the focus to a button.
-    if (
-      Platform.OS === 'android' &&
-      event.eventType === 'press' &&
-      FOCUS_NAVIGATION_KEY_PATTERN.test(event.key)
-    ) {
-      stopListening();
-      startListening();
-    }
+    if (canMoveFocus(event)) takeFocusRef.current?.();
     handler({ code: event.key, type: getEventType(event), timestampMs: performance.now() });
   }, LISTENER_OPTIONS);
 
@@ -48,17 +48,19 @@ export function useNativeKeyEvents(handler: KeyHandler | null): void {
     if (!handler) return;
     let hasFocus = false;
 
-    function restoreFocus(): void {
-      if (isTextInputFocused()) {
-        hasFocus = false;
-      } else if (!hasFocus) {
-        // The view takes the focus only when it is created.
-        stopListening();
-        startListening();
-        hasFocus = true;
-      }
+    function takeFocus(): void {
+      // The view takes the focus only when it is created.
+      stopListening();
+      startListening();
+      hasFocus = true;
     }
 
+    function restoreFocus(): void {
+      if (isTextInputFocused()) hasFocus = false;
+      else if (!hasFocus) takeFocus();
+    }
+
+    takeFocusRef.current = takeFocus;
     restoreFocus();
     // A connected pedal suppresses the on-screen keyboard, so no event marks the end of typing.
     const interval = setInterval(restoreFocus, TEXT_FOCUS_POLL_INTERVAL_MS);
@@ -71,6 +73,7 @@ export function useNativeKeyEvents(handler: KeyHandler | null): void {
     });
 
     return () => {
+      takeFocusRef.current = null;
       clearInterval(interval);
       appStateSubscription.remove();
       keyboardSubscription.remove();

@@ -35,13 +35,6 @@ export function createSimulatedContext(durationSeconds, sampleRate) {
     return source;
   }
 
-  function preservePastEvents(node, parameterName) {
-    const parameter = node[parameterName];
-    const cancelScheduledValues = parameter.cancelScheduledValues.bind(parameter);
-    parameter.cancelScheduledValues = (time) => cancelScheduledValues(clampToNow(time));
-    return node;
-  }
-
   function render() {
     for (const source of startedSources.filter(({ startTime, stopTime }) => startTime < stopTime)) {
       const node = renderer.createBufferSource();
@@ -60,8 +53,8 @@ export function createSimulatedContext(durationSeconds, sampleRate) {
     sampleRate,
     destination: renderer.destination,
     createBuffer: (...parameters) => renderer.createBuffer(...parameters),
-    createGain: () => preservePastEvents(renderer.createGain(), 'gain'),
-    createStereoPanner: () => preservePastEvents(renderer.createStereoPanner(), 'pan'),
+    createGain: () => renderer.createGain(),
+    createStereoPanner: () => renderer.createStereoPanner(),
     createBufferSource,
 
     connectedSources: new Set(),

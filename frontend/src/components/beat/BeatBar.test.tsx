@@ -1,14 +1,22 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createTimeline, extendTimeline } from '@steady-set/core/timeline/timeline';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { renderApp } from '../../../test/renderApp';
+import { createRequest } from '../../../../core/test/requests';
+import { createFakeServices } from '../../../test/fakes/services';
+import { AppContext } from '../../hooks/useStores';
+import { createI18n } from '../../services/i18n';
+import { createStores } from '../../store/createStores';
+import { BeatBar } from './BeatBar';
 
+const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
 const FLASH_NAMES = ['left-downbeat', 'left-beat', 'right-downbeat', 'right-beat'];
 
-afterEach(() => {
-  jest.useRealTimers();
-});
+jest.useFakeTimers();
 
 function getStyle(testID) {
   return getAnimatedStyle(screen.getByTestId(testID, { includeHiddenElements: true }));
@@ -23,25 +31,43 @@ function advanceTime(durationMs) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-/** Plays `song` on Stage, with its first beat heard now. */
-async function playSong(song = {}, settingsPatch = {}) {
-  const setlists = [{ name: 'Friday', songs: [{ name: 'Opener', ...song }] }];
-  const { stores, services } = await renderApp({ setlists });
-  const { audioEngine } = services;
-  jest.useFakeTimers();
+function renderBeatBar(song, stores) {
+  render(
+    <I18nextProvider i18n={createI18n()}>
+      <AppContext value={{ stores }}>
+        <NavigationContainer ref={navigationRef}>
+          <Stack.Navigator>
+            <Stack.Screen name="Stage">
+              {() => <BeatBar song={song} source="stage" height={96} />}
+            </Stack.Screen>
+            <Stack.Screen name="Settings">{() => null}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
+      </AppContext>
+    </I18nextProvider>,
+  );
   fireEvent(screen.getByTestId('beat-bar'), 'layout', { nativeEvent: { layout: { width: 358 } } });
+  advanceTime(100);
+}
+
+/** The first beat is heard at the time of the call. */
+function playSong(song = {}, settingsPatch = {}) {
+  const services = createFakeServices();
+  const stores = createStores(services);
+  const request = createRequest(song);
+  stores.settings.getState().updateSettings(settingsPatch);
+  renderBeatBar(request.song, stores);
   act(() => {
-    stores.settings.getState().updateSettings(settingsPatch);
-    stores.stage.getState().togglePlayback();
-    const timeline = extendTimeline(createTimeline(audioEngine.request, 0), 30);
-    audioEngine.emit({ type: 'timelineChanged', timeline });
-    audioEngine.emit({ type: 'clockChanged', offsetSeconds: -performance.now() / 1000 });
+    stores.playback.getState().play('stage', request);
+    const timeline = extendTimeline(createTimeline(request, 0), 30);
+    services.audioEngine.emit({ type: 'timelineChanged', timeline });
+    services.audioEngine.emit({ type: 'clockChanged', offsetSeconds: -performance.now() / 1000 });
   });
   return stores;
 }
 
-it('flashes the left edge on beat 1 and the right edge on beat 2', async () => {
-  await playSong();
+it('flashes the left edge on beat 1 and the right edge on beat 2', () => {
+  playSong();
 
   advanceTime(30);
   expect(getLitFlashes()).toEqual({ 'left-downbeat': 1 });
@@ -49,16 +75,16 @@ it('flashes the left edge on beat 1 and the right edge on beat 2', async () => {
   expect(getLitFlashes()).toEqual({ 'right-beat': 1 });
 });
 
-it('dims the flash at the low setting', async () => {
-  await playSong({}, { flash: 'low' });
+it('dims the flash at the low setting', () => {
+  playSong({}, { flash: 'low' });
 
   advanceTime(30);
 
   expect(getLitFlashes()).toEqual({ 'left-downbeat': 0.5 });
 });
 
-it('returns the pendulum to rest on Stop', async () => {
-  const stores = await playSong();
+it('returns the pendulum to rest on Stop', () => {
+  const stores = playSong();
   advanceTime(250);
   const [{ translateX: playingX }] = getStyle('beat-pendulum').transform;
 
@@ -69,17 +95,17 @@ it('returns the pendulum to rest on Stop', async () => {
   expect(getStyle('beat-pendulum').transform).toEqual([{ translateX: 0 }]);
 });
 
-it('does not animate behind another screen', async () => {
-  await playSong();
+it('does not animate behind another screen', () => {
+  playSong();
 
-  fireEvent.press(screen.getByTestId('open-settings'));
+  act(() => navigationRef.navigate('Settings'));
   advanceTime(250);
 
   expect(getStyle('beat-pendulum').transform).toEqual([{ translateX: 0 }]);
 });
 
-it('numbers the count-in apart from the song', async () => {
-  await playSong({ countInBars: 2, bpm: 240 });
+it('numbers the count-in apart from the song', () => {
+  playSong({ countInBars: 2, bpm: 240 });
 
   advanceTime(1100);
   expect(screen.getByTestId('beat-bar-counter')).toHaveTextContent('Count-in 2 of 2');
@@ -87,10 +113,10 @@ it('numbers the count-in apart from the song', async () => {
   expect(screen.getByTestId('beat-bar-counter')).toHaveTextContent('Bar 1');
 });
 
-it('draws one dot per beat, by its accent', async () => {
+it('draws one dot per beat, by its accent', () => {
   const accents = ['accent', 'silent', 'normal'];
 
-  await playSong({ signature: '3/4', accents });
+  playSong({ signature: '3/4', accents });
 
   const dotIds = screen.getAllByTestId(/^beat-dot-/).map((dot) => dot.props.testID);
   expect(dotIds).toEqual(accents.map((accent) => `beat-dot-${accent}`));

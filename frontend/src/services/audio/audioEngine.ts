@@ -29,7 +29,7 @@ export function createAudioEngine(output: AudioOutput): AudioEngine {
   }
 
   function getGraph(): AudioGraph {
-    graph ??= createAudioGraph(output, monitorSettings);
+    graph ??= createAudioGraph(output, () => monitorSettings);
     return graph;
   }
 
@@ -101,7 +101,8 @@ export function createAudioEngine(output: AudioOutput): AudioEngine {
 
   function updateMonitorSettings(patch: Partial<MonitorSettings>): void {
     monitorSettings = { ...monitorSettings, ...patch };
-    graph?.mixer.setMonitorSettings(monitorSettings);
+    // A suspended context would only queue the changes; the next start applies them.
+    if (transport) getGraph().mixer.applyMonitorSettings();
   }
 
   return {

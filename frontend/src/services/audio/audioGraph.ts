@@ -13,10 +13,13 @@ export interface AudioGraph {
   scheduler: Scheduler;
 }
 
-export function createAudioGraph(output: AudioOutput, settings: MonitorSettings): AudioGraph {
+export function createAudioGraph(
+  output: AudioOutput,
+  getSettings: () => MonitorSettings,
+): AudioGraph {
   const context = output.getContext();
   const clock = createAudioClock(output);
-  const mixer = createMixer(context, settings);
+  const mixer = createMixer(context, getSettings);
   const pool = createSourcePool(context);
   return { context, clock, mixer, pool, scheduler: createScheduler(context, mixer, pool) };
 }

@@ -19,12 +19,15 @@ export interface MonitorSettings {
 
 export interface Mixer {
   getInput(songIndex: number, layer: Layer): GraphNode;
+  /** Also applies the monitor settings to that song. */
   setVolumes(songIndex: number, song: SongContent): void;
-  setMonitorSettings(settings: MonitorSettings): void;
+  applyMonitorSettings(): void;
 }
 
 interface Channel {
   input: GraphNode;
+  /** Held only so that the native node is not garbage-collected. */
+  idleNode: GraphNode;
   volume: number;
   setPan: (pan: number) => void;
   setGain: (gain: number) => void;
@@ -35,9 +38,8 @@ function createRampSetter(context: GraphContext, parameter: GraphParameter): Cha
   let previousValue = parameter.value;
   return (value) => {
     if (value === previousValue) return;
-    // The native event queue holds 64 events and is not drained while its node has no input.
-    parameter.cancelScheduledValues(0);
     const { currentTime } = context;
+    parameter.cancelScheduledValues(currentTime);
     parameter.setValueAtTime(previousValue, currentTime);
     parameter.linearRampToValueAtTime(value, currentTime + RAMP_SECONDS);
     previousValue = value;
@@ -50,8 +52,13 @@ function createChannel(context: GraphContext): Channel {
   const gainNode = context.createGain();
   pannerNode.connect(gainNode);
   gainNode.connect(context.destination);
+  // A native node sleeps when its sources have finished, and its queue of 64 parameter events then
+  // overflows. An input that never finishes keeps it draining.
+  const idleNode = context.createGain();
+  idleNode.connect(gainNode);
   return {
     input: pannerNode,
+    idleNode,
     volume: 0,
     setPan: createRampSetter(context, pannerNode.pan),
     setGain: createRampSetter(context, gainNode.gain),
@@ -62,16 +69,16 @@ function createChannel(context: GraphContext): Channel {
  * Consecutive songs alternate between two buses. A segue therefore has its own volumes from its
  * first frame, while the tails of the previous song keep theirs.
  */
-export function createMixer(context: GraphContext, initialSettings: MonitorSettings): Mixer {
+export function createMixer(context: GraphContext, getSettings: () => MonitorSettings): Mixer {
   const evenBus = { click: createChannel(context), drums: createChannel(context) };
   const oddBus = { click: createChannel(context), drums: createChannel(context) };
-  let settings = initialSettings;
 
   function getBus(songIndex: number): Record<Layer, Channel> {
     return songIndex % 2 === 0 ? evenBus : oddBus;
   }
 
   function applySettings(bus: Record<Layer, Channel>): void {
+    const settings = getSettings();
     for (const layer of LAYERS) {
       const pan = PANS[settings.routing][layer];
       // A centred panner attenuates each side by 3 dB.
@@ -89,8 +96,7 @@ export function createMixer(context: GraphContext, initialSettings: MonitorSetti
       bus.drums.volume = song.drumVolume;
       applySettings(bus);
     },
-    setMonitorSettings(newSettings) {
-      settings = newSettings;
+    applyMonitorSettings() {
       applySettings(evenBus);
       applySettings(oddBus);
     },

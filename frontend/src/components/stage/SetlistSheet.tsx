@@ -7,7 +7,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStageStore } from '../../hooks/useStores';
+import { useStageStore, useStores } from '../../hooks/useStores';
 import { IconButton } from '../ui/IconButton';
 import { SetlistHeading, SetlistSongs } from './SetlistPanel';
 import { SongBar } from './SongBar';
@@ -15,10 +15,17 @@ import { SongBar } from './SongBar';
 const SNAP_POINTS = ['100%'];
 const SLIDE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
+/** Returns a function that closes the sheet, after Save / Discard if a row has edits. */
+function useCloseSheet(): () => void {
+  const { rowDraft } = useStores();
+  const { close } = useBottomSheet();
+  return useCallback(() => rowDraft.getState().closeDraft(() => close()), [rowDraft, close]);
+}
+
 // The library's own handle and background are announced as sliders that have no value.
 function SheetHandle(): ReactElement {
   const { t } = useTranslation();
-  const { close } = useBottomSheet();
+  const closeSheet = useCloseSheet();
   return (
     <View testID="stage-sheet-handle" className="pt-1.5">
       <View className="h-1 w-10 self-center rounded-full bg-decoration" />
@@ -28,7 +35,7 @@ function SheetHandle(): ReactElement {
           icon="close"
           color="secondary"
           label={t('common.close')}
-          onPress={() => close()}
+          onPress={closeSheet}
         />
       </SetlistHeading>
     </View>
@@ -41,26 +48,26 @@ function SheetBackground(): ReactElement {
 
 function SheetContent(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { close } = useBottomSheet();
+  const closeSheet = useCloseSheet();
   const selectSong = useStageStore((state) => state.selectSong);
 
   const selectSongAndClose = useCallback(
     (song: Song) => {
       selectSong(song);
-      close();
+      closeSheet();
     },
-    [selectSong, close],
+    [selectSong, closeSheet],
   );
 
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        close();
+        closeSheet();
         return true;
       });
       return () => subscription.remove();
-    }, [close]),
+    }, [closeSheet]),
   );
 
   return (
@@ -75,9 +82,14 @@ function SheetContent(): ReactElement {
  * so launch and Next render no rows, and the song bar is in position on the first frame.
  */
 export function SetlistSheet({ children }: { children: ReactNode }): ReactElement {
+  const { rowDraft } = useStores();
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = useCallback(() => setIsOpen(true), []);
-  const unmountSheet = useCallback(() => setIsOpen(false), []);
+  const unmountSheet = useCallback(() => {
+    setIsOpen(false);
+    // A swipe closes the sheet before an edited row can be asked about.
+    rowDraft.getState().closeDraft();
+  }, [rowDraft]);
   return (
     <View className="flex-1">
       <View

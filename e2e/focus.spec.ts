@@ -1,0 +1,76 @@
+import { loadSetlist, openApp } from './support/app';
+import { expect, test } from './support/test';
+
+const SONGS = [
+  { name: 'Opener', bpm: 96, notes: 'Count four, then go. '.repeat(95) },
+  { name: 'Waltz', bpm: 150, signature: '3/4' },
+  { name: 'Closer', bpm: 132 },
+];
+
+function tapScreenCentre(page) {
+  const { width, height } = page.viewportSize();
+  return page.touchscreen.tap(width / 2, height / 2);
+}
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await loadSetlist(page, { name: 'Friday', songs: SONGS });
+  await page.getByTestId('open-focus').click();
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Opener');
+});
+
+test('taps step through the set and stop at "End of set"', async ({ page }) => {
+  await tapScreenCentre(page);
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Waltz');
+  await expect(page.getByTestId('focus-next-song')).toHaveText('Closer');
+
+  await page.getByTestId('focus-notes').tap();
+  await expect(page.getByTestId('focus-next-song')).toHaveText('End of set');
+  await expect(page.getByTestId('focus-next')).toBeDisabled();
+
+  await tapScreenCentre(page);
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Closer');
+});
+
+test('scrolling the notes does not advance', async ({ page, context }) => {
+  const notes = page.getByTestId('focus-notes');
+  const { y, height } = await notes.boundingBox();
+  const session = await context.newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [{ x: 200, y: y + height - 5 }]);
+  for (const distance of [30, 60, 90])
+    await sendTouch('touchMove', [{ x: 200, y: y + height - distance }]);
+  await sendTouch('touchEnd', []);
+  await expect.poll(() => notes.evaluate((element) => element.scrollTop)).toBeGreaterThan(0);
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Opener');
+});
+
+test('a swipe across the song does not advance', async ({ page }) => {
+  const { y } = await page.getByTestId('focus-song').boundingBox();
+  await page.mouse.move(60, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(200, y + 40);
+  await page.mouse.up();
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Opener');
+});
+
+test('the lock ignores a tap but not Next', async ({ page }) => {
+  await page.getByTestId('focus-lock').tap();
+  await tapScreenCentre(page);
+  await page.getByTestId('focus-next').tap();
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Waltz');
+});
+
+test('holding the lock unlocks it', async ({ page }) => {
+  const lock = page.getByTestId('focus-lock');
+  await lock.click();
+  await expect(lock).toBeChecked();
+  await page.mouse.down();
+  await expect(lock).not.toBeChecked();
+  await page.mouse.up();
+  await tapScreenCentre(page);
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Waltz');
+});

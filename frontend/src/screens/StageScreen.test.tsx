@@ -1,0 +1,169 @@
+import { createEmptyPattern, toggleStep } from '@steady-set/core/rhythm/pattern';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
+
+const WINDOWS = [
+  ['a phone', undefined],
+  ['a phone in landscape', { width: 844, height: 390, scale: 3, fontScale: 1 }],
+  ['a tablet', TABLET_WINDOW],
+  ['a tablet in portrait', { ...TABLET_WINDOW, width: 820, height: 1180 }],
+];
+
+function renderStage(openerFields = {}, window = undefined) {
+  const songs = [
+    { name: 'Opener', bpm: 96, ...openerFields },
+    { name: 'Perché', bpm: 150 },
+  ];
+  return renderApp({ setlists: [{ name: 'Friday', songs }], window });
+}
+
+function pressControl(testId) {
+  return userEvent.press(screen.getByTestId(testId));
+}
+
+test.each(WINDOWS)('Next then Play plays the second song on %s', async (_name, window) => {
+  const { services } = await renderStage({}, window);
+  await pressControl('stage-next');
+  await pressControl('stage-play');
+  expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Perché');
+  expect(services.audioEngine.request.song.bpm).toBe(150);
+});
+
+test('a tablet shows the setlist and the pattern grid alongside', async () => {
+  await renderStage({}, TABLET_WINDOW);
+  expect(screen.getAllByTestId('song-row')).toHaveLength(2);
+  expect(screen.getByTestId('pattern-grid')).toBeOnTheScreen();
+});
+
+test("a row in the phone's sheet loads its song", async () => {
+  const { stores } = await renderStage();
+  await pressControl('stage-sheet-toggle');
+  await userEvent.press(screen.getAllByTestId('song-row')[1]);
+  expect(stores.stage.getState().workingSong.name).toBe('Perché');
+});
+
+test('without a setlist, the sheet leads to Setlists', async () => {
+  await renderApp();
+  await pressControl('stage-sheet-toggle');
+  await pressControl('stage-choose-setlist');
+  expect(await screen.findByTestId('setlists-screen')).toBeOnTheScreen();
+});
+
+test('a typed tempo is clamped on commit and not while typing', async () => {
+  await renderApp();
+  fireEvent.changeText(screen.getByTestId('stage-bpm'), '350');
+  expect(screen.getByTestId('stage-bpm')).toHaveDisplayValue('350');
+  fireEvent(screen.getByTestId('stage-bpm'), 'blur');
+  expect(screen.getByTestId('stage-bpm')).toHaveDisplayValue('300');
+});
+
+test('a clockwise drag on the dial raises the tempo', async () => {
+  const { stores } = await renderApp();
+  act(() =>
+    fireGestureHandler(getByGestureTestId('stage-dial'), [
+      { state: State.BEGAN, x: 60, y: 0 },
+      { state: State.ACTIVE, x: 60, y: 0 },
+      { x: 160, y: 0 },
+    ]),
+  );
+  expect(stores.stage.getState().workingSong.bpm).toBeGreaterThan(120);
+});
+
+test('a screen reader can turn the dial', async () => {
+  await renderApp();
+  fireEvent(screen.getByTestId('stage-dial'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  expect(screen.getByTestId('stage-dial')).toHaveAccessibilityValue({ text: '119 BPM' });
+});
+
+test('a signature that resizes a pattern with hits applies only after confirmation', async () => {
+  await renderStage({ pattern: toggleStep(createEmptyPattern('4/4'), 'kick', 0) });
+  await pressControl('stage-signature-3/4');
+  expect(screen.getByTestId('stage-signature-4/4')).toBeChecked();
+  await pressControl('dialog-confirm');
+  expect(screen.getByTestId('stage-signature-3/4')).toBeChecked();
+});
+
+test('the sound picker changes the click while it plays', async () => {
+  const { services } = await renderApp();
+  await pressControl('stage-play');
+  await pressControl('stage-sound');
+  await pressControl('stage-sound-3');
+  expect(services.audioEngine.request.song.clickSound).toBe(3);
+});
+
+test('"tempo not set" shows until the tempo is changed', async () => {
+  await renderStage({ tempoNotSet: true });
+  expect(screen.getByText('tempo not set')).toBeOnTheScreen();
+  await pressControl('stage-bpm-increase');
+  expect(screen.queryByText('tempo not set')).not.toBeOnTheScreen();
+});
+
+test('badges show only while their options are in force', async () => {
+  await renderStage({ segue: true, countInBars: 2 });
+  expect(screen.getByTestId('stage-badges')).toHaveTextContent('SegueCount-in 2');
+  await pressControl('stage-next');
+  expect(screen.queryByTestId('stage-badges')).not.toBeOnTheScreen();
+});
+
+test('Mute silences playback without stopping it', async () => {
+  const { services } = await renderApp();
+  await pressControl('stage-play');
+  await pressControl('stage-mute');
+  expect(services.audioEngine).toMatchObject({ isMuted: true, request: { song: { bpm: 120 } } });
+});
+
+test('Restart restarts the bar once per press', async () => {
+  const { services } = await renderApp();
+  await pressControl('stage-play');
+  await pressControl('stage-restart');
+  expect(services.audioEngine.restartBarCount).toBe(1);
+});
+
+test('a disconnected output is reported until the next Play', async () => {
+  const { services } = await renderApp();
+  await pressControl('stage-play');
+  act(() => services.device.audioSession.emit('outputLost'));
+  expect(screen.getByTestId('stage-stop-notice')).toHaveTextContent(/disconnected/);
+  await pressControl('stage-play');
+  expect(screen.queryByTestId('stage-stop-notice')).not.toBeOnTheScreen();
+});
+
+test('audio that cannot start is reported', async () => {
+  const { services } = await renderApp();
+  services.device.audioSession.isRefusing = true;
+  await pressControl('stage-play');
+  expect(await screen.findByTestId('stage-stop-notice')).toHaveTextContent(/couldn’t start/);
+});
+
+test('a failed save is reported', async () => {
+  const { services } = await renderApp();
+  services.storage.faults.failsWrites = true;
+  await pressControl('stage-bpm-increase');
+  expect(await screen.findByTestId('storage-save-failed')).toBeOnTheScreen();
+  services.storage.faults.failsWrites = false;
+  await pressControl('storage-retry');
+});
+
+test('a song found without its accent can be called next', async () => {
+  const { stores } = await renderStage();
+  await pressControl('stage-find-song');
+  await pressControl('call-timing-next');
+  fireEvent.changeText(screen.getByTestId('song-search'), 'PERCHE');
+  await userEvent.press(within(screen.getByTestId('call-sheet')).getByText('Perché'));
+  expect(stores.stage.getState()).toMatchObject({
+    workingSong: { name: 'Opener' },
+    isNextSongCalled: true,
+  });
+});
+
+test('saving as a new song requires a name', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+  await pressControl('stage-save-as-song');
+  await pressControl('dialog-confirm');
+  expect(await screen.findByText('Name required')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
-import { parseTags } from './chartTags';
+import { isMusicalKey } from '../table/musicalKey';
+import { parseTags, type ChartTag } from './chartTags';
 
 const SAMPLE_LENGTH = 10_000;
 const CHART_EXTENSION = /\.(cho|chopro|chordpro|chord|crd|onsong)$/i;
@@ -10,6 +11,10 @@ const SECTION_LABEL =
 /** OnSong's header starts with the title and the artist, both without a label. */
 const MAX_UNLABELLED_LINE_COUNT = 2;
 
+function isMusicTag({ kind, value }: ChartTag): boolean {
+  return kind === 'tempo' || (kind === 'key' && isMusicalKey(value.replace(/[[\]]/g, '')));
+}
+
 export function isChordChart(text: string, fileName: string): boolean {
   const lines = text
     .slice(0, SAMPLE_LENGTH)
@@ -17,22 +22,20 @@ export function isChordChart(text: string, fileName: string): boolean {
     .map((line) => line.trim())
     .filter(Boolean);
   const taggedLines = lines.filter((line) => parseTags(line).length > 0);
-  const getKinds = (source: string[]): string[] =>
-    source.flatMap(parseTags).map(({ kind }) => kind);
-  const directiveKinds = getKinds(taggedLines.filter((line) => line.startsWith('{')));
-  if (directiveKinds.some((kind) => kind !== 'other')) return true;
+  const directives = taggedLines.filter((line) => line.startsWith('{')).flatMap(parseTags);
+  if (directives.some(({ kind }) => kind !== 'other')) return true;
 
-  const kinds = getKinds(taggedLines);
-  const musicTagKinds = kinds.filter((kind) => kind === 'tempo' || kind === 'key');
+  const tags = taggedLines.flatMap(parseTags);
   const hasChartExtension = CHART_EXTENSION.test(fileName);
   const bodyLineCount = lines.filter((line) =>
     [CHORD_BEFORE_LYRIC, CHORD_LINE, SECTION_LABEL].some((pattern) => pattern.test(line)),
   ).length;
-  if (musicTagKinds.length === 0) return bodyLineCount >= (hasChartExtension ? 1 : 3);
+  if (!tags.some(isMusicTag)) return bodyLineCount >= (hasChartExtension ? 1 : 3);
 
   // Without a body, only a single song's header is a chart; several songs are a list.
   const isSingleHeader =
     lines.length - taggedLines.length <= MAX_UNLABELLED_LINE_COUNT &&
     lines.slice(-taggedLines.length).every((line) => taggedLines.includes(line));
-  return hasChartExtension || bodyLineCount > 0 || kinds.includes('title') || isSingleHeader;
+  const hasTitleTag = tags.some(({ kind }) => kind === 'title');
+  return hasChartExtension || bodyLineCount > 0 || hasTitleTag || isSingleHeader;
 }

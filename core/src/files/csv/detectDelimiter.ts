@@ -23,11 +23,9 @@ interface DelimiterMatch {
 }
 
 /** False for a table of something else, such as "Name, Email, Phone". */
-function describesSongs(headers: readonly string[]): boolean {
-  return (
-    headers.every(isKnownHeader) ||
-    headers.some((header) => MUSIC_TOPICS.has(getHeaderTopic(header)))
-  );
+function describesSongs(headers: readonly string[], origin: TextOrigin): boolean {
+  if (origin === 'list' || (origin === 'spreadsheet' && headers.every(isKnownHeader))) return true;
+  return headers.some((header) => MUSIC_TOPICS.has(getHeaderTopic(header)));
 }
 
 /** Returns `null` when `text` is not a table of songs. */
@@ -42,8 +40,7 @@ export function detectDelimiter(text: string, origin: TextOrigin): DelimiterMatc
   const bestScore = Math.max(...candidates.map(({ score }) => score));
   const { delimiter, header } = candidates.find(({ score }) => score === bestScore)!;
   if (header && header.cells.length > 1) {
-    const isAccepted = origin === 'list' || describesSongs(getFilledCells(header));
-    return isAccepted ? { delimiter, hasHeader: true } : null;
+    return describesSongs(getFilledCells(header), origin) ? { delimiter, hasHeader: true } : null;
   }
   if (header && origin === 'spreadsheet') return { delimiter, hasHeader: true };
 

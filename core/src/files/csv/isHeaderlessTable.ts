@@ -72,7 +72,8 @@ export function isHeaderlessTable(
 
   // The list reader handles "Stay, Go, Stay, 140" without splitting the name.
   const hasTypedCommas = delimiter === ',' && splitRows[0]!.rawCells[1]!.startsWith(' ');
-  if (origin === 'list') return delimiter !== ',' || (hasValueColumn && !hasTypedCommas);
+  const isUnambiguous = delimiter === '\t' || (delimiter !== ',' && rows.length > 1);
+  if (origin === 'list') return isUnambiguous || (hasValueColumn && !hasTypedCommas);
   const hasMusicColumn =
     kinds.some((kind) => kind === 'tempo' || kind === 'signature') ||
     columnValues.some((values) => getFraction(values, isPlausibleTempo) > 0.5);

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
+import { removeMarkdownSpans } from '../table/markdown';
+
 const MAX_COLUMN_COUNT = 200;
-const MARKDOWN_BOLD = /\*\*([^*|\n]+)\*\*/g;
 
 /** Text that a spreadsheet would run as a formula. The writer prefixes it with an apostrophe. */
 export const FORMULA_START = /^'*[=+\-@\t\r]/;
@@ -48,7 +49,7 @@ function parseLineByLine(text: string, delimiter: string, maxRowCount: number): 
 export function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   // A quote opens a field only directly after the delimiter, but people type a space there.
   const spaceBeforeQuote = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
-  const plainText = delimiter === '|' ? text.replace(MARKDOWN_BOLD, '$1') : text;
+  const plainText = delimiter === '|' ? removeMarkdownSpans(text) : text;
   const csvText = plainText.replace(spaceBeforeQuote, '$1$2');
 
   const rows: CsvRow[] = [];

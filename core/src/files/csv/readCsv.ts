@@ -36,8 +36,10 @@ function isHeadingRow(row: CsvRow, header: CsvRow | undefined): boolean {
   const getText = (source: CsvRow): string => getFilledCells(source).join().toLowerCase();
   if (header && getText(row) === getText(header)) return true;
   if (isTotalLabel(firstCell)) return !otherCells.some((cell) => cell.includes('/'));
-  const hasOnlyTimes = otherCells.every((cell) => /^\d+(:\d\d| ?min)/i.test(cell));
-  return hasOnlyTimes && (isSetHeading(firstCell) || firstCell.startsWith('# '));
+  const hasNoSongValues = otherCells.every(
+    (cell) => header?.cells.includes(cell) || /^\d+(:\d\d| ?min)/i.test(cell),
+  );
+  return hasNoSongValues && (isSetHeading(firstCell) || firstCell.startsWith('# '));
 }
 
 function fitRow(row: CsvRow, shapes: readonly ColumnShape[], delimiter: string): TableRow {

@@ -12,6 +12,7 @@ export interface ListedSong extends SongText {
 }
 
 const TRAILING_NUMBER = new RegExp(`^(.*\\S)[ -](\\d{2,3}(?:[.,]\\d+)?)(?: (${KEY_SOURCE}))?$`);
+const BRACKETED_NUMBER = /\((\d{2,3})\)$/;
 /** Words that a number completes: "Summer of 69", "Sonata No. 32". */
 const ENDS_WITH_CONNECTOR =
   /(^|\s)(of|the|del|dei|de|des|di|du|no\.|n[°º.]|nr\.?|number|numero|op\.?|vol\.?|part|pt\.?)$/i;
@@ -54,9 +55,11 @@ const CONVENTIONS = [
   { readTempo: readBeforeName, minSongCount: 8 },
 ];
 
+/** The smaller the share of songs that match, the more of them it takes. */
 function followsConvention(matchCount: number, minSongCount: number, songCount: number): boolean {
-  const isMajority = matchCount >= minSongCount && matchCount > songCount / 2;
-  return isMajority || (matchCount >= minSongCount * 3 && matchCount >= songCount / 4);
+  const share = matchCount / songCount;
+  if (share > 0.5) return matchCount >= minSongCount;
+  return share >= 0.25 && matchCount >= minSongCount * (share === 0.5 ? 1.5 : 3);
 }
 
 /** In a list of "Title - Artist" lines, a single "Title - 112" names a band. */
@@ -97,7 +100,9 @@ export function resolveBareTempos(songs: readonly ListedSong[]): ListedSong[] {
       const result = fields.tempo;
       return addNotice({ ...song, ...fields }, { kind: 'guessedTempo', original, result });
     }
-    const unreadNumber = (readAfterName(song) ?? readAfterDetails(song))?.tempo;
+    const unreadNumber =
+      (readAfterName(song) ?? readAfterDetails(song))?.tempo ??
+      BRACKETED_NUMBER.exec(song.name)?.[1];
     return unreadNumber ? addNotice(song, { kind: 'possibleTempo', original: unreadNumber }) : song;
   });
 }

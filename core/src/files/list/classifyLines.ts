@@ -1,5 +1,5 @@
 import { MAX_SONG_NAME_LENGTH } from '../../setlist/song';
-import { getFraction } from '../statistics';
+import { getFraction, getMode } from '../statistics';
 import { getHeaderTopic, isKnownHeader } from '../table/headers';
 import { hasTitleHint, isSetHeading, isTotalLabel } from '../table/headings';
 import { isPlausibleTempo } from '../table/tempoCell';
@@ -17,7 +17,8 @@ type LineRole = 'title' | 'song' | 'detail' | 'skipped';
 
 interface ListStyle {
   isMarked: boolean;
-  isEmphasized: boolean;
+  /** A style that most lines share marks songs, not headings. */
+  songStyle: Line['style'];
   /** Names and tempos alternate, as when a table is copied from a web page. */
   hasTempoLines: boolean;
 }
@@ -29,10 +30,8 @@ const MIN_MESSAGE_WORD_COUNT = 4;
 function isHeading({ text, marker, style }: ParsedLine, listStyle: ListStyle): boolean {
   if (marker === 'number') return false;
   const isColumnHeaders = isKnownHeader(text) && /\W(bpm|tempo)\b/i.test(text);
-  const isEmphasized = style === 'emphasis' && !listStyle.isEmphasized;
   return (
-    style === 'heading' ||
-    isEmphasized ||
+    (style !== null && style !== listStyle.songStyle) ||
     isColumnHeaders ||
     isSetHeading(text) ||
     text.endsWith(':') ||
@@ -88,9 +87,10 @@ function isTitle(lines: readonly ParsedLine[], index: number, listStyle: ListSty
 
 function getListStyle(allLines: readonly ParsedLine[]): ListStyle {
   const lines = allLines.filter(({ text }) => !isSetHeading(text));
+  const commonStyle = getMode(lines.map(({ style }) => style)) ?? null;
   return {
     isMarked: lines.length > 2 && getFraction(lines, ({ marker }) => marker !== null) >= 0.5,
-    isEmphasized: getFraction(lines, ({ style }) => style === 'emphasis') > 0.5,
+    songStyle: getFraction(lines, ({ style }) => style === commonStyle) > 0.7 ? commonStyle : null,
     hasTempoLines:
       lines.length > 3 && getFraction(lines, ({ text }) => isPlausibleTempo(text)) > 0.3,
   };

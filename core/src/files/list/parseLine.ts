@@ -1,5 +1,6 @@
 import { MAX_PARSED_TEXT_LENGTH } from '../limits';
 import { isSetHeading } from '../table/headings';
+import { removeMarkdownSpans } from '../table/markdown';
 
 // Direction marks, zero-width spaces and word joiners, which chat apps insert.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
@@ -58,7 +59,8 @@ export function parseLine(rawLine: string, lineNumber: number): Line {
   const headingText = (/^#{1,6}\s+(.+)/.exec(styledText) ?? FRAMED_TEXT.exec(styledText))?.[1];
   const isBold = /^(\*\*|__)\S.*\S\1$/.test(styledText);
   const isHeading = headingText !== undefined && !isBold;
-  const markedText = (isHeading ? headingText.trim() : styledText).replace(EMPHASIS, '$1$3');
+  const bodyText = isHeading ? headingText.trim() : styledText;
+  const markedText = removeMarkdownSpans(bodyText.replace(EMPHASIS, '$1$3'));
   const numberedText = removeBullets(markedText);
   const isOrdinalHeading = /^\d\.?[°º]/.test(numberedText) && isSetHeading(numberedText);
   const unnumberedText = isOrdinalHeading ? numberedText : numberedText.replace(LEADING_NUMBER, '');

@@ -36,16 +36,19 @@ const PUNCTUATED_NUMBER = new RegExp(
   String.raw`(?:[,;:=/] +|(?<!\d)[,;:=])(${TEMPO})\s*(?=[,;\t]|$|\s[-–—/(])`,
   'g',
 );
-/** A field that is a number, alone or beside a key: "96", "~96", "96-100", "Am 96". */
-const TEMPO_FIELD = new RegExp(`^(?:(${KEY_SOURCE}) )?(${TEMPO}\\??)(?: (${KEY_SOURCE}))?$`);
+const REMARK = String.raw`\(.*\)|(?:swing|shuffle|straight|half[ -]?time|double[ -]?time)\b.*`;
+/** A number, alone or beside a key or a remark: "~96", "96-100", "Am 96", "96 shuffle". */
+const TEMPO_FIELD = new RegExp(
+  `^(?:(${KEY_SOURCE}) )?(${TEMPO}\\??)(?: (${KEY_SOURCE}|${REMARK}))?$`,
+);
 const TRAILING_SEGUE = /(?:\s*(?:[-–—=]+>|[→⇒➔➜➡⟶]\uFE0F?)|\s>+|\s[-–—(] ?(?:segue|attacca)\)?)$/i;
 const QUOTED_TEXT = /^["“«] ?([^"“”«»]+?) ?["”»](?: (?:by|di|de|par) (.+))?$/;
 
-function matchTempoField(field: string): { tempo: string; keys: string[] } | null {
-  const [, leadingKey, tempo = '', trailingKey] = TEMPO_FIELD.exec(field) ?? [];
+function matchTempoField(field: string): { tempo: string; details: string[] } | null {
+  const [, before, tempo = '', after] = TEMPO_FIELD.exec(field) ?? [];
   const firstNumber = /\d[\d.,]*/.exec(tempo)?.[0] ?? '';
   if (!isPlausibleTempo(firstNumber)) return null;
-  return { tempo, keys: [leadingKey, trailingKey].filter((key) => key !== undefined) };
+  return { tempo, details: [before, after].filter((text) => text !== undefined) };
 }
 
 /** Turns "(96, Am)" into fields, and leaves "(Live)" as part of the name. */
@@ -95,7 +98,7 @@ export function parseSongText(songText: string): SongText {
   if (tempo === '' && tempoIndex >= 0) {
     const field = matchTempoField(details[tempoIndex]!)!;
     tempo = field.tempo;
-    details.splice(tempoIndex, 1, ...field.keys);
+    details.splice(tempoIndex, 1, ...field.details);
   }
 
   const [, name = nameField, artist] = QUOTED_TEXT.exec(nameField) ?? [];

@@ -14,10 +14,11 @@ const PART = 'set|part|half|act|block|parte|tempo|atto|blocco|pase|tanda|bloque|
 const SET_STYLE = 'acoustic|electric|main|dinner|dance|last|final|acustico|acoustique';
 const ENCORE = 'encores?|bis(?:es)?|rappels?';
 const INTERMISSION = [
-  '(?:set )?break|interval|intermission|sound ?check|extras?|spares?|reserves?|backups?',
+  '(?:set )?break|interval|intermission|sound ?check|load[ -]in|extras?|spares?|reserves?|backups?',
   'pausa|intervallo|riserv[ae]|descanso|intermedio|reservas?|pause|entracte',
 ].join('|');
 const LIST_WORD = String.raw`set[ -]?list|song ?list|playlist|scaletta|repertorio|repertoire`;
+const TIME_PREFIX = /^(?:\d\d?[:.h]\d\d(?: ?[ap]m)?\W+){1,2}/;
 const TIME_SUFFIX = String.raw`(?:[\s\d:.,()~'’–—-]|min\w*|[ap]m|h)*`;
 
 const NUMBERED_PART = [
@@ -28,9 +29,12 @@ const NAMED_SET = `(?:${SET_STYLE}) set|set(?: (?:${SET_STYLE}))?`;
 const SET_HEADING = new RegExp(String.raw`^(?:${NUMBERED_PART}|${NAMED_SET})(?:$| ?[:(–—-]| \d)`);
 const OTHER_HEADING = new RegExp(`^(?:${ENCORE}|${INTERMISSION}|${LIST_WORD})${TIME_SUFFIX}$`);
 const ENCORE_HEADING = new RegExp(`^(?:${ENCORE})(?: \\d)?$`);
-const TITLE_HINT = new RegExp(
-  String.raw`\b(?:${LIST_WORD})\b|\b(?:gig|rehearsal)$|^(?:concert|concierto|bolo|ensayo|prove|repetition) |\d{1,4}[./-]\d\d?[./-]\d{2,4}`,
-);
+const TITLE_HINTS = [
+  new RegExp(String.raw`\b(?:${LIST_WORD})\b`),
+  /\b(?:gig|rehearsal)$|^(?:concert|concierto|bolo|ensayo|repetition) /,
+  / @ [a-z]|^(?:mon|tues|wednes|thurs|fri|satur|sun)day at /,
+  /\d{1,2}[./-]\d\d?[./-]\d\d/,
+];
 
 function normalizeHeading(text: string): string {
   return foldText(text.slice(0, MAX_PARSED_TEXT_LENGTH))
@@ -40,7 +44,7 @@ function normalizeHeading(text: string): string {
 
 /** True for "SET 1", "2ª parte (45 min)", "Encore:" or "--- break ---". */
 export function isSetHeading(text: string): boolean {
-  const heading = normalizeHeading(text);
+  const heading = normalizeHeading(text).replace(TIME_PREFIX, '');
   return SET_HEADING.test(heading) || OTHER_HEADING.test(heading);
 }
 
@@ -57,5 +61,6 @@ export function isTotalLabel(text: string): boolean {
 
 /** True when `text` has a word or a date that suggests the name of a setlist. */
 export function hasTitleHint(text: string): boolean {
-  return TITLE_HINT.test(normalizeHeading(text));
+  const heading = normalizeHeading(text);
+  return TITLE_HINTS.some((pattern) => pattern.test(heading));
 }

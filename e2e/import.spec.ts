@@ -80,3 +80,15 @@ test('a preview of 1,000 songs renders only the rows near the screen', async ({ 
   await expect(page.getByTestId('import-song').nth(30)).toBeAttached();
   expect(await page.getByTestId('import-song').count()).toBeLessThan(100);
 });
+
+test('a long list of notices scrolls to its end', async ({ page }) => {
+  const rows = createNumberedSetlist(60).songs.map(({ name }) => `${name},99.6`);
+  await page.goto('/setlists');
+  await pickFiles(page, createTextFile('gig.csv', ['Title,BPM', ...rows].join('\n')));
+  await page.getByTestId('import-notices-all').click();
+  const notices = page.getByTestId('import-notices-sheet').getByTestId('import-notice');
+  await expect(notices).toHaveCount(60);
+  await notices.first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(notices.last()).toBeInViewport();
+});

@@ -1,6 +1,6 @@
 import { getRowValues } from '@steady-set/core/files/importEdits';
 import type { ImportDraft, ImportRow } from '@steady-set/core/files/importResult';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,8 +11,10 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
 import { useShowToast } from '../ui/Toast';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
+import { ColumnSheet } from './ColumnSheet';
 import { DraftSummary } from './DraftSummary';
 import { ImportFooter } from './ImportFooter';
+import { NoticeSheet } from './ImportNotices';
 import { ImportSongRow } from './ImportSongRow';
 import { useDraftEditor } from './useDraftEditor';
 
@@ -40,7 +42,9 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
   const isImportedRef = useRef(false);
   const editor = useDraftEditor(draft);
   const { edits, tempoUnit, editRow } = editor;
-  const { rows } = editor.draft;
+  const { rows, notices, table } = editor.draft;
+  const [openSheet, setOpenSheet] = useState<'notices' | 'columns' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   /** Returns the new setlist's id, or `undefined` after showing why nothing was added. */
   function importSetlist(): string | undefined {
@@ -69,7 +73,13 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
     onImported(setlistId);
   }
 
-  const summary = <DraftSummary editor={editor} />;
+  const summary = (
+    <DraftSummary
+      editor={editor}
+      onShowNotices={() => setOpenSheet('notices')}
+      onShowColumns={() => setOpenSheet('columns')}
+    />
+  );
   const hasSongs = rows.some((row, index) => getRowValues(row, edits[index]).isIncluded);
   return (
     <>
@@ -113,6 +123,17 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
         onConfirm={confirmImport}
         onCancel={onCancel}
       />
+      {/* Outside the list: in a browser, a list nested in another one does not scroll. */}
+      <NoticeSheet notices={notices} isVisible={openSheet === 'notices'} onClose={closeSheet} />
+      {table && draft.table && (
+        <ColumnSheet
+          table={table}
+          initialTable={draft.table}
+          isVisible={openSheet === 'columns'}
+          onAssign={editor.setColumnRole}
+          onClose={closeSheet}
+        />
+      )}
       <UnsavedChangesDialog {...leaveDialogProps} />
     </>
   );

@@ -1,6 +1,6 @@
 import { getRowValues } from '@steady-set/core/files/importEdits';
 import { TEMPO_UNITS } from '@steady-set/core/rhythm/tempo';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,17 +11,25 @@ import { Pill } from '../ui/Pill';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { ColumnSheet } from './ColumnSheet';
 import { ImportNotices } from './ImportNotices';
 import type { DraftEditor } from './useDraftEditor';
 
+interface DraftSummaryProps {
+  editor: DraftEditor;
+  onShowNotices: () => void;
+  onShowColumns: () => void;
+}
+
 /** What concerns the whole import: its name, the notices, the 6/8 question and the columns. */
-export function DraftSummary({ editor }: { editor: DraftEditor }): ReactElement {
+export function DraftSummary({
+  editor,
+  onShowNotices,
+  onShowColumns,
+}: DraftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
   const getErrorText = useFieldErrorText();
-  const [isColumnSheetVisible, setIsColumnSheetVisible] = useState(false);
-  const { draft, initialDraft, edits, tempoUnit } = editor;
+  const { draft, edits, tempoUnit } = editor;
 
   const includedRows = draft.rows
     .map((row, index) => ({ ...row, ...getRowValues(row, edits[index]) }))
@@ -39,7 +47,11 @@ export function DraftSummary({ editor }: { editor: DraftEditor }): ReactElement 
         returnKeyType="done"
         onChangeText={editor.setName}
       />
-      <ImportNotices notices={draft.notices} maxInlineCount={isTablet ? 12 : 5} />
+      <ImportNotices
+        notices={draft.notices}
+        maxInlineCount={isTablet ? 12 : 5}
+        onShowAll={onShowNotices}
+      />
       {includedRows.some((row) => row.needsTempoUnit) && (
         <Field label={tempoUnitQuestion} hint={t(`files.preview.tempoUnitHints.${tempoUnit}`)}>
           <Segments
@@ -66,22 +78,9 @@ export function DraftSummary({ editor }: { editor: DraftEditor }): ReactElement 
           )}
         </View>
         {draft.table && (
-          <Pill
-            testID="import-columns"
-            label={t('files.columns.open')}
-            onPress={() => setIsColumnSheetVisible(true)}
-          />
+          <Pill testID="import-columns" label={t('files.columns.open')} onPress={onShowColumns} />
         )}
       </View>
-      {draft.table && initialDraft.table && (
-        <ColumnSheet
-          table={draft.table}
-          initialTable={initialDraft.table}
-          isVisible={isColumnSheetVisible}
-          onAssign={editor.setColumnRole}
-          onClose={() => setIsColumnSheetVisible(false)}
-        />
-      )}
     </View>
   );
 }

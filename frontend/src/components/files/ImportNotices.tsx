@@ -1,6 +1,6 @@
 import { NOTICE_KINDS, type ImportNotice } from '@steady-set/core/files/importResult';
 import { truncateCodePoints } from '@steady-set/core/text/sanitize';
-import { memo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -12,6 +12,10 @@ import { Text } from '../ui/Text';
 import { useFailureText } from './useFailureText';
 
 const MAX_QUOTED_LENGTH = 400;
+
+function sortNotices(notices: readonly ImportNotice[]): ImportNotice[] {
+  return NOTICE_KINDS.flatMap((kind) => notices.filter((notice) => notice.kind === kind));
+}
 
 function NoticeText({ notice }: { notice: ImportNotice }): ReactElement {
   const { t } = useTranslation();
@@ -36,59 +40,71 @@ interface ImportNoticesProps {
   notices: readonly ImportNotice[];
   /** Above this count, a sheet holds the full list. */
   maxInlineCount: number;
+  onShowAll: () => void;
 }
 
-export const ImportNotices = memo(function ImportNotices({
+export function ImportNotices({
   notices,
   maxInlineCount,
+  onShowAll,
 }: ImportNoticesProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
   if (notices.length === 0) return null;
 
-  const sortedNotices = NOTICE_KINDS.flatMap((kind) =>
-    notices.filter((notice) => notice.kind === kind),
-  );
-  const title = t('files.preview.noticeCount', { count: notices.length });
   const hasOverflow = notices.length > maxInlineCount;
   return (
     <Card testID="import-notices">
       <View className="flex-row items-center gap-2">
         <Icon name="warning" size={20} color="warning" />
         <Text role="heading" variant="notice" className="flex-1">
-          {title}
+          {t('files.preview.noticeCount', { count: notices.length })}
         </Text>
         {hasOverflow && (
           <Button
             testID="import-notices-all"
             variant="link"
             label={t('files.preview.showAll')}
-            onPress={() => setIsSheetVisible(true)}
+            onPress={onShowAll}
             className="-my-3"
           />
         )}
       </View>
       <View className="gap-1.5">
-        {sortedNotices.slice(0, maxInlineCount).map((notice, index) => (
-          <NoticeText key={index} notice={notice} />
-        ))}
+        {sortNotices(notices)
+          .slice(0, maxInlineCount)
+          .map((notice, index) => (
+            <NoticeText key={index} notice={notice} />
+          ))}
       </View>
-      <Sheet
-        isFullHeight
-        testID="import-notices-sheet"
-        title={title}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <FlatList
-          data={sortedNotices}
-          renderItem={({ item }) => <NoticeText notice={item} />}
-          initialNumToRender={24}
-          tabIndex={0}
-          indicatorStyle="white"
-          contentContainerClassName="gap-3 pb-4"
-        />
-      </Sheet>
     </Card>
   );
-});
+}
+
+interface NoticeSheetProps {
+  notices: readonly ImportNotice[];
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function NoticeSheet({ notices, ...sheetProps }: NoticeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const sortedNotices = useMemo(() => sortNotices(notices), [notices]);
+  return (
+    <Sheet
+      {...sheetProps}
+      isFullHeight
+      testID="import-notices-sheet"
+      title={t('files.preview.noticeCount', { count: notices.length })}
+    >
+      <FlatList
+        data={sortedNotices}
+        renderItem={({ item }) => <NoticeText notice={item} />}
+        initialNumToRender={24}
+        tabIndex={0}
+        indicatorStyle="white"
+        contentContainerClassName="gap-3 pb-4"
+      />
+    </Sheet>
+  );
+}

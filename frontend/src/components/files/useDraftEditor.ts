@@ -14,8 +14,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export interface DraftEditor {
-  initialDraft: ImportDraft;
-  /** `initialDraft` with the user's column assignments. */
+  /** Reflects the user's column assignments. */
   draft: ImportDraft;
   name: string;
   nameError: string | undefined;
@@ -46,7 +45,6 @@ export function useDraftEditor(initialDraft: ImportDraft): DraftEditor {
   }, []);
 
   return {
-    initialDraft,
     draft,
     name,
     nameError: setlistNameSchema.safeParse(name).error?.issues[0]?.message,

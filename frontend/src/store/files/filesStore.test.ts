@@ -1,4 +1,5 @@
 import { MAX_BACKUP_BYTES, MAX_FILE_BYTES } from '@steady-set/core/files/limits';
+import { LANGUAGES } from '@steady-set/core/settings/language';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -6,7 +7,7 @@ import { getSongs } from '../../../../core/test/files/readers';
 import { syntaxTextArbitrary } from '../../../../core/test/files/setlistArbitraries';
 import { createNumberedSongs, flushPromises, launchDevice } from '../../../test/dataStores';
 import { createInputFile } from '../../../test/fakes/files';
-import { createI18n, LANGUAGES } from '../../services/i18n';
+import { createI18n } from '../../services/i18n';
 import { createFilesStore } from './filesStore';
 
 async function launchFilesStore() {

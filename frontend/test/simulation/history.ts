@@ -22,6 +22,12 @@ function indexRecords(documents) {
   return indexById(records);
 }
 
+/** A reorder does not edit a song. Deleting a setlist that had returned edits only its timestamp. */
+function wasEdited(previous, record) {
+  if (!('setlistId' in record)) return previous?.updatedAt !== record.updatedAt;
+  return previous?.name !== record.name || getValue(previous) !== getValue(record);
+}
+
 function isAncestor(version, descendant) {
   const { parent } = descendant;
   return parent !== undefined && (parent === version || isAncestor(version, parent));
@@ -54,7 +60,7 @@ export function createHistory() {
       const previousRecords = indexRecords(previousDocuments);
       for (const [id, record] of indexRecords(app.library.documents)) {
         const previous = previousRecords.get(id);
-        if (previous?.name === record.name && getValue(previous) === getValue(record)) continue;
+        if (!wasEdited(previous, record)) continue;
         const parent = recordVersions
           .get(id)
           ?.find(

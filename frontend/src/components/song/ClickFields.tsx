@@ -1,5 +1,6 @@
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
-import type { ReactElement } from 'react';
+import type { SongContent } from '@steady-set/core/setlist/song';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,8 +18,35 @@ import { Field } from '../ui/Field';
 import { StepperField } from './StepperField';
 import type { SongFieldsProps } from './types';
 
+const FIELD_NAMES = [
+  'bpm',
+  'tempoUnit',
+  'tempoNotSet',
+  'signature',
+  'pattern',
+  'subdivision',
+  'clickSound',
+  'drumBars',
+  'clickVolume',
+  'drumVolume',
+] as const;
+
+interface ClickFieldsProps extends Pick<SongFieldsProps, 'onChange'> {
+  song: Pick<SongContent, (typeof FIELD_NAMES)[number]>;
+}
+
+function arePropsEqual(previous: ClickFieldsProps, next: ClickFieldsProps): boolean {
+  return (
+    previous.onChange === next.onChange &&
+    FIELD_NAMES.every((name) => previous.song[name] === next.song[name])
+  );
+}
+
 /** The same settings that Stage shows: tempo, signature, subdivision, sound and mix. */
-export function ClickFields({ song, onChange }: SongFieldsProps): ReactElement {
+export const ClickFields = memo(function ClickFields({
+  song,
+  onChange,
+}: ClickFieldsProps): ReactElement {
   const { t } = useTranslation();
   const getTempoText = useTempoText();
   const changeBpm = (bpm: number): void => onChange({ bpm });
@@ -65,4 +93,4 @@ export function ClickFields({ song, onChange }: SongFieldsProps): ReactElement {
       <VolumeControls {...controlProps} />
     </>
   );
-}
+}, arePropsEqual);

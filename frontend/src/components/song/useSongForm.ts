@@ -7,7 +7,7 @@ import {
   songPatchSchema,
   type SongContent,
 } from '@steady-set/core/setlist/song';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -38,9 +38,9 @@ export function useSongForm(initialSong: SongContent): SongForm {
     mode: 'onChange',
   });
 
-  function changeDraft(patch: Partial<SongContent>): void {
+  const changeDraft = useCallback((patch: Partial<SongContent>): void => {
     setDraft((currentDraft) => applySongPatch(currentDraft, patch));
-  }
+  }, []);
 
   function replaceContent(content: SongContent): void {
     const options = { shouldDirty: true, shouldValidate: true };

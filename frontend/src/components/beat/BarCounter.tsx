@@ -22,7 +22,7 @@ export function BarCounter({ source, countInBars, isLarge }: BarCounterProps): R
     <Text
       testID="beat-bar-counter"
       variant={isLarge ? 'large' : 'notice'}
-      tone={isCountIn ? 'accent' : 'secondary'}
+      tone={isCountIn ? 'primary' : 'secondary'}
       style={{ fontVariant: ['tabular-nums'] }}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}

@@ -17,10 +17,10 @@ import { Pendulum } from './Pendulum';
 
 const EDGE_WIDTH_RATIO = 0.078;
 const EDGE_WIDTH_RANGE = { min: 20, max: 52 };
-const DOT_SIZE_RATIO = 0.16;
+const DOT_SIZE_RATIO = 0.14;
 const DOT_SIZE_RANGE = { min: 12, max: 22 };
 /** Seven dots in three groups must fit between the two flashes. */
-const MAX_DOT_TO_WIDTH_RATIO = 0.055;
+const MAX_DOT_TO_WIDTH_RATIO = 0.046;
 const PADDING_RATIO = 0.1;
 const LARGE_COUNTER_MIN_HEIGHT = 128;
 

@@ -19,7 +19,7 @@ export function connectBeatTracker(
   { audioEngine, device }: Pick<Services, 'audioEngine' | 'device'>,
 ): void {
   let pulseTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastPulseIndex: number | undefined;
+  let hapticPulseIndex: number | null = null;
 
   function updateVisualOffset(clockOffsetSeconds: number): void {
     const offsetSeconds = clockOffsetSeconds - settings.getState().settings.visualDelayMs / 1000;
@@ -28,9 +28,12 @@ export function connectBeatTracker(
     playback.setState({ visualOffsetSeconds: offsetSeconds });
   }
 
-  function triggerHaptic({ pulsePhase, pulseSeconds, isDownbeat, isFlashHidden }: Position): void {
+  function triggerHaptic(position: Position): void {
+    const { pulseIndex, pulsePhase, pulseSeconds, isDownbeat, isFlashHidden } = position;
     if (!settings.getState().settings.hapticBeat || isFlashHidden) return;
     if (pulsePhase * pulseSeconds > MAX_HAPTIC_DELAY_SECONDS) return;
+    if (pulseIndex === hapticPulseIndex) return;
+    hapticPulseIndex = pulseIndex;
     device.haptics.trigger(isDownbeat ? 'downbeat' : 'beat');
   }
 
@@ -41,8 +44,8 @@ export function connectBeatTracker(
 
     const time = performance.now() / 1000 + visualOffsetSeconds;
     const position = getTimelinePosition(timeline, time);
-    if (position && position.pulseIndex !== lastPulseIndex) triggerHaptic(position);
-    lastPulseIndex = position?.pulseIndex;
+    if (position) triggerHaptic(position);
+    else hapticPulseIndex = null;
 
     // Heartbeats are too far apart to mark a beat, so a timer runs to the next one.
     const pulseTime = getNextPulseTime(timeline, time);

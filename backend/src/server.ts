@@ -102,7 +102,8 @@ export async function createServer({
     throw new BackendError('notFound', 'No such route');
   });
 
-  await server.register(helmet);
+  // The API serves only JSON, to which a content security policy does not apply.
+  await server.register(helmet, { contentSecurityPolicy: false });
   await server.register(cors, {
     origin: corsOrigins,
     methods: ['GET', 'POST', 'DELETE'],

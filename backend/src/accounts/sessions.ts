@@ -71,8 +71,7 @@ export async function authenticateUser(
   const user = await database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .select('expiresAt')
+    .select(['id', 'email', 'lastChangedAt', 'recordCount', 'expiresAt'])
     .where('tokenHash', '=', hashToken(token))
     .$if(lockUser, (query) => query.forUpdate('users'))
     .executeTakeFirst();

@@ -27,7 +27,7 @@ async function eraseTombstones(database: Database, deletedBefore: Date): Promise
     .updateTable('records')
     .set({ isErased: true })
     .where('deletedAt', '<=', deletedBefore)
-    .where('isErased', '=', false);
+    .where('isErased', '=', sql.lit(false));
   await erasure
     .set({ record: sql`record || ${DEFAULT_SONG_CONTENT}::jsonb` })
     .where('kind', '=', 'song')

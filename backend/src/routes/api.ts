@@ -13,6 +13,8 @@ import type { ServerBackend } from '../types';
 export const HEALTH_PATH = '/health';
 const MAX_SMALL_BODY_BYTES = 16 * 1024;
 
+const syncBodySchema = z.compile(syncRequestSchema, { strict: true });
+
 function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new BackendError('unauthorized', 'A bearer token is required');
@@ -49,7 +51,7 @@ export function registerRoutes(server: FastifyInstance, backend: ServerBackend):
   routes.post(
     '/sync',
     {
-      schema: { body: syncRequestSchema },
+      schema: { body: syncBodySchema },
       bodyLimit: MAX_BODY_BYTES,
       async onRequest(request) {
         const token = getBearerToken(request);
@@ -59,7 +61,7 @@ export function registerRoutes(server: FastifyInstance, backend: ServerBackend):
       async preValidation(request) {
         assertRecordCount(request.body);
         // Listing every issue of a large body can take seconds; z.validate stops at the first.
-        if (!hasSmallBody(request) && !z.validate(syncRequestSchema, request.body)) {
+        if (!hasSmallBody(request) && !z.validate(syncBodySchema, request.body)) {
           throw new BackendError(
             'invalidRequest',
             'body: a field is missing or has the wrong type',

@@ -32,12 +32,15 @@ export async function readSnapshot(
   { token, ids, since, now }: { token: string; ids: string[]; since: Date; now: number },
 ): Promise<Snapshot> {
   const { rows } = await sql<SnapshotRow>`
-    select users.*, sessions.expires_at, entries.*
+    select users.id, email, last_changed_at, record_count, expires_at, entries.*
     from sessions
     join users on users.id = sessions.user_id
     left join lateral (
-      select 'stored' as source, kind, record, changed_at, deleted_at from records
-      where user_id = users.id and id = any(${ids})
+      select 'stored' as source, stored.* from unnest(${ids}::text[]) as uploaded_id, lateral (
+        select kind, record, changed_at, deleted_at from records
+        where user_id = users.id and id = uploaded_id
+        limit 2 -- One row per kind. A limit stops the planner from scanning the whole account.
+      ) as stored
       union all (
         select 'newer', kind, record, changed_at, deleted_at from records
         where user_id = users.id and changed_at > ${since}

@@ -47,20 +47,20 @@ const recordSchema = z.object({
   deleted: z.boolean().exactOptional(),
 });
 
-export const setlistUpdateSchema: z.ZodType<SetlistUpdate> = recordSchema.extend({
+const setlistUpdateSchema: z.ZodType<SetlistUpdate> = recordSchema.extend({
   name: z
     .string()
     .transform((text) => sanitizeSingleLineText(text, MAX_SETLIST_NAME_LENGTH))
     .exactOptional(),
 });
 
-export const songUpdateSchema: z.ZodType<SongUpdate> = recordSchema
-  .extend({
-    setlistId: idSchema,
-    position: createIntegerField(POSITION_RANGE).exactOptional(),
-    positionUpdatedAt: timestampSchema.nullable().exactOptional(),
-  })
-  .and(songPatchSchema);
+const songUpdateSchema: z.ZodType<SongUpdate> = recordSchema.extend({
+  // An intersection would need no cast, but it has to merge two results for every song.
+  ...(songPatchSchema as z.ZodObject).shape,
+  setlistId: idSchema,
+  position: createIntegerField(POSITION_RANGE).exactOptional(),
+  positionUpdatedAt: timestampSchema.nullable().exactOptional(),
+});
 
 export const syncRequestSchema: z.ZodType<SyncRequest> = z.object({
   since: timestampSchema.nullable().default(null),

@@ -1,0 +1,31 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+
+/**
+ * Sends each parameterized query as a named statement, which Kysely's driver does not do.
+ * PostgreSQL then plans it once per connection; planning a sync costs more than running it.
+ */
+export function createPreparingPool(pool: pg.Pool): PostgresPool {
+  const namesByText = new Map<string, string>();
+
+  function getStatementName(text: string): string {
+    const name = namesByText.get(text) ?? `statement_${namesByText.size}`;
+    namesByText.set(text, name);
+    return name;
+  }
+
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({
+          text,
+          values,
+          name: values.length > 0 ? getStatementName(text) : undefined,
+        });
+      // The interface also has an overload for cursors, which this server does not use.
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}

@@ -13,7 +13,7 @@ import type { ServerBackend } from '../types';
 export const HEALTH_PATH = '/health';
 const MAX_SMALL_BODY_BYTES = 16 * 1024;
 
-const syncBodySchema = z.compile(syncRequestSchema, { strict: true });
+const syncBodySchema = z.compile(syncRequestSchema);
 
 function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

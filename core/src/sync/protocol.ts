@@ -54,13 +54,13 @@ const setlistUpdateSchema: z.ZodType<SetlistUpdate> = recordSchema.extend({
     .exactOptional(),
 });
 
-const songUpdateSchema: z.ZodType<SongUpdate> = recordSchema.extend({
-  // An intersection would need no cast, but it has to merge two results for every song.
-  ...(songPatchSchema as z.ZodObject).shape,
-  setlistId: idSchema,
-  position: createIntegerField(POSITION_RANGE).exactOptional(),
-  positionUpdatedAt: timestampSchema.nullable().exactOptional(),
-});
+const songUpdateSchema: z.ZodType<SongUpdate> = recordSchema
+  .extend({
+    setlistId: idSchema,
+    position: createIntegerField(POSITION_RANGE).exactOptional(),
+    positionUpdatedAt: timestampSchema.nullable().exactOptional(),
+  })
+  .and(songPatchSchema);
 
 export const syncRequestSchema: z.ZodType<SyncRequest> = z.object({
   since: timestampSchema.nullable().default(null),

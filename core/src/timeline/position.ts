@@ -1,8 +1,13 @@
 import { removeSwing } from '../rhythm/swing';
 import type { Position, SegmentTiming } from './types';
 
-/** In bars. It absorbs floating-point error in a time that lies exactly on a beat or bar line. */
-export const BAR_TOLERANCE = 1e-9;
+/** Absorbs floating-point error in a time that lies exactly on a beat or a bar line. */
+export const TOLERANCE_SECONDS = 1e-8;
+
+export function containsTime({ startTime, endTime }: SegmentTiming, time: number): boolean {
+  'worklet';
+  return startTime <= time + TOLERANCE_SECONDS && time + TOLERANCE_SECONDS < endTime;
+}
 
 /** Returns the fractional number of bars from the segment's first downbeat to `time`. */
 export function getElapsedBars(timing: SegmentTiming, time: number): number {
@@ -21,12 +26,10 @@ export function getPosition(
 ): Position | null {
   'worklet';
   const lookAheadTime = time + lookAheadSeconds;
-  const timing = timings.find(
-    ({ startTime, endTime }) => startTime <= lookAheadTime && lookAheadTime < endTime,
-  );
+  const timing = timings.find((candidate) => containsTime(candidate, lookAheadTime));
   if (!timing) return null;
 
-  const elapsedBars = getElapsedBars(timing, lookAheadTime) + BAR_TOLERANCE;
+  const elapsedBars = getElapsedBars(timing, lookAheadTime + TOLERANCE_SECONDS);
   const barPhase = elapsedBars % 1;
   const elapsedPulses = elapsedBars * timing.pulsesPerBar;
   const pulseSeconds = timing.barSeconds / timing.pulsesPerBar;

@@ -3,7 +3,7 @@ import { getSwing } from '../rhythm/swing';
 import { clampBpm } from '../rhythm/tempo';
 import type { SongContent } from '../setlist/song';
 import { applyTransitions, getSectionEndBarIndex } from './cursor';
-import { BAR_TOLERANCE } from './position';
+import { TOLERANCE_SECONDS } from './position';
 import { getSectionContent } from './sectionContent';
 import { getGapStep, getSpeedStep } from './trainers';
 import type { Cursor, Segment } from './types';
@@ -70,7 +70,8 @@ export function compileSegment(
   const originTime = startTime - (startBeats / beatsPerBar) * barSeconds;
 
   const isClickBar = isWithinBarLimit(barIndex, song.clickBars);
-  const timerBars = Math.ceil((getTimerEndTime(cursor) - originTime) / barSeconds - BAR_TOLERANCE);
+  const timerSeconds = getTimerEndTime(cursor) - originTime;
+  const timerBars = Math.ceil((timerSeconds - TOLERANCE_SECONDS) / barSeconds);
   if (timerBars <= 0 || (!isClickBar && song.clickEnding === 'stop')) return null;
 
   const section = song.sections[sectionIndex];

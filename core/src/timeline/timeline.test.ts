@@ -103,6 +103,12 @@ describe('the position', () => {
 describe('the bar status', () => {
   const vampSong = { sections: [{ bars: 2, vamp: true }, { bars: 4 }] };
 
+  it('starts bar 1 at a time that rounding puts just before the end of the count-in', () => {
+    const status = getBarStatus(compile({ countInBars: 1 }), 2 - 1e-12);
+
+    expect(status).toMatchObject({ isCountIn: false, barNumber: 1 });
+  });
+
   it('announces the last bar of a section', () => {
     const timeline = compile({ sections: [{ bars: 2 }, {}] });
 

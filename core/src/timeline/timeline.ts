@@ -1,5 +1,5 @@
 import { advanceCursor, createCursor } from './cursor';
-import { BAR_TOLERANCE, getElapsedBars, getPosition } from './position';
+import { containsTime, getElapsedBars, getPosition, TOLERANCE_SECONDS } from './position';
 import { compileSegment } from './segment';
 import type { PlaybackRequest, Position, Segment, Timeline } from './types';
 
@@ -20,14 +20,18 @@ export function createTimeline(
 
 /** Returns the number of whole bars of `segment` that have ended at `time`. */
 export function countCompletedBars({ timing }: Segment, time: number): number {
-  return Math.floor(getElapsedBars(timing, time) + BAR_TOLERANCE);
+  return Math.floor(getElapsedBars(timing, time + TOLERANCE_SECONDS));
 }
 
 /** Compiles segments until one contains `time`. Returns `timeline` itself if none was needed. */
 export function extendTimeline(timeline: Timeline, time: number): Timeline {
   let extendedTimeline = timeline;
   let lastSegment = timeline.segments.at(-1);
-  while (lastSegment && !extendedTimeline.isComplete && lastSegment.timing.endTime <= time) {
+  while (
+    lastSegment &&
+    !extendedTimeline.isComplete &&
+    lastSegment.timing.endTime <= time + TOLERANCE_SECONDS
+  ) {
     const { endTime } = lastSegment.timing;
     const cursor = advanceCursor(lastSegment, countCompletedBars(lastSegment, endTime));
     extendedTimeline = appendSegment(extendedTimeline.segments, compileSegment(cursor, endTime));
@@ -43,7 +47,7 @@ export function pruneTimeline(timeline: Timeline, time: number): Timeline {
 }
 
 export function findSegment({ segments }: Timeline, time: number): Segment | undefined {
-  return segments.find(({ timing }) => timing.startTime <= time && time < timing.endTime);
+  return segments.find(({ timing }) => containsTime(timing, time));
 }
 
 export function getTimelinePosition({ segments }: Timeline, time: number): Position | null {

@@ -16,7 +16,11 @@ const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
 const FLASH_NAMES = ['left-downbeat', 'left-beat', 'right-downbeat', 'right-beat'];
 
-jest.useFakeTimers();
+beforeAll(async () => {
+  // Reanimated creates its frame callback registry in a real timer that starts at import.
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  jest.useFakeTimers();
+});
 
 function getStyle(testID) {
   return getAnimatedStyle(screen.getByTestId(testID, { includeHiddenElements: true }));

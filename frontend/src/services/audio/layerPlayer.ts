@@ -1,5 +1,5 @@
 import { getClip } from '@steady-set/core/sound/loop';
-import { BAR_TOLERANCE, getElapsedBars } from '@steady-set/core/timeline/position';
+import { getElapsedBars, TOLERANCE_SECONDS } from '@steady-set/core/timeline/position';
 import type { SegmentTiming } from '@steady-set/core/timeline/types';
 
 import type { LayerAudio } from './layerAudio';
@@ -33,7 +33,7 @@ export function startLayerPlayer(
 
   /** Returns the index of the first hit at or after `time`. */
   function findHitIndex(time: number): number {
-    const elapsedBars = getElapsedBars(timing, time) - BAR_TOLERANCE;
+    const elapsedBars = getElapsedBars(timing, time - TOLERANCE_SECONDS);
     const barIndex = Math.floor(elapsedBars);
     const earlierHits = hits.filter(({ phase }) => phase < elapsedBars - barIndex);
     return barIndex * hits.length + earlierHits.length;

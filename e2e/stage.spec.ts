@@ -150,6 +150,7 @@ test('the speed trainer reaches its target and leaves the tempo unchanged', asyn
   await expect(page.getByTestId('stage-badges')).toHaveText('Speed 290–300');
   await page.getByTestId('stage-play').click();
   await expect(page.getByTestId('stage-bpm')).toHaveValue('300');
+  await expect(page.getByTestId('stage-song-tempo')).toHaveText('Song: 120');
   await page.getByTestId('stage-play').click();
   await expect(page.getByTestId('stage-bpm')).toHaveValue('120');
 });

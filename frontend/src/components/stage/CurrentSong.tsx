@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
-import { useTempoText } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 import { useActiveSetlist } from './useActiveSetlist';
 
@@ -12,7 +11,6 @@ const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 function NextSongLine(): ReactElement {
   const { t } = useTranslation();
-  const getTempoText = useTempoText();
   const hasLoadedSong = useStageStore((state) => state.loadedSong !== null);
   const nextSong = useStageStore((state) => state.nextSong);
   const isSegueQueued = usePlaybackStore((state) => state.isSegueQueued);
@@ -39,7 +37,7 @@ function NextSongLine(): ReactElement {
         <Text
           {...textProps}
           className="shrink-0"
-        >{`\u00A0· ${getTempoText(nextSong).number}`}</Text>
+        >{`\u00A0· ${nextSong.tempoNotSet ? t('common.tempoNotSet') : nextSong.bpm}`}</Text>
       )}
     </View>
   );

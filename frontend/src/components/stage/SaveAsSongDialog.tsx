@@ -34,7 +34,10 @@ export function SaveAsSongDialog({
     showToast({ status: 'success', message: t('stage.saveAs.saved', { setlistName }) });
   }
 
-  const submitForm = (): void => void handleSubmit(saveSong)();
+  function submitForm(): void {
+    // A second press during the fade-out must not submit again.
+    if (isVisible) void handleSubmit(saveSong)();
+  }
 
   return (
     <ConfirmDialog

@@ -37,7 +37,7 @@ export function StatusRow({
 
   if (stopReason) {
     return (
-      <View className="z-10 justify-center" style={style}>
+      <View className="z-10" style={style}>
         <StopNotice testIDPrefix={testIDPrefix} isLocked={isLocked} />
       </View>
     );
@@ -77,7 +77,7 @@ export function StatusRow({
         disabled={isLocked || !isPlaying}
         onActivate={restartBar}
       />
-      {!isPlaying && !isLocked && <StorageNotice isCompact className="absolute inset-x-0" />}
+      {!isPlaying && !isLocked && <StorageNotice isCompact className="absolute inset-x-0 top-0" />}
     </View>
   );
 }

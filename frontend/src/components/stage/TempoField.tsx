@@ -15,12 +15,35 @@ const FIELD_WIDTH = 0.68;
 const FIELD_HEIGHT = 0.38;
 const FIELD_TOP = 0.28;
 const FONT_SIZE = 0.31;
+const SONG_TEMPO_TOP = 0.2;
+
+interface DialCaptionProps {
+  text: string;
+  top: number;
+  testID: string;
+}
+
+function DialCaption({ text, top, testID }: DialCaptionProps): ReactElement {
+  return (
+    <View aria-hidden className="absolute self-center" style={{ top, pointerEvents: 'none' }}>
+      <Text
+        testID={testID}
+        variant="control"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 /** The number in the dial. It is read-only while a section or the speed trainer sets the tempo. */
 export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
   const { t } = useTranslation();
   const tempo = useSoundingTempo();
   const { unit } = useTempoText()(tempo);
+  const songBpm = useStageStore((state) => state.workingSong.bpm);
   const changeWorkingSong = useStageStore((state) => state.changeWorkingSong);
   const inputProps = useIntegerInput({
     value: tempo.bpm,
@@ -66,21 +89,19 @@ export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
           color: tempo.isOverridden ? COLORS.accent : songTempoColor,
         }}
       />
-      <View
-        aria-hidden
-        className="absolute self-center"
-        style={{ top: dialSize * (FIELD_TOP + FIELD_HEIGHT), pointerEvents: 'none' }}
-      >
-        <Text
-          testID="stage-tempo-unit"
-          variant="label"
-          tone="secondary"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          className="tracking-[1px]"
-        >
-          {unit}
-        </Text>
-      </View>
+      <DialCaption
+        testID="stage-tempo-unit"
+        top={dialSize * (FIELD_TOP + FIELD_HEIGHT)}
+        text={unit}
+      />
+      {/* The dial, Tap, − and + still change the song's own tempo, so it stays visible. */}
+      {tempo.isOverridden && (
+        <DialCaption
+          testID="stage-song-tempo"
+          top={dialSize * SONG_TEMPO_TOP}
+          text={t('stage.songTempo', { bpm: songBpm })}
+        />
+      )}
     </>
   );
 }

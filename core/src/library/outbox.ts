@@ -24,7 +24,9 @@ export function hasUnsentRecords(document: SetlistDocument): boolean {
 export function listUnsentRecords(document: SetlistDocument): SyncRecord[] {
   if (!hasUnsentRecords(document)) return [];
   const songs = getAllSongs(document).filter((song) => document.unsentSongIds.has(song.id));
-  return document.isRecordUnsent ? [document.record, ...songs] : songs;
+  // A live song makes a deleted setlist visible, and the server may have erased its name by now.
+  const needsName = document.record.deleted && songs.some((song) => !song.deleted);
+  return document.isRecordUnsent || needsName ? [document.record, ...songs] : songs;
 }
 
 export function markAllUnsent(document: SetlistDocument): SetlistDocument {

@@ -165,6 +165,19 @@ describe('deletions', () => {
     await expectAfterSync({ phone: await phone.relaunch(), tablet }, { Gig: ['D'] });
   });
 
+  test('a song that is sent after the server erased its setlist brings the name with it', async () => {
+    const { phone, tablet, server, clock, id, holdNextReply } = await createSyncFixture();
+    phone.library.deleteSetlist(id);
+    await syncChanges(phone);
+    const deliverDeletion = holdNextReply();
+    await syncChanges(tablet);
+    tablet.library.addSongs(id, createSongs('D'));
+    await deliverDeletion();
+    clock.advance(40 * DAY_MS);
+    await server.deleteExpiredData();
+    await expectAfterSync({ phone: await phone.relaunch(), tablet }, { Gig: ['D'] });
+  });
+
   test('erasing deleted items erases them on other devices', async () => {
     const { phone, tablet, id } = await createSyncFixture();
     phone.library.deleteSetlist(id);

@@ -5,7 +5,7 @@ export const COLORS = {
   screen: '#000000',
   card: '#1C1C1E',
   raised: '#2C2C2E',
-  hairline: '#3A3A3C',
+  divider: '#3A3A3C',
   scrim: 'rgba(0, 0, 0, 0.7)',
   accent: '#FF6978',
   primary: '#FFFFFF',

@@ -41,7 +41,7 @@ export function AccountDetails({ email, lastSyncAt }: AccountDetailsProps): Reac
             {email}
           </Text>
         </Field>
-        <View className="h-px bg-hairline" />
+        <View className="h-px bg-divider" />
         <Field label={t('account.lastSync')} hint={t('account.syncHint')}>
           <Text testID="account-last-sync">
             {lastSyncAt

@@ -17,10 +17,7 @@ function RestoreRow({ status, setlist }: RestoreItem): ReactElement {
   const isPresent = status === 'present';
   const songCount = t('common.songCount', { count: setlist.songs.length });
   return (
-    <View
-      testID="restore-row"
-      className="flex-row items-center gap-3 border-b border-hairline py-3"
-    >
+    <View testID="restore-row" className="flex-row items-center gap-3 border-b border-divider py-3">
       <Icon
         name={isPresent ? 'checkmark' : 'musical-notes'}
         color={isPresent ? 'secondary' : 'accent'}

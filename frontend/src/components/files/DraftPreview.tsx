@@ -85,7 +85,7 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
     <>
       <View className="w-full max-w-[1040px] flex-1 flex-row self-center">
         {hasTwoPanes && (
-          <View className="w-[42%] border-r border-hairline">
+          <View className="w-[42%] border-r border-divider">
             <ScrollView keyboardShouldPersistTaps="handled">{summary}</ScrollView>
           </View>
         )}

@@ -19,7 +19,7 @@ export function ImportFooter({
 }: ImportFooterProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="border-t border-hairline px-4 py-2">
+    <View className="border-t border-divider px-4 py-2">
       <View className="w-full max-w-[480px] flex-row gap-3 self-center">
         <Button
           testID="import-cancel"

@@ -98,7 +98,7 @@ export function NextSong({ scale }: ScaledProps): ReactElement {
   const emptyText = hasLoadedSong ? t('stage.endOfSet') : t('stage.noSetlist.title');
 
   return (
-    <View className="gap-1 border-t border-hairline py-3">
+    <View className="gap-1 border-t border-divider py-3">
       <Text
         testID="focus-next-caption"
         tone={tone}

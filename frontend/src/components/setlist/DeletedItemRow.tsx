@@ -25,7 +25,7 @@ export function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
   return (
     <View
       testID="deleted-item"
-      className="flex-row items-center gap-3.5 border-b border-hairline py-3"
+      className="flex-row items-center gap-3.5 border-b border-divider py-3"
     >
       <Icon
         name={item.kind === 'song' ? 'musical-note-outline' : 'musical-notes-outline'}

@@ -45,7 +45,7 @@ export function ExpandedSongRow({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View
-        className={`rounded-card border bg-card px-3 pb-3 ${isOnCard ? 'border-hairline' : 'border-card'}`}
+        className={`rounded-card border bg-card px-3 pb-3 ${isOnCard ? 'border-divider' : 'border-card'}`}
       >
         <View className="-mr-3 h-touch flex-row items-center">
           <Text role="heading" variant="row" numberOfLines={1} className="flex-1">

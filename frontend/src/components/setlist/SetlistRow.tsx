@@ -23,7 +23,7 @@ export const SetlistRow = memo(function SetlistRow({
 }: SetlistRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="mx-4 flex-row border-b border-hairline">
+    <View className="mx-4 flex-row border-b border-divider">
       <Touchable
         testID="setlist-row"
         onPress={() => onOpen(setlist.id)}

@@ -20,7 +20,7 @@ export function CalibrationPad({ isEnabled, tapCount, onTap }: CalibrationPadPro
       testID="calibration-tap"
       disabled={!isEnabled}
       onActivate={(event) => onTap(event.timeStamp)}
-      className={`${isTablet ? 'min-h-80' : 'min-h-36'} items-center justify-center gap-1 rounded-card border p-4 ${isEnabled ? 'border-accent bg-accent/15' : 'border-hairline'}`}
+      className={`${isTablet ? 'min-h-80' : 'min-h-36'} items-center justify-center gap-1 rounded-card border p-4 ${isEnabled ? 'border-accent bg-accent/15' : 'border-divider'}`}
     >
       <Text variant="large" tone={isEnabled ? 'accent' : 'primary'} className="text-center">
         {t('settings.calibration.pad')}

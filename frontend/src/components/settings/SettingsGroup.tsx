@@ -11,7 +11,7 @@ interface SettingsGroupProps {
 export function SettingsGroup({ title, children }: SettingsGroupProps): ReactElement {
   return (
     <View className="gap-3">
-      <View className="border-b border-hairline pb-2">
+      <View className="border-b border-divider pb-2">
         <Text role="heading" variant="row">
           {title}
         </Text>

@@ -19,7 +19,7 @@ import type { SongFieldsProps } from './types';
 const ACCENT_STYLES: Record<BeatAccent, { icon: IconName; tone: Tone; classes: string }> = {
   accent: { icon: 'volume-high', tone: 'screen', classes: 'border-accent bg-accent' },
   normal: { icon: 'volume-low', tone: 'primary', classes: 'border-raised bg-card' },
-  silent: { icon: 'volume-mute-outline', tone: 'secondary', classes: 'border-hairline' },
+  silent: { icon: 'volume-mute-outline', tone: 'secondary', classes: 'border-divider' },
 };
 
 const NO_GROUPING = 'none';

@@ -33,7 +33,7 @@ export function EditorColumns({ fields, groups, deleteButton }: EditorColumnsPro
           {deleteButton}
         </ScrollContent>
       </View>
-      <View className="flex-1 border-l border-hairline">
+      <View className="flex-1 border-l border-divider">
         <ScrollContent isWide>{groups}</ScrollContent>
       </View>
     </View>

@@ -33,7 +33,7 @@ export function FoldedGroup({
   }
 
   return (
-    <View className="border-b border-hairline">
+    <View className="border-b border-divider">
       <ListRow
         testID={testID}
         aria-expanded={isExpanded}

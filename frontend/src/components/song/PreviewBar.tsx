@@ -27,7 +27,7 @@ export function PreviewBar({ song, sectionIndex }: PreviewBarProps): ReactElemen
   const { isPlaying, toggle } = usePreviewPlayback(previewSong);
 
   return (
-    <View className="gap-2 border-t border-hairline px-4 py-2">
+    <View className="gap-2 border-t border-divider px-4 py-2">
       <StopNotice testIDPrefix="song" />
       <View className="w-full max-w-[560px] flex-row items-center gap-3 self-center">
         <View className="flex-1 gap-1">

@@ -96,7 +96,7 @@ function PracticeForm(): ReactElement {
           }
         />
       )}
-      <View className="h-px bg-hairline" />
+      <View className="h-px bg-divider" />
       <SwitchRow
         testID="practice-gap-trainer"
         label={t('stage.practice.gapTrainer')}
@@ -121,7 +121,7 @@ function PracticeForm(): ReactElement {
           />
         </>
       )}
-      <View className="h-px bg-hairline" />
+      <View className="h-px bg-divider" />
       <SwitchRow
         testID="practice-timer"
         label={t('stage.practice.timer')}

@@ -43,7 +43,7 @@ function SongHeading(): ReactElement {
 function SidePanel({ width }: { width: number }): ReactElement {
   const selectSong = useStageStore((state) => state.selectSong);
   return (
-    <View className="mb-3 border-r border-hairline" style={{ width }}>
+    <View className="mb-3 border-r border-divider" style={{ width }}>
       <SetlistHeading>
         <View className="pl-1 pr-2.5">
           <PositionBadge testID="stage-position" />

@@ -17,7 +17,7 @@ import { HEALTH_PATH, registerRoutes } from './routes/api';
 import { handleError } from './routes/errors';
 import type { ServerBackend } from './types';
 
-// Twenty devices behind one IP address can each exchange the largest library within a minute.
+// Ten devices behind one IP address can each exchange the largest library within a minute.
 const DEFAULT_REQUESTS_PER_MINUTE = 3000;
 /** For every route except /sync. */
 const DEFAULT_BODY_LIMIT_BYTES = 4096;

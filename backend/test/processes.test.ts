@@ -86,7 +86,8 @@ test('a reader misses no change of three writers on two processes', async () => 
   const uploads = Promise.all([servers[0], servers[1], servers[1]].map(uploadSongs));
   while (pendingSongs.length > 0) await downloadChanges();
   await uploads;
-  await downloadChanges();
+  do await downloadChanges();
+  while (reply.hasMore);
 
   expect(new Set(receivedSongs.map(({ id }) => id)).size).toBe(150);
 });

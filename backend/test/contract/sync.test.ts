@@ -140,7 +140,7 @@ describeBackends((server) => {
 
     const pages = await downloadPages();
 
-    expect(pages).toHaveLength(3);
+    expect(pages).toHaveLength(6);
     expect(pages.flatMap((page) => page.songs)).toMatchObject(songs);
   });
 
@@ -153,7 +153,7 @@ describeBackends((server) => {
   });
 
   test('an edit made between two pages is delivered', async () => {
-    const firstPage = await session.sync({ songs: createSongs(300) });
+    const firstPage = await session.sync({ songs: createSongs(150) });
     await session.sync({ songs: [createSong({ bpm: 77, updatedAt: createTimestamp(2) })] });
 
     const [secondPage] = await downloadPages(firstPage.since);

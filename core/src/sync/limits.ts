@@ -6,8 +6,8 @@ export const MAX_RECORDS_PER_ACCOUNT = 100_000;
 /** The content of a tombstone is erased after this duration. */
 export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
-// A page is far below the request limits, so that it fits the timeout on a slow connection.
-export const MAX_RECORDS_PER_PAGE = 250;
+// A page fits the timeout on a slow connection, and parsing one blocks the app only briefly.
+export const MAX_RECORDS_PER_PAGE = 100;
 const MAX_PAGE_JSON_LENGTH = 256 * 1024;
 
 /** Returns the leading `records` that fit one request or reply, and always at least one. */

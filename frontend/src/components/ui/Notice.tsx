@@ -32,7 +32,7 @@ export function Notice({ status, message, testID, children }: NoticeProps): Reac
       className="min-h-touch flex-row items-center gap-2.5 rounded-button border border-raised bg-card px-3"
     >
       <Icon name={STATUS_ICONS[status]} size={20} color={status} />
-      <Text role="alert" variant="notice" className="shrink grow py-1.5">
+      <Text role="alert" variant="notice" className="min-w-0 shrink grow py-1.5">
         {message}
       </Text>
       {children}

@@ -4,8 +4,8 @@ import { createRequire } from 'node:module';
 const FRONTEND_DIRECTORY = new URL('../frontend/', import.meta.url);
 
 export function startExpo(port: number, apiUrl: string, extraArguments: string[]): ChildProcess {
-  const { DISPLAY, WAYLAND_DISPLAY } = process.env;
-  const isHeadless = process.platform === 'linux' && !DISPLAY && !WAYLAND_DISPLAY;
+  const isHeadless =
+    process.platform === 'linux' && !process.env.DISPLAY && !process.env.WAYLAND_DISPLAY;
   // Started without npx, so that a signal to the child process reaches Expo itself.
   const cliPath = createRequire(FRONTEND_DIRECTORY).resolve('expo/bin/cli');
   return spawn(process.execPath, [cliPath, 'start', '--port', String(port), ...extraArguments], {

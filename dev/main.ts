@@ -9,12 +9,12 @@ import { createMailOutbox } from './mailOutbox';
 
 const DEFAULT_WEB_PORT = 8081;
 
-const { DATABASE_URL, API_PORT, WEB_PORT } = process.env;
-const webPort = Number(WEB_PORT || DEFAULT_WEB_PORT);
+const databaseUrl = process.env.DATABASE_URL;
+const webPort = Number(process.env.WEB_PORT || DEFAULT_WEB_PORT);
 
 const api = await startDevelopmentApi({
-  port: Number(API_PORT || DEFAULT_PORT),
-  databaseUrl: DATABASE_URL,
+  port: Number(process.env.API_PORT || DEFAULT_PORT),
+  databaseUrl,
   outbox: createMailOutbox((email, code) => console.log(`Sign-in code for ${email}: ${code}`)),
 }).catch((error: NodeJS.ErrnoException) => {
   const hint = error.code === 'EADDRINUSE' ? ' Set API_PORT to a free port.' : '';
@@ -22,7 +22,7 @@ const api = await startDevelopmentApi({
   process.exit(1);
 });
 
-const backendDescription = DATABASE_URL
+const backendDescription = databaseUrl
   ? 'the real backend, on PostgreSQL'
   : 'the in-memory stand-in; set DATABASE_URL to use PostgreSQL';
 console.log(`App:        http://localhost:${webPort}`);

@@ -11,7 +11,7 @@ export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
 export const MAX_DAILY_FAILURES_PER_EMAIL = 20;
-export const MAX_DAILY_SENDS_PER_EMAIL = 20;
+const MAX_DAILY_SENDS_PER_EMAIL = 20;
 /** High enough for several bands that sign in behind one venue's IP address. */
 export const MAX_HOURLY_SENDS_PER_CALLER = 120;
 

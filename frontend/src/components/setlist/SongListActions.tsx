@@ -61,7 +61,7 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
             testID="copy-songs"
             variant="link"
             icon="search"
-            label={t('setlists.mySongs')}
+            label={t('setlists.copySongs')}
             aria-label={t('setlists.copySongsTitle')}
             onPress={() => closeDraft(() => setIsCopySheetVisible(true))}
             className="shrink"

@@ -6,4 +6,9 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
 
 // NativeWind's default rem is 14 on native and 16 on web.
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: require.resolve('./global.css'),
+  configPath: require.resolve('./tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -25,6 +25,8 @@ test('a fresh install shows 120 BPM in 4/4 and plays offline without sign-in', a
   page,
   context,
 }) => {
+  // On a phone the assets are installed with the app; here they must finish loading first.
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await expect(page.getByTestId('stage-bpm')).toHaveValue('120');
   await expect(page.getByTestId('stage-signature-4/4')).toBeChecked();

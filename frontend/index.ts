@@ -1,7 +1,9 @@
 import './global.css';
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
 
 import { registerRootComponent } from 'expo';
-import { uuid } from 'expo-modules-core';
+import { v4 as createUuid } from 'uuid';
 
 import { createApp } from './src/App';
 import { createAccountServices } from './src/services/account/accountServices';
@@ -13,7 +15,7 @@ import { createDeviceStorage } from './src/services/storage/deviceStorage';
 
 const { App } = createApp({
   clock: { now: Date.now },
-  createId: () => uuid.v4(),
+  createId: () => createUuid(),
   storage: createDeviceStorage(),
   audioEngine: createAudioEngine(createAudioOutput()),
   device: createDeviceServices(),

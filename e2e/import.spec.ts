@@ -92,3 +92,12 @@ test('a long list of notices scrolls to its end', async ({ page }) => {
   await page.mouse.wheel(0, 5000);
   await expect(notices.last()).toBeInViewport();
 });
+
+test('confirming scrolls back to a row without a name', async ({ page }) => {
+  await page.goto('/setlists');
+  await pickFiles(page, createSetlistFile(createNumberedSetlist(30)));
+  await page.getByTestId('import-song-name').nth(2).fill('');
+  await page.getByTestId('import-song-name').nth(29).focus();
+  await page.getByTestId('import-confirm').click();
+  await expect(page.getByText('Name required')).toBeInViewport();
+});

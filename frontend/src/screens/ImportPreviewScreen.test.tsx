@@ -65,11 +65,12 @@ describe('Import preview', () => {
     expect(stores.library.getState().setlists).toEqual([]);
   });
 
-  it('asks before dropping corrections', async () => {
+  it.each(['header-back', 'import-cancel'])('asks before %s drops corrections', async (testID) => {
     await pickFiles([SHEET]);
     fireEvent.changeText(screen.getByTestId('import-name'), 'Garden party');
-    fireEvent.press(screen.getByTestId('header-back'));
-    expect(await screen.findByTestId('unsaved-discard')).toBeVisible();
+    fireEvent.press(screen.getByTestId(testID));
+    fireEvent.press(await screen.findByTestId('unsaved-discard'));
+    expect(await screen.findByTestId('setlists-screen')).toBeVisible();
   });
 
   it('shows several files one after the other', async () => {

@@ -43,8 +43,8 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
   const editor = useDraftEditor(draft);
   const { edits, tempoUnit, editRow } = editor;
   const { rows, notices, table } = editor.draft;
-  const [openSheet, setOpenSheet] = useState<'notices' | 'columns' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [overlay, setOverlay] = useState<'notices' | 'columns' | 'cancel' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
 
   /** Returns the new setlist's id, or `undefined` after showing why nothing was added. */
   function importSetlist(): string | undefined {
@@ -66,7 +66,14 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
     onSave: () => importSetlist() !== undefined,
   });
 
+  function discardImport(): void {
+    closeOverlay();
+    allowLeave();
+    onCancel();
+  }
+
   function confirmImport(): void {
+    closeOverlay();
     const setlistId = importSetlist();
     if (setlistId === undefined) return;
     allowLeave();
@@ -76,8 +83,8 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
   const summary = (
     <DraftSummary
       editor={editor}
-      onShowNotices={() => setOpenSheet('notices')}
-      onShowColumns={() => setOpenSheet('columns')}
+      onShowNotices={() => setOverlay('notices')}
+      onShowColumns={() => setOverlay('columns')}
     />
   );
   const hasSongs = rows.some((row, index) => getRowValues(row, edits[index]).isIncluded);
@@ -121,20 +128,27 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
         confirmLabel={t('files.preview.confirm')}
         canConfirm={hasSongs || rows.length === 0}
         onConfirm={confirmImport}
-        onCancel={onCancel}
+        onCancel={editor.hasChanges ? () => setOverlay('cancel') : onCancel}
       />
       {/* Outside the list: in a browser, a list nested in another one does not scroll. */}
-      <NoticeSheet notices={notices} isVisible={openSheet === 'notices'} onClose={closeSheet} />
+      <NoticeSheet notices={notices} isVisible={overlay === 'notices'} onClose={closeOverlay} />
       {table && draft.table && (
         <ColumnSheet
           table={table}
           initialTable={draft.table}
-          isVisible={openSheet === 'columns'}
+          isVisible={overlay === 'columns'}
           onAssign={editor.setColumnRole}
-          onClose={closeSheet}
+          onClose={closeOverlay}
         />
       )}
       <UnsavedChangesDialog {...leaveDialogProps} />
+      {/* Cancel may show the next file without navigating, which the leave guard cannot see. */}
+      <UnsavedChangesDialog
+        isVisible={overlay === 'cancel'}
+        onSave={confirmImport}
+        onDiscard={discardImport}
+        onClose={closeOverlay}
+      />
     </>
   );
 }

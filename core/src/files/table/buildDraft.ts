@@ -46,7 +46,8 @@ function buildRow(
   const getCell = (role: ColumnRole): string => cells[roles.indexOf(role)] ?? '';
   const toName = (text: string): string => sanitizeSingleLineText(text, MAX_SONG_NAME_LENGTH);
   const name = toName(getCell('name'));
-  const rowText = toName(cells.filter(Boolean).join(NOTE_SEPARATOR));
+  const isSkipped = tableRow.isSkipped || name === '';
+  const rowText = isSkipped ? cells.filter(Boolean).join(NOTE_SEPARATOR) : '';
   const tempo = parseTempoCell(getCell('bpm'));
   const meter = parseSignatureCell(getCell('signature'));
   const tempoUnit = parseTempoUnit(getCell('tempoUnit') || getCell('bpm'));
@@ -57,14 +58,14 @@ function buildRow(
     .join(NOTE_SEPARATOR);
 
   const song = createSongContent({
-    name: name || rowText,
+    name: name || toName(rowText) || `#${lineNumber}`,
     ...(tempo.bpm === null ? { tempoNotSet: true } : { bpm: tempo.bpm }),
     signature: meter.signature,
     tempoUnit: tempoUnit ?? 'beat',
     segue: AFFIRMATIVE.test(getCell('segue')),
     notes: sanitizeMultilineText(notes, MAX_NOTES_LENGTH),
   });
-  const isSkipped = tableRow.isSkipped || name === '';
+
   const row = { song, isSkipped, needsTempoUnit: song.signature === '6/8' && tempoUnit === null };
   if (isSkipped) return { row, notices: [{ kind: 'skippedLine', lineNumber, original: rowText }] };
 

@@ -20,6 +20,7 @@ describe('a file that is not a setlist', () => {
     ['other JSON', 'package.json', '{"name":"app"}', 'otherJson'],
     ['a JSON array', 'songs.json', '[{"name":"Kite"}]', 'otherJson'],
     ['truncated JSON', 'set.json', '{"format":"setlist-v1","setl', 'invalidJson'],
+    ['JSON under a comment', 'set.json', '// Friday\n{"format":"setlist-v1"}', 'invalidJson'],
     ['a later format', 'set.json', '{"format":"setlist-v2"}', 'newerFormat'],
     ['white space', 'empty.csv', ' \r\n', 'empty'],
     ['a header without rows', 'songs.csv', 'Title,BPM\n', 'noSongs'],

@@ -34,13 +34,14 @@ function readText(rawText: string, fileName: string, origin: TextOrigin): Import
     .replace(/^\uFEFF+/, '')
     .replace(/\r\r\n|\r\n?|[\v\f]/g, '\n')
     .replace(CODE_BLOCK, '$1');
+  // First, because the title of shared text can look like any other format.
+  const sharedTable = readSharedText(text);
+  if (sharedTable) return readTable(sharedTable, fileName);
   const jsonResult = readJson(text);
   if (jsonResult) return jsonResult;
   if (NOT_PLAIN_TEXT.test(text)) return createFailure('notUtf8');
   if (text.trim() === '') return createFailure('empty');
 
-  const sharedTable = readSharedText(text);
-  if (sharedTable) return readTable(sharedTable, fileName);
   const hintedDelimiter = DELIMITER_HINT.exec(text)?.[1];
   if (hintedDelimiter) {
     return readTable(readCsv(text.replace(DELIMITER_HINT, ''), hintedDelimiter), fileName);

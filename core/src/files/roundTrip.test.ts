@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { getSongs, readFile, summarizeSong } from '../../test/files/readers';
 import { createFieldArbitraries, setlistArbitrary } from '../../test/files/setlistArbitraries';
-import { SONG_FIELD_NAMES } from '../setlist/song';
+import { createSongContent, SONG_FIELD_NAMES } from '../setlist/song';
 import { writeCsv } from './csv/writeCsv';
 import { writeBackupFile } from './json/backupFile';
 import { writeSetlistFile } from './json/setlistFile';
@@ -62,4 +62,15 @@ test.each([
     expect(result.name).toBe(setlist.name);
   });
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('CSV notes that are only a tab do not come back as their escape character', () => {
+  const songs = [createSongContent({ name: 'Kite', notes: '\t' })];
+  const text = writeCsv({ name: 'Set', songs }, { language: 'en', getHeader: (field) => field });
+  expect(getSongs(readFile(text))[0].notes).toBe('');
+});
+
+test('shared text imports when its title looks like JSON', () => {
+  const text = writeSharedText({ name: '["Live"]', songs: [createSongContent({ name: 'Kite' })] });
+  expect(readListText(text).name).toBe('["Live"]');
 });

@@ -9,11 +9,11 @@ export type CellKind = 'empty' | 'number' | 'tempo' | 'signature' | 'key' | 'oth
 export function getCellKind(cell: string): CellKind {
   if (cell.length > MAX_PARSED_TEXT_LENGTH) return 'text';
   if (isPlaceholder(cell)) return 'empty';
-  if (/^[-#]?\d+([.,]\d+)?[.)]?$/.test(cell)) return 'number';
+  if (/^[-#]?\d+([.,]\d+)?(E\+\d+|[.)])?$/.test(cell)) return 'number';
   if (/^~?\d+([.,]\d+)? ?[bp]pm$|^(bpm:?|[♩♪]\.? ?=) ?\d+$/i.test(cell)) return 'tempo';
   if (/^\d\d? ?\/ ?(2|4|8|16)$/.test(cell)) return 'signature';
   if (isMusicalKey(cell)) return 'key';
-  return /^\d[\d\s:/.,'’"+ETZ-]*$|^[a-z]+:\S+$|^(true|false)$/i.test(cell) ? 'other' : 'text';
+  return /^\d[\d\s:/.,'’"+TZ-]*$|^[a-z]+:\S+$|^(true|false)$/i.test(cell) ? 'other' : 'text';
 }
 
 /** Returns the most frequent kind among the non-empty `values`. */

@@ -17,8 +17,8 @@ export interface CsvRow {
 }
 
 export function cleanCell(rawCell: string): string {
-  const cell = rawCell.trim();
-  return cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
+  const isEscaped = rawCell.startsWith("'") && FORMULA_START.test(rawCell);
+  return (isEscaped ? rawCell.slice(1) : rawCell).trim();
 }
 
 /** Also true for the rule under a Markdown table's header. */

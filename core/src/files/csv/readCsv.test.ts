@@ -124,6 +124,7 @@ describe('columns', () => {
     ['signatures under "Time"', 'Song,Time\nKite,6/8', null, '6/8'],
     ['seconds under "Time"', 'Song,Time\nKite,185', null, '4/4'],
     ['seconds under "Tempo (s)"', 'Song,Tempo (s)\nKite,185', null, '4/4'],
+    ['exponents under "Tempo"', 'Song,Tempo\nKite,9.6E+01', 96, '4/4'],
     ['minutes under "Tempo"', 'Song,Tempo\nKite,4.5', null, '4/4'],
     ['numbers under an unknown header', 'Song,Rating\nKite,85', null, '4/4'],
     ['track numbers under "Track"', 'Track,Name,Beats Per Minute\n1,Kite,96', 96, '4/4'],

@@ -11,7 +11,7 @@ function createState() {
   return {
     subscriptions: [],
     sessionCategory: null,
-    isSessionRefused: false,
+    isInCall: false,
     /** On Android, this is also whether the app holds audio focus. */
     isObservingInterruptions: false,
     externalOutputs: [],
@@ -50,7 +50,7 @@ NativeModules.AudioAPIModule = {
     nativeState.sessionCategory = category;
   },
   async setAudioSessionActivity() {
-    if (nativeState.isSessionRefused) throw new Error('Failed to set audio session active state');
+    if (nativeState.isInCall) throw new Error('Failed to set audio session active state');
   },
   observeAudioInterruptions(_focusType, isEnabled) {
     nativeState.isObservingInterruptions = isEnabled;
@@ -80,6 +80,7 @@ NativeModules.AudioAPIModule = {
 };
 
 Object.assign(globalThis.expo.modules, {
+  CallState: { isInCall: () => nativeState.isInCall },
   ExpoKeyEvent: {
     addListener,
     startListening() {

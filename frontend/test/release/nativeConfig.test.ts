@@ -11,6 +11,7 @@ let entitlements;
 let manifest;
 let application;
 let gradleProperties;
+let appTheme;
 
 beforeAll(async () => {
   const config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
@@ -18,16 +19,20 @@ beforeAll(async () => {
   ({ infoPlist, entitlements } = ios);
   manifest = android.manifest.manifest;
   application = manifest.application[0];
+  appTheme = android.styles.resources.style.find((style) => style.$.name === 'AppTheme');
   gradleProperties = Object.fromEntries(
     android.gradleProperties.map(({ key, value }) => [key, value]),
   );
 });
 
 describe('iOS', () => {
-  test('asks for no permission in a release build', () => {
+  test('has no purpose string in a release build but the one that the audio library requires', () => {
     const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
     // expo-dev-launcher removes its own description in a build phase of release builds.
-    expect(usageKeys).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(usageKeys.sort()).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
+    ]);
     expect(infoPlist.NSLocalNetworkUsageDescription).toMatch(/^Expo Dev Launcher/);
   });
 
@@ -79,9 +84,18 @@ describe('Android', () => {
   });
 
   test('keeps the notification button receiver private to the app', () => {
-    expect(application.receiver.map((receiver) => receiver.$['android:exported'])).toEqual([
-      'false',
-    ]);
+    const moduleManifest = readFileSync(
+      path.join(FRONTEND_DIRECTORY, 'modules/android-audio/android/src/main/AndroidManifest.xml'),
+      'utf8',
+    );
+    expect(moduleManifest.match(/android:exported="\w+"/g)).toEqual(['android:exported="false"']);
+  });
+
+  test('draws no light bar behind the navigation buttons', () => {
+    expect(appTheme.item).toContainEqual({
+      $: { name: 'android:enforceNavigationBarContrast' },
+      _: 'false',
+    });
   });
 
   test.each(['android:fullBackupContent', 'android:dataExtractionRules'])(

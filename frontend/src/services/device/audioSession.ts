@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
@@ -5,6 +6,11 @@ import { startOutputMonitor, type OutputMonitor } from './outputMonitor';
 import type { AudioLossReason, AudioSession } from './types';
 
 type PlatformSession = Omit<AudioSession, 'subscribe'>;
+
+/** Implemented in `modules/android-audio`. */
+interface CallStateModule {
+  isInCall(): boolean;
+}
 
 function createIosSession(onOutputLost: () => void): PlatformSession {
   // The playback category sounds with the silent switch on and with the screen locked.
@@ -27,10 +33,13 @@ function createIosSession(onOutputLost: () => void): PlatformSession {
 }
 
 function createAndroidSession(onOutputLost: () => void): PlatformSession {
+  const callState = requireNativeModule<CallStateModule>('CallState');
   let outputMonitor: OutputMonitor | null = null;
 
   return {
     async activate() {
+      // Android refuses audio focus during a call, but the library drops that result.
+      if (callState.isInCall()) throw new Error('Audio focus is unavailable during a call');
       // On Android this call requests audio focus, and `false` abandons it.
       AudioManager.observeAudioInterruptions('gain');
       outputMonitor ??= startOutputMonitor(onOutputLost);

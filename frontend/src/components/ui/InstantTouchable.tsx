@@ -5,6 +5,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 // react-native-web delays onPressIn by 50 ms unless it gets this prop.
 const NO_PRESS_DELAY = { delayPressIn: 0 };
+// A finger that leaves the press area and returns fires onPressIn again, so the area has no edge.
+const PRESS_RETENTION_OFFSET = 10_000;
 
 interface InstantTouchableProps extends Omit<TouchableProps, 'onPress' | 'onPressIn'> {
   onActivate: (event: GestureResponderEvent) => void;
@@ -24,7 +26,18 @@ export function InstantTouchable({ onActivate, ...props }: InstantTouchableProps
     hasActivatedRef.current = false;
   }
 
+  function handleTouchCancel(): void {
+    hasActivatedRef.current = false;
+  }
+
   return (
-    <Touchable {...NO_PRESS_DELAY} {...props} onPressIn={handlePressIn} onPress={handlePress} />
+    <Touchable
+      {...NO_PRESS_DELAY}
+      {...props}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
+      onTouchCancel={handleTouchCancel}
+    />
   );
 }

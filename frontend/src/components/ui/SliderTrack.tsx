@@ -55,6 +55,7 @@ export function SliderTrack({
       <NativeSlider
         {...sliderProps}
         testID={testID}
+        tapToSeek
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
       />

@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { COLORS } from '../../constants/tokens';
@@ -20,6 +21,8 @@ export function Input({
   className = '',
   ...props
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <TextInput
       aria-label={label}
@@ -29,6 +32,8 @@ export function Input({
       selectionColor={COLORS.accent}
       textAlignVertical={multiline ? 'top' : 'center'}
       disableFullscreenUI
+      // The button above iOS's number pad is otherwise always in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
       className={`min-w-0 rounded-input px-3.5 py-2.5 text-body text-primary ${multiline ? 'min-h-24' : 'min-h-touch'} ${isOnCard ? 'bg-raised' : 'bg-card'} ${className}`}
       {...props}
     />

@@ -9,6 +9,8 @@ export function Touchable({ className = '', disabled, ...props }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
+      // The system's touch sound would be heard as an extra click.
+      android_disableSound
       className={`select-none active:opacity-60 ${disabled ? 'opacity-50' : ''} ${className}`}
       {...props}
     />

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useDeferredAction } from './useDeferredAction';
 import { useUnloadWarning } from './useUnloadWarning';
 
 interface LeaveGuardOptions {
@@ -18,6 +19,7 @@ interface LeaveGuard {
   onSave: () => void;
   onDiscard: () => void;
   onClose: () => void;
+  onClosed: () => void;
 }
 
 /** Intercepts the header, the swipe, Android's and the browser's Back, and a reload. */
@@ -25,6 +27,7 @@ export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptio
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
+  const { deferAction, runDeferredAction } = useDeferredAction();
 
   useUnloadWarning(hasChanges);
   // React Navigation does not intercept the same action twice.
@@ -33,16 +36,19 @@ export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptio
     else setBlockedAction(data.action);
   });
 
-  async function saveAndLeave(): Promise<void> {
-    setBlockedAction(null);
-    if (blockedAction && (await onSave())) navigation.dispatch(blockedAction);
+  async function saveAndLeave(action: NavigationAction): Promise<void> {
+    if (await onSave()) navigation.dispatch(action);
   }
 
-  function discardAndLeave(): void {
-    setBlockedAction(null);
-    if (!blockedAction) return;
+  function discardAndLeave(action: NavigationAction): void {
     onDiscard?.();
-    navigation.dispatch(blockedAction);
+    navigation.dispatch(action);
+  }
+
+  /** On iOS the screen presents the dialog, so it must stay until the dialog has gone. */
+  function closeDialog(onClosed: (action: NavigationAction) => unknown): void {
+    if (blockedAction) deferAction(() => onClosed(blockedAction));
+    setBlockedAction(null);
   }
 
   return {
@@ -50,8 +56,9 @@ export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptio
       isLeaveAllowedRef.current = true;
     },
     isVisible: blockedAction !== null,
-    onSave: () => void saveAndLeave(),
-    onDiscard: discardAndLeave,
+    onSave: () => closeDialog(saveAndLeave),
+    onDiscard: () => closeDialog(discardAndLeave),
     onClose: () => setBlockedAction(null),
+    onClosed: runDeferredAction,
   };
 }

@@ -73,6 +73,22 @@ test('the listener releases the keyboard on other screens', async () => {
   expect(nativeState.keyViewCount).toBe(0);
 });
 
+test('a pedal does nothing behind an open sheet', async () => {
+  await renderOnDevice();
+  await pressControl('stage-practice');
+  await pressKey(KEY_CODES.pageDown);
+  expectSongName('Opener');
+});
+
+test('pedals work again after a sheet has taken the focus and closed', async () => {
+  await renderOnDevice();
+  await pressControl('stage-practice');
+  nativeState.isKeyViewFocused = false;
+  await pressControl('practice-done');
+  await pressKey(KEY_CODES.pageDown);
+  expectSongName('Waltz');
+});
+
 test('typing in a field triggers nothing', async () => {
   const { services } = await renderOnDevice();
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({});

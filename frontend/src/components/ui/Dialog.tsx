@@ -1,9 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Text } from './Text';
+
+const MIN_MARGIN = 24;
 
 interface DialogProps extends OverlayProps {
   message?: string;
@@ -18,10 +22,16 @@ export function Dialog({
   children,
   ...overlayProps
 }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
   return (
     <Overlay {...overlayProps} className="justify-center">
-      <View testID={testID} className="my-6 w-[85%] max-w-[420px] shrink rounded-card bg-card">
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-6">
+      <View
+        testID={testID}
+        className="w-[85%] max-w-[420px] shrink rounded-card bg-card"
+        style={{ marginVertical: Math.max(MIN_MARGIN, insets.top, insets.bottom) }}
+      >
+        <OverlayScrollView contentClassName="gap-4 p-6">
           <Text role="heading" variant="heading" className="text-center">
             {overlayProps.title}
           </Text>
@@ -36,7 +46,7 @@ export function Dialog({
               <Button key={action.label} className="min-w-[47%] grow" {...action} />
             ))}
           </View>
-        </ScrollView>
+        </OverlayScrollView>
       </View>
     </Overlay>
   );

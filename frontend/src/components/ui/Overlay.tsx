@@ -1,5 +1,9 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable } from 'react-native';
+import { Modal, Platform, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { COLORS } from '../../constants/tokens';
+import { useDevice } from '../../hooks/useStores';
 
 export interface OverlayProps {
   title: string;
@@ -10,6 +14,34 @@ export interface OverlayProps {
   onClosed?: () => void;
   testID?: string;
   children?: ReactNode;
+}
+
+interface ScrimProps extends Pick<OverlayProps, 'onClose' | 'children'> {
+  className: string;
+}
+
+/** It is mounted for as long as the modal is on screen, its closing animation included. */
+function Scrim({ onClose, className, children }: ScrimProps): ReactElement {
+  const { keys } = useDevice();
+  // A key could otherwise open a second modal, which iOS cannot present.
+  useEffect(() => keys.suspend?.(), [keys]);
+
+  return (
+    // React Native's own KeyboardAvoidingView does not observe the window of an Android modal.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: COLORS.scrim }}>
+      <View className={`flex-1 items-center ${className}`} onAccessibilityEscape={onClose}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          android_disableSound
+          onPress={onClose}
+          className="absolute inset-0 outline-none"
+        />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
 
 /** The modal layer under `Dialog` and `Sheet`. `className` positions the content. */
@@ -43,20 +75,9 @@ export function Overlay({
       onRequestClose={onClose}
       onDismiss={isIos ? onClosed : undefined}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        className={`flex-1 items-center bg-scrim ${className}`}
-        onAccessibilityEscape={onClose}
-      >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          className="absolute inset-0 outline-none"
-        />
+      <Scrim onClose={onClose} className={className}>
         {children}
-      </KeyboardAvoidingView>
+      </Scrim>
     </Modal>
   );
 }

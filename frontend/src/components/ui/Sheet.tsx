@@ -1,10 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
+import { Animated, Easing, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../../hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 160;
@@ -18,6 +21,28 @@ interface SheetProps extends OverlayProps {
   footer?: ReactNode;
 }
 
+function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View className="h-1 w-10 self-center rounded-full bg-decoration" />
+      <View className="flex-row items-center pl-4 pr-1.5">
+        <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+          {title}
+        </Text>
+        <IconButton
+          testID="sheet-close"
+          icon="close"
+          color="secondary"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </View>
+    </>
+  );
+}
+
 function SheetPanel({
   title,
   onClose,
@@ -26,8 +51,11 @@ function SheetPanel({
   testID,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isLandscape, isTablet } = useLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // On a phone in landscape, the keyboard leaves room for the content only.
+  const isCompact = isKeyboardVisible && isLandscape && !isTablet;
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
 
   useEffect(() => {
@@ -55,32 +83,15 @@ function SheetPanel({
       <View
         testID={testID}
         className="shrink grow rounded-t-sheet bg-card pt-2"
-        style={{ paddingBottom: insets.bottom }}
+        style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}
       >
-        <View className="h-1 w-10 self-center rounded-full bg-decoration" />
-        <View className="flex-row items-center pl-4 pr-1.5">
-          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
-            {title}
-          </Text>
-          <IconButton
-            testID="sheet-close"
-            icon="close"
-            color="secondary"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </View>
+        {!isCompact && <SheetHeader title={title} onClose={onClose} />}
         {isFullHeight ? (
           <View className="flex-1 gap-3 px-4">{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4"
-          >
-            {children}
-          </ScrollView>
+          <OverlayScrollView contentClassName="gap-3 px-4 pb-4">{children}</OverlayScrollView>
         )}
-        {footer ? <View className="px-4 pb-4 pt-2">{footer}</View> : null}
+        {footer && !isCompact ? <View className="px-4 pb-4 pt-2">{footer}</View> : null}
       </View>
     </Animated.View>
   );

@@ -61,6 +61,8 @@ export interface HardwareKeys {
   Listener: ComponentType;
   /** Replaces the current handler, until the returned function is called. */
   setHandler(handler: KeyHandler): () => void;
+  /** Phones only: gives up the key focus, and takes it back when the returned function is called. */
+  suspend?(): () => void;
 }
 
 export interface DeviceServices {

@@ -19,7 +19,7 @@ import { isRest, transcribeBar, type DrumBar, type RhythmEvent } from './transcr
 export interface StaffLayout extends Shapes {
   /** The size of one staff space, in the unit of the width passed to `layOutStaff`. */
   scale: number;
-  /** Staff lines and group dividers, drawn behind the notes. */
+  /** Staff lines, the bar line and group dividers, drawn behind the notes. */
   guideLines: Rectangle[];
   /** The centre of each grid step, for a playhead. */
   stepCenters: number[];
@@ -118,6 +118,7 @@ export function layOutStaff(bar: DrumBar, availableWidth: number): StaffLayout {
     scale: availableWidth / staffWidth,
     guideLines: [
       ...layOutStaffLines(staffWidth),
+      layOutBarLine(staffWidth),
       ...getDividerSteps(bar).flatMap((stepIndex) => layOutDivider(getStepX(stepIndex))),
     ],
     glyphs: [
@@ -128,7 +129,6 @@ export function layOutStaff(bar: DrumBar, availableWidth: number): StaffLayout {
     rectangles: [
       ...singleStems.flatMap((stem) => stem.rectangles),
       ...beamGroups.flatMap((notes) => layOutBeamGroup(notes, getStepX)),
-      layOutBarLine(staffWidth),
     ],
     stepCenters: listSteps({ startStep: 0, stepCount }).map(
       (stepIndex) => getStepX(stepIndex) + NOTEHEAD_WIDTH / 2,

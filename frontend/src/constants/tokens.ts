@@ -42,5 +42,11 @@ export const RADII = { input: 10, button: 14, card: 16, sheet: 20 } as const;
 
 export const TOUCH_TARGETS = { touch: 44, transport: 64, play: 72 } as const;
 
-/** Caps system text scaling in controls that share a row and cannot wrap. */
+/** Caps system text scaling, which reaches 3.6 on iOS. */
+export const MAX_FONT_SCALE = 2;
+
+/** Caps it in buttons, which often stay in view and would leave little room for the content. */
+export const MAX_BUTTON_FONT_SCALE = 1.5;
+
+/** Caps it in controls that share a row and cannot wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 type Tempo = Pick<SongContent, 'bpm' | 'signature' | 'tempoUnit' | 'tempoNotSet'>;
 
+export type CountedNote = 'quarter' | 'eighth' | 'dottedQuarter';
+
 interface TempoText {
+  note: CountedNote;
   /** "124", or a dash while the tempo is not set. */
   number: string;
   /** "BPM", with the counted note in x/8: "♪ BPM" or "♩. BPM". */
@@ -16,7 +19,7 @@ interface TempoText {
   accessibilityLabel: string;
 }
 
-function getCountedNote({ signature, tempoUnit }: Tempo): 'quarter' | 'eighth' | 'dottedQuarter' {
+function getCountedNote({ signature, tempoUnit }: Tempo): CountedNote {
   if (tempoUnit === 'dottedQuarter') return tempoUnit;
   return METERS[signature].denominator === 8 ? 'eighth' : 'quarter';
 }
@@ -29,9 +32,10 @@ export function useTempoText(): (song: Tempo) => TempoText {
       const unit = t(`stage.tempoUnits.${note}`);
       if (song.tempoNotSet) {
         const text = t('common.tempoNotSet');
-        return { number: '–', unit, text, accessibilityLabel: text };
+        return { note, number: '–', unit, text, accessibilityLabel: text };
       }
       return {
+        note,
         number: String(song.bpm),
         unit,
         text: `${song.bpm} ${unit}`,

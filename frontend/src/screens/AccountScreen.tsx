@@ -7,6 +7,7 @@ import { SignInForm } from '../components/account/SignInForm';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
 import { useAccountStore } from '../hooks/useStores';
 
 export function AccountScreen(): ReactElement {
@@ -31,11 +32,13 @@ export function AccountScreen(): ReactElement {
           )}
         </AccountLayout>
       ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('account.unavailableTitle')}
-          hint={t('account.unavailableHint')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="cloud-offline-outline"
+            title={t('account.unavailableTitle')}
+            hint={t('account.unavailableHint')}
+          />
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -22,7 +22,7 @@ import { usePlaybackStore, useStageStore, useStores } from '../hooks/useStores';
 import { useTempoText } from '../hooks/useTempoText';
 import type { ScreenProps } from '../navigation/routes';
 
-const BEAT_BAR_HEIGHT = 132;
+const BEAT_BAR_HEIGHT = 180;
 
 /** Leaves out Stage's temporary tempo and mix, which this screen does not edit. */
 function getPatternChanges(savedSong: SongContent, workingSong: SongContent): Partial<SongContent> {
@@ -96,7 +96,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
           </ScrollContent>
         </View>
         <View
-          className={`items-center justify-center gap-2.5 px-4 py-3 ${hasSideTransport ? 'w-36' : ''}`}
+          className={`items-center justify-center gap-2.5 py-3 ${hasSideTransport ? 'w-28 pr-4' : 'px-4'}`}
         >
           <Text
             variant="label"

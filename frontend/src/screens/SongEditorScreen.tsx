@@ -6,6 +6,7 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
 import { useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -24,13 +25,15 @@ export function SongEditorScreen({ navigation, route }: ScreenProps<'SongEditor'
       {isMissing ? (
         <>
           <Header title={t('song.editTitle')} />
-          <EmptyState
-            icon="musical-note-outline"
-            title={t('song.missingTitle')}
-            hint={t('common.editErrors.notFound')}
-          >
-            <Button label={t('common.back')} onPress={() => navigation.goBack()} />
-          </EmptyState>
+          <ScrollContent>
+            <EmptyState
+              icon="musical-note-outline"
+              title={t('song.missingTitle')}
+              hint={t('common.editErrors.notFound')}
+            >
+              <Button label={t('common.back')} onPress={() => navigation.goBack()} />
+            </EmptyState>
+          </ScrollContent>
         </>
       ) : (
         <SongEditor key={songId} setlistId={setlistId} initialSong={song} />

@@ -7,11 +7,16 @@ import { Notice } from '../ui/Notice';
 
 interface StopNoticeProps {
   testIDPrefix: string;
+  isCompact?: boolean;
   isLocked?: boolean;
 }
 
 /** Says why playback stopped or failed without a user action. Otherwise it renders nothing. */
-export function StopNotice({ testIDPrefix, isLocked }: StopNoticeProps): ReactElement | null {
+export function StopNotice({
+  testIDPrefix,
+  isCompact,
+  isLocked,
+}: StopNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const stopReason = usePlaybackStore((state) => state.stopReason);
   const clearStopReason = usePlaybackStore((state) => state.clearStopReason);
@@ -19,6 +24,7 @@ export function StopNotice({ testIDPrefix, isLocked }: StopNoticeProps): ReactEl
   return (
     <Notice
       testID={`${testIDPrefix}-stop-notice`}
+      isCompact={isCompact}
       status={stopReason === 'audioUnavailable' ? 'danger' : 'warning'}
       message={t(`stage.stopReasons.${stopReason}`)}
     >

@@ -4,12 +4,13 @@ import { ScrollView, View } from 'react-native';
 
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { useTempoText } from '../../hooks/useTempoText';
+import { TempoUnit } from '../controls/TempoUnit';
 import type { Size } from '../stage/stageMetrics';
 import { useSoundingTempo } from '../stage/useSoundingTempo';
 import { Text } from '../ui/Text';
 import { AdvanceArea } from './AdvanceArea';
 import { DisplayText } from './DisplayText';
-import { fitFontSize } from './fitFontSize';
+import { fitFontSize, NAME_LINE_HEIGHT_RATIO } from './fitFontSize';
 
 interface ScaledProps {
   /** Multiplies the font sizes; 1 suits a phone in portrait. */
@@ -21,7 +22,13 @@ export function SongName({ scale, box }: ScaledProps & { box: Size }): ReactElem
   const name = useStageStore((state) => state.loadedSong?.name) ?? t('stage.metronome');
   const fontSize = fitFontSize(name, box, { min: 22 * scale, max: 68 * scale });
   return (
-    <DisplayText testID="focus-song-name" role="heading" numberOfLines={6} fontSize={fontSize}>
+    <DisplayText
+      testID="focus-song-name"
+      role="heading"
+      numberOfLines={6}
+      lineHeightRatio={NAME_LINE_HEIGHT_RATIO}
+      fontSize={fontSize}
+    >
       {name}
     </DisplayText>
   );
@@ -29,7 +36,7 @@ export function SongName({ scale, box }: ScaledProps & { box: Size }): ReactElem
 
 export function SongTempo({ scale }: ScaledProps): ReactElement {
   const tempo = useSoundingTempo();
-  const { number, unit, text } = useTempoText()(tempo);
+  const { number, note, text } = useTempoText()(tempo);
   return (
     <View className="flex-row items-center" style={{ gap: 16 * scale }}>
       <DisplayText
@@ -41,9 +48,7 @@ export function SongTempo({ scale }: ScaledProps): ReactElement {
         {tempo.tempoNotSet ? text : number}
       </DisplayText>
       <View>
-        <DisplayText testID="focus-tempo-unit" tone="secondary" fontSize={22 * scale}>
-          {unit}
-        </DisplayText>
+        <TempoUnit testID="focus-tempo-unit" note={note} fontSize={24 * scale} />
         <DisplayText testID="focus-signature" fontSize={52 * scale}>
           {tempo.signature}
         </DisplayText>

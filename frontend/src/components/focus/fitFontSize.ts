@@ -1,23 +1,10 @@
 import type { NumericRange } from '@steady-set/core/clamp';
 
-export const LINE_HEIGHT_RATIO = 1.15;
+import { estimateTextWidth } from '../ui/estimateTextWidth';
+
+export const NAME_LINE_HEIGHT_RATIO = 1.04;
 const SIZE_STEP = 2;
-const SPACE_WIDTH = 0.26;
-
-/** In ems. The values are upper estimates for Inter Bold, so a fitted word never breaks. */
-function estimateCharacterWidth(character: string): number {
-  if (/[iljI.,:;'’!|]/.test(character)) return 0.34;
-  if (/[ftr()]/.test(character)) return 0.44;
-  if (/[mwMW@%æœÆŒ]/.test(character) || character > '\u024F') return 1.05;
-  return character === character.toUpperCase() ? 0.76 : 0.63;
-}
-
-function estimateWordWidth(word: string): number {
-  return Array.from(word).reduce(
-    (width, character) => width + estimateCharacterWidth(character),
-    0,
-  );
-}
+const SPACE_WIDTH = estimateTextWidth(' ');
 
 function countLines(wordWidths: readonly number[], lineWidth: number): number {
   let lineCount = 0;
@@ -41,10 +28,10 @@ export function fitFontSize(
   box: { width: number; height: number },
   range: NumericRange,
 ): number {
-  const wordWidths = text.split(' ').map(estimateWordWidth);
+  const wordWidths = text.split(' ').map(estimateTextWidth);
   const maxSize = Math.floor(Math.min(range.max, box.width / Math.max(...wordWidths)));
   for (let size = maxSize; size > range.min; size -= SIZE_STEP) {
-    const height = countLines(wordWidths, box.width / size) * size * LINE_HEIGHT_RATIO;
+    const height = countLines(wordWidths, box.width / size) * size * NAME_LINE_HEIGHT_RATIO;
     if (height <= box.height) return size;
   }
   return range.min;

@@ -5,13 +5,12 @@ import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { PlaybackSource } from '../../store/playback/types';
 import { CELL_GAP, GridRow, VOICE_LABEL_WIDTH } from './GridRow';
-import { useMeasuredWidth } from './useMeasuredWidth';
 import { usePlayheadStep } from './usePlayheadStep';
 
 const MIN_COLUMN_WIDTH = 30 + CELL_GAP;
-const MAX_COLUMN_WIDTH = 72 + CELL_GAP;
 
 interface PatternGridProps {
   song: SongContent;
@@ -61,7 +60,7 @@ export function PatternGrid({
           pattern={song.pattern}
           signature={song.signature}
           grouping={song.grouping}
-          columnWidth={Math.min(columnsWidth / columnCount, MAX_COLUMN_WIDTH)}
+          columnWidth={columnsWidth / columnCount}
           playheadStep={playheadStep}
           onToggle={toggleCell}
         />

@@ -7,7 +7,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { COLORS, FONT_FAMILIES } from '../../constants/tokens';
-import { useMeasuredWidth } from './useMeasuredWidth';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 
 const PLAYHEAD_WIDTH_IN_SPACES = 2;
 

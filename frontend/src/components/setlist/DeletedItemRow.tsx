@@ -35,7 +35,7 @@ export function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
         <Text variant="row" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
           {item.kind === 'song'
             ? t('setlists.deleted.songDetail', { name: item.setlistName })
             : `${t('setlists.deleted.setlist')} · ${t('common.songCount', { count: item.songCount })}`}

@@ -3,10 +3,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+const PREVIEW_SONG_COUNT = 16;
 
 interface SetlistRowProps {
   setlist: Setlist;
@@ -22,6 +25,8 @@ export const SetlistRow = memo(function SetlistRow({
   onOpenMenu,
 }: SetlistRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const previewSongs = isTablet ? setlist.songs.slice(0, PREVIEW_SONG_COUNT) : [];
   return (
     <View className="mx-4 flex-row border-b border-divider">
       <Touchable
@@ -40,6 +45,11 @@ export const SetlistRow = memo(function SetlistRow({
               <Text variant="control" tone="success">{` · ${t('setlists.active')}`}</Text>
             )}
           </Text>
+          {previewSongs.length > 0 && (
+            <Text variant="label" tone="secondary" numberOfLines={2} className="mt-1">
+              {previewSongs.map((song) => song.name).join(' · ')}
+            </Text>
+          )}
         </View>
       </Touchable>
       <IconButton

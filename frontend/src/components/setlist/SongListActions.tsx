@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { AddButton } from '../ui/AddButton';
@@ -43,13 +44,18 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
           className="min-h-touch flex-row items-center gap-2 rounded-button bg-warning/15 px-3"
         >
           <Icon name="speedometer-outline" size={20} color="warning" />
-          <Text variant="notice" tone="warning" className="flex-1">
+          <Text
+            variant="notice"
+            tone="warning"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="flex-1 py-1"
+          >
             {t('setlists.setMissingTempos', { count: missingTempoCount })}
           </Text>
           <Icon name="chevron-forward" size={20} color="warning" />
         </Touchable>
       )}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between">
         <AddButton
           testID="add-song"
           label={t('setlists.addSong')}
@@ -64,7 +70,8 @@ export function SongListActions({ setlist }: { setlist: Setlist }): ReactElement
             label={t('setlists.copySongs')}
             aria-label={t('setlists.copySongsTitle')}
             onPress={() => closeDraft(() => setIsCopySheetVisible(true))}
-            className="shrink"
+            // When the link wraps, the padding centres its icon under the disc.
+            className="shrink pl-3"
           />
         )}
       </View>

@@ -1,11 +1,12 @@
 import { clampToRange } from '@steady-set/core/clamp';
-import { METERS } from '@steady-set/core/rhythm/signature';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { FONT_SIZES, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useTempoText } from '../../hooks/useTempoText';
+import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
 
 const ROW_PADDING = 18;
@@ -39,7 +40,7 @@ export function SongSummary({ song, detail, isActive = false }: SongSummaryProps
   const { t } = useTranslation();
   const getTempoText = useTempoText();
   const tempo = getTempoText(song);
-  const hasUnit = METERS[song.signature].denominator === 8 && !song.tempoNotSet;
+  const hasUnit = tempo.note !== 'quarter' && !song.tempoNotSet;
   return (
     <>
       <View className="flex-1 gap-0.5">
@@ -54,14 +55,15 @@ export function SongSummary({ song, detail, isActive = false }: SongSummaryProps
         </Text>
       </View>
       <View className="items-end">
-        <Text testID="song-row-bpm" variant="heading" tone={isActive ? 'accent' : 'primary'}>
+        <Text
+          testID="song-row-bpm"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          tone={isActive ? 'accent' : 'primary'}
+        >
           {tempo.number}
         </Text>
-        {hasUnit && (
-          <Text variant="caption" tone="secondary">
-            {tempo.unit}
-          </Text>
-        )}
+        {hasUnit && <TempoUnit note={tempo.note} fontSize={FONT_SIZES.caption} />}
       </View>
     </>
   );

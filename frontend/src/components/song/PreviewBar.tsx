@@ -4,13 +4,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TOUCH_TARGETS } from '../../constants/tokens';
 import { usePreviewPlayback } from '../../hooks/usePreviewPlayback';
 import { BeatBar } from '../beat/BeatBar';
 import { StopNotice } from '../controls/StopNotice';
 import { PlayButton } from '../ui/PlayButton';
 import { Text } from '../ui/Text';
-
-const BEAT_BAR_HEIGHT = 52;
 
 interface PreviewBarProps {
   song: SongContent;
@@ -29,12 +28,20 @@ export function PreviewBar({ song, sectionIndex }: PreviewBarProps): ReactElemen
   return (
     <View className="gap-2 border-t border-divider px-4 py-2">
       <StopNotice testIDPrefix="song" />
-      <View className="w-full max-w-[560px] flex-row items-center gap-3 self-center">
-        <View className="flex-1 gap-1">
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {sectionIndex === null ? t('song.preview') : t('song.previewSection')}
-          </Text>
-          <BeatBar song={previewSong} source="preview" height={BEAT_BAR_HEIGHT} />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <BeatBar song={previewSong} source="preview" height={TOUCH_TARGETS.play} />
+          {/* The bar counter takes this position during playback. */}
+          {!isPlaying && (
+            <Text
+              variant="label"
+              tone="secondary"
+              allowFontScaling={false}
+              className="absolute top-2 self-center"
+            >
+              {sectionIndex === null ? t('song.preview') : t('song.previewSection')}
+            </Text>
+          )}
         </View>
         <PlayButton testID="song-play" isPlaying={isPlaying} onToggle={toggle} />
       </View>

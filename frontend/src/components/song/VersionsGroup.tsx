@@ -54,7 +54,9 @@ export function VersionsGroup({
         return (
           <Card key={index} className="flex-row items-center">
             <View className="flex-1 gap-0.5">
-              <Text variant="row">{song.name}</Text>
+              <Text variant="row" numberOfLines={2}>
+                {song.name}
+              </Text>
               <Text variant="caption" tone="secondary" numberOfLines={3}>
                 {joinSummary([getTempoText(song).text, song.signature, song.notes])}
               </Text>

@@ -3,13 +3,10 @@ import { SWING_RANGE, type SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
-import { Badge } from '../ui/Badge';
-
-const MIN_ROW_LENGTH = 2;
+import { BadgeRow } from './BadgeRow';
 
 function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -45,7 +42,7 @@ interface OptionBadgesProps {
   testID: string;
 }
 
-/** One badge for each option in force, on up to two rows that scroll when they do not fit. */
+/** One badge for each option in force. */
 export function OptionBadges({ warning, testID }: OptionBadgesProps): ReactElement | null {
   const { t } = useTranslation();
   const remainingSeconds = usePlaybackStore(
@@ -58,30 +55,15 @@ export function OptionBadges({ warning, testID }: OptionBadgesProps): ReactEleme
       ...getSongLabels(workingSong, t),
     ]),
   );
+  const songId = useStageStore((state) => state.loadedSong?.id);
   if (labels.length === 0) return null;
-  const firstRowLength = Math.max(MIN_ROW_LENGTH, Math.ceil(labels.length / 2));
-  const rows = [labels.slice(0, firstRowLength), labels.slice(firstRowLength)];
-
+  // The key returns the row to its first badge when the song or the number of options changes.
   return (
-    <ScrollView
+    <BadgeRow
+      key={`${songId}:${labels.length}`}
       testID={testID}
-      horizontal
-      role="group"
-      aria-label={t('stage.badges.title')}
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      className="w-full grow-0"
-      contentContainerClassName="grow items-center justify-center"
-    >
-      <View className="items-center gap-px">
-        {rows.map((rowLabels, rowIndex) => (
-          <View key={rowIndex} className="flex-row gap-1">
-            {rowLabels.map((label) => (
-              <Badge key={label} label={label} tone={label === warning ? 'warning' : 'accent'} />
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+      labels={labels}
+      warningLabel={warning}
+    />
   );
 }

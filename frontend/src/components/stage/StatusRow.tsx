@@ -38,7 +38,7 @@ export function StatusRow({
   if (stopReason) {
     return (
       <View className="z-10" style={style}>
-        <StopNotice testIDPrefix={testIDPrefix} isLocked={isLocked} />
+        <StopNotice testIDPrefix={testIDPrefix} isCompact isLocked={isLocked} />
       </View>
     );
   }

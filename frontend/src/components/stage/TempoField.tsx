@@ -1,12 +1,13 @@
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
-import { COLORS, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { COLORS, FONT_SIZES } from '../../constants/tokens';
 import { useIntegerInput } from '../../hooks/useIntegerInput';
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { useTempoText } from '../../hooks/useTempoText';
+import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
 import { useSoundingTempo } from './useSoundingTempo';
 
@@ -15,25 +16,13 @@ const FIELD_WIDTH = 0.68;
 const FIELD_HEIGHT = 0.38;
 const FIELD_TOP = 0.28;
 const FONT_SIZE = 0.31;
-const SONG_TEMPO_TOP = 0.2;
+const SONG_TEMPO_TOP = 0.19;
+const UNIT_FONT_SIZE = 0.08;
 
-interface DialCaptionProps {
-  text: string;
-  top: number;
-  testID: string;
-}
-
-function DialCaption({ text, top, testID }: DialCaptionProps): ReactElement {
+function DialCaption({ top, children }: { top: number; children: ReactNode }): ReactElement {
   return (
     <View aria-hidden className="absolute self-center" style={{ top, pointerEvents: 'none' }}>
-      <Text
-        testID={testID}
-        variant="control"
-        tone="secondary"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
-        {text}
-      </Text>
+      {children}
     </View>
   );
 }
@@ -42,7 +31,7 @@ function DialCaption({ text, top, testID }: DialCaptionProps): ReactElement {
 export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
   const { t } = useTranslation();
   const tempo = useSoundingTempo();
-  const { unit } = useTempoText()(tempo);
+  const { note, unit } = useTempoText()(tempo);
   const songBpm = useStageStore((state) => state.workingSong.bpm);
   const changeWorkingSong = useStageStore((state) => state.changeWorkingSong);
   const inputProps = useIntegerInput({
@@ -89,18 +78,25 @@ export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
           color: tempo.isOverridden ? COLORS.accent : songTempoColor,
         }}
       />
-      <DialCaption
-        testID="stage-tempo-unit"
-        top={dialSize * (FIELD_TOP + FIELD_HEIGHT)}
-        text={unit}
-      />
+      <DialCaption top={dialSize * (FIELD_TOP + FIELD_HEIGHT)}>
+        <TempoUnit
+          testID="stage-tempo-unit"
+          note={note}
+          fontSize={Math.max(FONT_SIZES.label, dialSize * UNIT_FONT_SIZE)}
+        />
+      </DialCaption>
       {/* The dial, Tap, − and + still change the song's own tempo, so it stays visible. */}
       {tempo.isOverridden && (
-        <DialCaption
-          testID="stage-song-tempo"
-          top={dialSize * SONG_TEMPO_TOP}
-          text={t('stage.songTempo', { bpm: songBpm })}
-        />
+        <DialCaption top={dialSize * SONG_TEMPO_TOP}>
+          <Text
+            testID="stage-song-tempo"
+            variant="control"
+            tone="secondary"
+            allowFontScaling={false}
+          >
+            {t('stage.songTempo', { bpm: songBpm })}
+          </Text>
+        </DialCaption>
       )}
     </>
   );

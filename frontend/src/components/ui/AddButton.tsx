@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -21,7 +22,7 @@ export function AddButton({
       <View className="h-touch w-touch items-center justify-center rounded-full bg-accent">
         <Icon name={icon} color="screen" />
       </View>
-      <Text variant="row" className="shrink">
+      <Text variant="row" maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE} className="shrink">
         {label}
       </Text>
     </Touchable>

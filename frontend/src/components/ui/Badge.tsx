@@ -16,7 +16,9 @@ interface BadgeProps {
 
 export function Badge({ label, icon, tone = 'accent', testID }: BadgeProps): ReactElement {
   return (
-    <View className={`flex-row items-center gap-1 rounded-lg px-2 py-1 ${TONE_CLASSES[tone]}`}>
+    <View
+      className={`shrink flex-row items-center gap-1 rounded-lg px-2 py-1 ${TONE_CLASSES[tone]}`}
+    >
       {icon && <Icon name={icon} size={14} color={tone} />}
       <Text
         testID={testID}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { COLORS } from '../../constants/tokens';
+import { COLORS, MAX_BUTTON_FONT_SCALE, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -36,12 +36,17 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      className={`flex-row items-center justify-center gap-2 rounded-button py-2 ${classes} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button py-2 ${classes} ${className}`}
       {...props}
     >
       {isBusy && <ActivityIndicator color={COLORS[tone]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={tone} />}
-      <Text variant="button" tone={tone} className="shrink text-center">
+      <Text
+        variant="button"
+        tone={tone}
+        maxFontSizeMultiplier={variant === 'link' ? MAX_CONTROL_FONT_SCALE : MAX_BUTTON_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

@@ -19,7 +19,7 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
   const navigation = useNavigation();
   return (
     <View className="min-h-[52px] flex-row items-center gap-2 px-4">
-      <View className="min-w-16 flex-row">
+      <View className="min-w-touch flex-row">
         {leading ?? (
           <IconButton
             testID="header-back"
@@ -33,13 +33,13 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
       <Text
         role="heading"
         variant="title"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="flex-1 text-center"
       >
         {title}
       </Text>
-      <View className="min-w-16 flex-row justify-end">{trailing}</View>
+      <View className="min-w-touch flex-row justify-end">{trailing}</View>
     </View>
   );
 }

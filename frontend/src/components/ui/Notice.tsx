@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,12 +16,20 @@ export type NoticeStatus = keyof typeof STATUS_ICONS;
 interface NoticeProps {
   status: NoticeStatus;
   message: string;
+  /** Set it in a slot of fixed height, where the text cannot follow the system text size. */
+  isCompact?: boolean;
   testID?: string;
   /** Trailing actions. */
   children?: ReactNode;
 }
 
-export function Notice({ status, message, testID, children }: NoticeProps): ReactElement {
+export function Notice({
+  status,
+  message,
+  isCompact = false,
+  testID,
+  children,
+}: NoticeProps): ReactElement {
   // VoiceOver and TalkBack do not announce the alert role by themselves.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -32,7 +41,13 @@ export function Notice({ status, message, testID, children }: NoticeProps): Reac
       className="min-h-touch flex-row items-center gap-2.5 rounded-button border border-raised bg-card px-3"
     >
       <Icon name={STATUS_ICONS[status]} size={20} color={status} />
-      <Text role="alert" variant="notice" className="min-w-0 shrink grow py-1.5">
+      <Text
+        role="alert"
+        variant="notice"
+        allowFontScaling={!isCompact}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink grow py-1.5"
+      >
         {message}
       </Text>
       {children}

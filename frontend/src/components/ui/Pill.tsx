@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -18,7 +19,11 @@ export function Pill({ label, isSelected, className = '', ...props }: PillProps)
       className={`min-h-touch min-w-touch max-w-full items-center justify-center rounded-sheet border px-4 ${isSelected ? 'border-accent bg-accent' : 'border-raised bg-card'} ${className}`}
       {...props}
     >
-      <Text variant="control" tone={isSelected ? 'screen' : 'primary'}>
+      <Text
+        variant="control"
+        tone={isSelected ? 'screen' : 'primary'}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,8 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLabelWidths } from './useLabelWidths';
+
+const GAP = 6;
+/** A segment's borders and its smallest padding. */
+const MIN_FRAME_WIDTH = 6;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -22,6 +28,7 @@ interface SegmentsProps<Value> {
   testID?: string;
 }
 
+/** The segments have equal widths, unless a label then would not fit. */
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -29,8 +36,19 @@ export function Segments<Value extends string | number>({
   onChange,
   testID,
 }: SegmentsProps<Value>): ReactElement {
+  const { width, onLayout } = useMeasuredWidth();
+  const labelWidths = useLabelWidths(options.map((option) => option.label));
+  const equalWidth = (width + GAP) / options.length - GAP;
+  const widthClasses =
+    Math.max(...labelWidths) + MIN_FRAME_WIDTH <= equalWidth ? 'basis-0' : 'px-1.5';
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={onLayout}
+      className="flex-row flex-wrap"
+      style={{ gap: GAP }}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,7 +60,7 @@ export function Segments<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-touch min-w-touch grow items-center justify-center rounded-input border px-1.5 ${isSelected ? 'border-accent bg-accent' : 'border-raised bg-card'}`}
+            className={`min-h-touch min-w-touch grow items-center justify-center rounded-input border ${widthClasses} ${isSelected ? 'border-accent bg-accent' : 'border-raised bg-card'}`}
           >
             <Text
               variant="control"

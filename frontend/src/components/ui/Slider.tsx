@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { SliderTrack, type SliderTrackProps } from './SliderTrack';
 import { Text } from './Text';
+
+const TEXT_PROPS = {
+  variant: 'label',
+  tone: 'secondary',
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+} as const;
 
 export function Slider({
   className = '',
@@ -11,12 +18,10 @@ export function Slider({
   return (
     <View className={className}>
       <View aria-hidden className="-mb-2 flex-row justify-between gap-2">
-        <Text variant="label" tone="secondary" className="shrink">
+        <Text {...TEXT_PROPS} className="shrink">
           {props.label}
         </Text>
-        <Text variant="label" tone="secondary">
-          {props.valueText}
-        </Text>
+        <Text {...TEXT_PROPS}>{props.valueText}</Text>
       </View>
       <SliderTrack {...props} />
     </View>

@@ -5,6 +5,8 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../constants/tokens';
+
 const VARIANT_CLASSES = {
   caption: 'text-caption',
   label: 'text-label',
@@ -32,7 +34,6 @@ const TONE_CLASSES = {
 } as const;
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
-const MAX_FONT_SCALE = 2;
 
 export type Tone = keyof typeof TONE_CLASSES;
 
@@ -50,7 +51,8 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      // Without `min-w-0` a browser, unlike a phone, never shrinks text below its longest word.
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
       style={variant === 'display' ? [TABULAR_FIGURES, style] : style}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}

@@ -8,10 +8,10 @@ interface MeasuredWidth {
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Until the first layout event, `width` is that of a view spanning the screen's gutters. */
-export function useMeasuredWidth(): MeasuredWidth {
+/** Until the first layout event, `width` is the window's width less two side margins. */
+export function useMeasuredWidth(sideMargin = SCREEN_GUTTER): MeasuredWidth {
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width - 2 * SCREEN_GUTTER);
+  const [width, setWidth] = useState(window.width - 2 * sideMargin);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is hidden under another one reports a width of 0.

@@ -50,3 +50,6 @@ export const MAX_BUTTON_FONT_SCALE = 1.5;
 
 /** Caps it in controls that share a row and cannot wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
+
+/** Caps it in the transport and the song bar, whose sizes are fixed. */
+export const MAX_TRANSPORT_FONT_SCALE = 1.15;

@@ -9,6 +9,7 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
 import { useShowToast } from '../components/ui/Toast';
 import { useFileActions } from '../hooks/useFileActions';
@@ -78,13 +79,15 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
       {current ? (
         renderImport(current)
       ) : (
-        <EmptyState
-          icon="document-outline"
-          title={t('files.preview.emptyTitle')}
-          hint={t('files.preview.emptyHint')}
-        >
-          <Button label={t('files.preview.pick')} isBusy={isBusy} onPress={importFiles} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="document-outline"
+            title={t('files.preview.emptyTitle')}
+            hint={t('files.preview.emptyHint')}
+          >
+            <Button label={t('files.preview.pick')} isBusy={isBusy} onPress={importFiles} />
+          </EmptyState>
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { MAX_TRANSPORT_FONT_SCALE } from '../../constants/tokens';
 import { InstantTouchable } from '../ui/InstantTouchable';
 import { Text } from '../ui/Text';
 
@@ -24,7 +24,7 @@ export function TapButton({ onTap, testID, className = '' }: TapButtonProps): Re
       <Text
         variant="row"
         tone="accent"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TRANSPORT_FONT_SCALE}
         className="uppercase tracking-[0.5px]"
       >
         {t('stage.tap')}

@@ -34,7 +34,7 @@ export function ImportFailureView({
         hint={getFailureText(failure)}
       >
         {fileName !== '' && (
-          <Text variant="control" numberOfLines={2} className="pb-2 text-center">
+          <Text variant="control" numberOfLines={2} className="mb-2 text-center">
             {fileName}
           </Text>
         )}

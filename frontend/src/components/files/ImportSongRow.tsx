@@ -79,7 +79,13 @@ function SongFields({ row, index, edit, tempoUnit, onEdit }: ImportSongRowProps)
           {errorText}
         </Text>
       ) : (
-        <Text variant="caption" tone="secondary" numberOfLines={1} className="px-3.5">
+        <Text
+          variant="caption"
+          tone="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="px-3.5"
+        >
           {bpmText === '' && (
             <Text variant="caption" tone="warning">
               {`${t('common.tempoNotSet')} · `}

@@ -36,7 +36,7 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
   const { t } = useTranslation();
   const { library } = useStores();
   const checkEdit = useEditFeedback();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
   const { unit } = useTempoText()(song);
   const [bpmText, setBpmText] = useState('');
   const recordTap = useTapTempo((tappedBpm) => setBpmText(String(tappedBpm)));
@@ -98,7 +98,7 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
         </Text>
       </View>
       <View className={`gap-3 ${isLandscape ? 'flex-1' : ''}`}>
-        <TapButton testID="tempos-tap" onTap={recordTap} className="h-44" />
+        <TapButton testID="tempos-tap" onTap={recordTap} className={isTablet ? 'h-80' : 'h-44'} />
         <View className="flex-row gap-3">
           <Button
             testID="tempos-skip"

@@ -12,6 +12,8 @@ import { NextSong, SongName, SongNotes, SongTempo } from './FocusSong';
 import { FocusTransport } from './FocusTransport';
 
 const GUTTERS_WIDTH = 32;
+/** The header, the status row, the transport and two lines of notes. */
+const PORTRAIT_RESERVED_HEIGHT = 300;
 
 type FocusLayoutProps = Omit<ComponentProps<typeof FocusHeader>, 'children'>;
 
@@ -28,7 +30,10 @@ export function PortraitFocus(props: FocusLayoutProps): ReactElement {
   const { isLocked } = props;
   const { width, height } = useSafeSize();
   const scale = Math.min(width / 390, height / 700);
-  const nameBox = { width: width - GUTTERS_WIDTH, height: height * 0.2 };
+  const nameBox = {
+    width: width - GUTTERS_WIDTH,
+    height: (height - PORTRAIT_RESERVED_HEIGHT) * 0.3,
+  };
   return (
     <>
       <FocusHeader {...props} />

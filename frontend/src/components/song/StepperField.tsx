@@ -5,9 +5,9 @@ import { Stepper } from '../ui/Stepper';
 
 type StepperFieldProps = ComponentProps<typeof Stepper> & Pick<FieldProps, 'hint' | 'className'>;
 
-export function StepperField({ hint, className, ...props }: StepperFieldProps): ReactElement {
+export function StepperField({ hint, className = '', ...props }: StepperFieldProps): ReactElement {
   return (
-    <Field label={props.label} hint={hint} className={className}>
+    <Field label={props.label} hint={hint} className={`max-w-[400px] ${className}`}>
       <Stepper {...props} />
     </Field>
   );

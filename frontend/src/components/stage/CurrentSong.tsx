@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_TRANSPORT_FONT_SCALE } from '../../constants/tokens';
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { Text } from '../ui/Text';
 import { useActiveSetlist } from './useActiveSetlist';
 
 // Both lines must fit in the song bar.
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TRANSPORT_FONT_SCALE };
 
 function NextSongLine(): ReactElement {
   const { t } = useTranslation();

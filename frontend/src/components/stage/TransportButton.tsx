@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { MAX_TRANSPORT_FONT_SCALE } from '../../constants/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
@@ -32,7 +32,7 @@ export function TransportButton({
         variant="row"
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TRANSPORT_FONT_SCALE}
         className="shrink uppercase tracking-[0.5px]"
       >
         {label}

@@ -4,6 +4,7 @@ import { Animated, Easing, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -13,6 +14,7 @@ import { Text } from './Text';
 const SLIDE_DISTANCE = 160;
 const SLIDE_DURATION_MS = 220;
 const MAX_WIDTH = 560;
+const MAX_HEIGHT = 860;
 
 interface SheetProps extends OverlayProps {
   /** Fills the screen's height and leaves scrolling to the children, such as a FlatList. */
@@ -28,7 +30,13 @@ function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>):
     <>
       <View className="h-1 w-10 self-center rounded-full bg-decoration" />
       <View className="flex-row items-center pl-4 pr-1.5">
-        <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="flex-1"
+        >
           {title}
         </Text>
         <IconButton
@@ -74,6 +82,7 @@ function SheetPanel({
       style={{
         width: '100%',
         maxWidth: MAX_WIDTH,
+        maxHeight: MAX_HEIGHT,
         marginTop: insets.top + 16,
         flexShrink: 1,
         flexGrow: isFullHeight ? 1 : 0,

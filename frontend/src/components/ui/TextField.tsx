@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { COLORS } from '../../constants/tokens';
+import { COLORS, MAX_FONT_SCALE } from '../../constants/tokens';
 import { Field, type FieldProps } from './Field';
 
 interface InputProps extends TextInputProps {
@@ -27,6 +27,7 @@ export function Input({
     <TextInput
       aria-label={label}
       multiline={multiline}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance="dark"
       placeholderTextColor={COLORS.secondary}
       selectionColor={COLORS.accent}

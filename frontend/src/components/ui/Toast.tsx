@@ -39,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           style={{ top: insets.top + 2, pointerEvents: 'none' }}
         >
           <View className="max-w-full">
-            <Notice testID="toast" {...toast} />
+            <Notice testID="toast" isCompact={toast.status === 'success'} {...toast} />
           </View>
         </View>
       )}

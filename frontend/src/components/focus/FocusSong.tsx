@@ -48,7 +48,9 @@ export function SongTempo({ scale }: ScaledProps): ReactElement {
         {tempo.tempoNotSet ? text : number}
       </DisplayText>
       <View>
-        <TempoUnit testID="focus-tempo-unit" note={note} fontSize={24 * scale} />
+        {!tempo.tempoNotSet && (
+          <TempoUnit testID="focus-tempo-unit" note={note} fontSize={24 * scale} />
+        )}
         <DisplayText testID="focus-signature" fontSize={52 * scale}>
           {tempo.signature}
         </DisplayText>

@@ -45,11 +45,11 @@ function NumberFields<Name extends keyof typeof FIELDS>({
 }: NumberFieldsProps<Name>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-3">
+    <View className="flex-row flex-wrap items-end gap-x-4 gap-y-3">
       {names.map((name) => {
         const label = t(`stage.practice.${name as keyof typeof FIELDS}`);
         return (
-          <Field key={name} label={label} className="grow basis-[156px]">
+          <Field key={name} label={label} className="min-w-[156px] grow basis-[40%]">
             <Stepper
               {...FIELDS[name]}
               isOnCard

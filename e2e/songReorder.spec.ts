@@ -152,6 +152,20 @@ test.describe('on a touch screen', () => {
     mouse: createMousePointer,
     finger: createTouchPointer,
   })) {
+    test(`a ${pointerName} that crosses six rows in one event drops at the pointer`, async ({
+      page,
+    }) => {
+      await openSetlistDetail(page, 8);
+      const pointer = await createPointer(page);
+      const [start, end] = [await getHandleCenter(page, 7), await getHandleCenter(page, 1)];
+
+      await pointer.press(start);
+      await pointer.move(end);
+      await pointer.release();
+
+      await expectSongOrder(page, [1, 8, 2, 3, 4, 5, 6, 7]);
+    });
+
     test(`a ${pointerName} held at the bottom edge scrolls the dragged song to the end`, async ({
       page,
     }) => {
@@ -165,7 +179,7 @@ test.describe('on a touch screen', () => {
       await expect
         .poll(() => list.evaluate((node) => node.scrollHeight - node.scrollTop - node.clientHeight))
         .toBeLessThan(1);
-      await expect(list.getByText('Song 16')).toBeInViewport();
+      await expect(page.getByTestId('dragged-row').getByText('Song 16')).toBeInViewport();
       await pointer.release();
 
       await expect(getVisible(page, 'song-row-name').last()).toHaveText('Song 16');

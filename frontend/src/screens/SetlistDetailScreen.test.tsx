@@ -1,6 +1,8 @@
 import { createEmptyPattern, toggleStep } from '@steady-set/core/rhythm/pattern';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { BackHandler, FlatList } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderApp } from '../../test/renderApp';
@@ -64,6 +66,23 @@ describe('song rows', () => {
       nativeEvent: { actionName: 'moveDown' },
     });
     expect(getRowNames()).toEqual(['Slow Orbit', 'Night Ferry', 'Copper Sky']);
+  });
+
+  it.each([
+    ['move to where a drag is released', State.END, ['Copper Sky', 'Night Ferry', 'Slow Orbit']],
+    ['stay when a drag is cancelled', State.CANCELLED, ['Night Ferry', 'Slow Orbit', 'Copper Sky']],
+  ])('%s', async (_, finalState, expectedNames) => {
+    const getSongs = await openDetail();
+    await act(async () => {
+      fireGestureHandler(getByGestureTestId(`song-drag-${getSongs()[2].id}`), [
+        { state: State.BEGAN, absoluteY: 300 },
+        { state: State.ACTIVE, absoluteY: 295 },
+        { absoluteY: 188 },
+        { state: finalState },
+      ]);
+      jest.runAllTicks();
+    });
+    expect(getRowNames()).toEqual(expectedNames);
   });
 
   it('link to the missing tempos', async () => {

@@ -1,31 +1,49 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../ui/Icon';
+import type { DragController } from './useSongDrag';
 
-// Below the scroll view's own threshold, so the handle wins even while JavaScript is busy.
-const ACTIVATION_DISTANCE = 2;
+interface DragHandleProps {
+  songId: string;
+  controller: DragController;
+}
 
-/** Starts a drag, which `listGesture` then follows. Screen readers use the row's move actions. */
+/** Screen readers use the row's move actions instead. */
 export const DragHandle = memo(function DragHandle({
-  listGesture,
-}: {
-  listGesture: PanGesture;
-}): ReactElement {
-  const startDrag = useReorderableDrag();
+  songId,
+  controller: { translation, startDrag, endDrag },
+}: DragHandleProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
+  // The gesture's own `translationY` omits the movement that activated it.
+  const pressY = useSharedValue(0);
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .minDistance(ACTIVATION_DISTANCE)
-        .simultaneousWithExternalGesture(listGesture)
-        .runOnJS(true)
-        .onBegin(() => setIsPressed(true))
-        .onStart(startDrag)
-        .onFinalize(() => setIsPressed(false)),
-    [listGesture, startDrag],
+        .withTestId(`song-drag-${songId}`)
+        // Activates before the scroll view can claim the touch.
+        .minDistance(0)
+        .onBegin(({ absoluteY }) => {
+          pressY.set(absoluteY);
+          scheduleOnRN(setIsPressed, true);
+        })
+        .onStart(({ absoluteY }) => {
+          translation.set(absoluteY - pressY.get());
+          scheduleOnRN(startDrag, songId);
+        })
+        .onUpdate(({ absoluteY }) => translation.set(absoluteY - pressY.get()))
+        // The last update can precede the pointer's last movement.
+        .onTouchesUp(({ changedTouches: [touch] }) => {
+          if (touch) translation.set(touch.absoluteY - pressY.get());
+        })
+        .onEnd((_, isCompleted) =>
+          scheduleOnRN(endDrag, songId, isCompleted ? translation.get() : null),
+        )
+        .onFinalize(() => scheduleOnRN(setIsPressed, false)),
+    [songId, pressY, translation, startDrag, endDrag],
   );
   return (
     <GestureDetector gesture={gesture}>

@@ -2,22 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Setlist, Song } from '@steady-set/core/setlist/records';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View, type ListRenderItemInfo } from 'react-native';
-import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 
 import { useRowDraftStore, useStores } from '../../hooks/useStores';
 import { EmptyState } from '../ui/EmptyState';
+import { DraggedRow, ShiftedRow } from './DragRows';
 import { ExpandedSongRow } from './ExpandedSongRow';
-import { getRowExtent } from './rowLayout';
+import { getRowExtent, getShiftDirection } from './rowLayout';
 import { SongListActions } from './SongListActions';
 import { SongRow } from './SongRow';
 import { useSongRowHeight } from './SongSummary';
-import { useDragProps } from './useDragProps';
+import { useSongDrag } from './useSongDrag';
 import { useSongListScroll } from './useSongListScroll';
 
 const INITIAL_ROW_COUNT = 14;
-// A dragged row changes its own fill instead.
-const NO_CELL_ANIMATIONS = { opacity: 1, transform: [] };
+/** In viewports: the visible one, three above and three below. */
+const IDLE_WINDOW_SIZE = 7;
 
 interface SongListProps {
   setlist: Setlist;
@@ -53,66 +53,77 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
   const rowHeight = useSongRowHeight();
   const [expandedHeight, setExpandedHeight] = useState(rowHeight);
   const metrics = { rowHeight, expandedIndex, expandedHeight };
-  const { listRef, listProps, viewportHeight, setFieldOffset } = useSongListScroll(songs, metrics);
-  const { resetWindowSize, ...dragProps } = useDragProps(Math.max(1, viewportHeight / rowHeight));
-
-  function getRowKey(song: Song, index: number): string {
-    // The list finds drop positions through onLayout, which a browser sends for a resized row but
-    // not for a moved one. A new key makes it measure that row again.
-    return Platform.OS === 'web' ? `${song.id}:${getRowExtent(metrics, index).offset}` : song.id;
-  }
-
-  function moveSong({ from, to }: ReorderableListReorderEvent): void {
-    resetWindowSize();
-    const song = songs[from];
-    if (song) library.getState().moveSong(setlist.id, song.id, to);
-  }
+  const { listRef, listProps, viewportHeight, getViewport, scrollToOffset, setFieldOffset } =
+    useSongListScroll(songs, metrics);
+  const { drag, dragController } = useSongDrag({
+    songs,
+    metrics,
+    getViewport,
+    scrollToOffset,
+    onDrop: (songId, toIndex) => library.getState().moveSong(setlist.id, songId, toIndex),
+  });
+  // The gesture belongs to the row at `fromIndex`, so the window grows to keep that row mounted.
+  const dragDistance = drag ? Math.abs(drag.toIndex - drag.fromIndex) * rowHeight : 0;
+  const windowSize = IDLE_WINDOW_SIZE + 2 * Math.floor(dragDistance / Math.max(viewportHeight, 1));
 
   function renderRow({ item, index }: ListRenderItemInfo<Song>): ReactElement {
-    return index === expandedIndex ? (
-      <ExpandedSongRow
-        songs={songs}
+    return (
+      <ShiftedRow
         index={index}
-        isOnCard={isOnCard}
-        onHeightChange={setExpandedHeight}
-        onFocusField={setFieldOffset}
-      />
-    ) : (
-      <SongRow
-        song={item}
-        index={index}
-        isLast={index === songs.length - 1}
-        height={rowHeight}
-        listGesture={dragProps.panGesture}
-        onSelect={onSelectSong}
-      />
+        shift={drag ? getShiftDirection(index, drag.fromIndex, drag.toIndex) * rowHeight : 0}
+        isHidden={index === drag?.fromIndex}
+      >
+        {index === expandedIndex ? (
+          <ExpandedSongRow
+            songs={songs}
+            index={index}
+            isOnCard={isOnCard}
+            onHeightChange={setExpandedHeight}
+            onFocusField={setFieldOffset}
+          />
+        ) : (
+          <SongRow
+            song={item}
+            index={index}
+            isLast={index === songs.length - 1}
+            height={rowHeight}
+            dragController={dragController}
+            onSelect={onSelectSong}
+          />
+        )}
+      </ShiftedRow>
     );
   }
 
   return (
-    <ReorderableList
-      {...listProps}
-      {...dragProps}
-      ref={listRef}
-      testID="song-list"
-      data={songs}
-      renderItem={renderRow}
-      keyExtractor={getRowKey}
-      getItemLayout={(_, index) => ({ index, ...getRowExtent(metrics, index) })}
-      onReorder={moveSong}
-      cellAnimations={NO_CELL_ANIMATIONS}
-      shouldUpdateActiveItem
-      initialNumToRender={INITIAL_ROW_COUNT}
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-      ListEmptyComponent={
-        <EmptyState
-          icon="musical-notes-outline"
-          title={t('setlists.noSongsTitle')}
-          hint={t('setlists.noSongsHint')}
-        />
-      }
-    />
+    <View className="flex-1 overflow-hidden">
+      <FlatList
+        {...listProps}
+        ref={listRef}
+        testID="song-list"
+        data={songs}
+        renderItem={renderRow}
+        keyExtractor={(song) => song.id}
+        getItemLayout={(_, index) => ({ index, ...getRowExtent(metrics, index) })}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={windowSize}
+        // Android would detach the dragged row's handle once it scrolls out of view.
+        removeClippedSubviews={false}
+        scrollEnabled={drag === null}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        ListEmptyComponent={
+          <EmptyState
+            icon="musical-notes-outline"
+            title={t('setlists.noSongsTitle')}
+            hint={t('setlists.noSongsHint')}
+          />
+        }
+      />
+      {drag && (
+        <DraggedRow drag={drag} translation={dragController.translation} height={rowHeight} />
+      )}
+    </View>
   );
 }
 

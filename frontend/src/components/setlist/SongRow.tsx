@@ -3,8 +3,6 @@ import { getNotesPreview } from '@steady-set/core/setlist/search';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { PanGesture } from 'react-native-gesture-handler';
-import { useIsActive } from 'react-native-reorderable-list';
 
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { IconButton } from '../ui/IconButton';
@@ -12,13 +10,14 @@ import { Touchable } from '../ui/Touchable';
 import { DragHandle } from './DragHandle';
 import { SongSummary, useSongLabel } from './SongSummary';
 import { useMoveActions } from './useMoveActions';
+import type { DragController } from './useSongDrag';
 
 interface SongRowProps {
   song: Song;
   index: number;
   isLast: boolean;
   height: number;
-  listGesture: PanGesture;
+  dragController: DragController;
   onSelect: (song: Song) => void;
 }
 
@@ -27,22 +26,18 @@ export const SongRow = memo(function SongRow({
   index,
   isLast,
   height,
-  listGesture,
+  dragController,
   onSelect,
 }: SongRowProps): ReactElement {
   const { t } = useTranslation();
   const { openDraft, closeDraft } = useStores().rowDraft.getState();
   const isActive = useLibraryStore((state) => state.activeSongId === song.id);
-  const isDragged = useIsActive();
   const moveActions = useMoveActions(song, index, isLast).filter((action) => !action.disabled);
   const notesPreview = getNotesPreview(song.notes);
   const label = useSongLabel(song, notesPreview);
 
   return (
-    <View
-      className={`flex-row rounded-button pl-4 pr-1 ${isDragged ? 'bg-raised' : ''}`}
-      style={{ height }}
-    >
+    <View className="flex-row pl-4 pr-1" style={{ height }}>
       <Touchable
         testID="song-row"
         aria-label={label}
@@ -73,7 +68,7 @@ export const SongRow = memo(function SongRow({
         aria-expanded={false}
         onPress={() => openDraft(song)}
       />
-      <DragHandle listGesture={listGesture} />
+      <DragHandle songId={song.id} controller={dragController} />
     </View>
   );
 });

@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import type { FlatList } from 'react-native';
+import type { FlatList, FlatListProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import type { ReorderableListProps } from 'react-native-reorderable-list';
 
 import { useStores } from '../../hooks/useStores';
 import { getRevealOffset, getRowExtent, type Extent, type RowMetrics } from './rowLayout';
@@ -13,8 +11,10 @@ const ROUNDING_TOLERANCE = 4;
 
 interface SongListScroll {
   listRef: RefObject<FlatList<Song> | null>;
-  listProps: Partial<ReorderableListProps<Song>>;
+  listProps: Partial<FlatListProps<Song>>;
   viewportHeight: number;
+  getViewport: () => Extent;
+  scrollToOffset: (offset: number) => void;
   /** `fieldOffset` is the focused field's distance from the top of the expanded row. */
   setFieldOffset: (fieldOffset: number) => void;
 }
@@ -28,23 +28,23 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
   const pendingSongIdRef = useRef(library.getState().activeSongId);
   const previousSongsRef = useRef(songs);
   const contentHeightRef = useRef(0);
-  const scrollOffset = useSharedValue(0);
+  const scrollOffsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [fieldOffset, setFieldOffset] = useState(0);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { rowHeight, expandedIndex, expandedHeight } = metrics;
   const isEditing = expandedIndex >= 0;
 
-  const getViewport = (): Extent => ({ offset: scrollOffset.get(), length: viewportHeight });
+  const getViewport = (): Extent => ({ offset: scrollOffsetRef.current, length: viewportHeight });
   const isInView = (target: Extent): boolean =>
-    getRevealOffset(target, getViewport()) === scrollOffset.get();
+    getRevealOffset(target, getViewport()) === scrollOffsetRef.current;
+
+  function scrollToOffset(offset: number): void {
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
 
   function revealExtent(target: Extent): void {
-    if (isInView(target)) return;
-    listRef.current?.scrollToOffset({
-      offset: getRevealOffset(target, getViewport()),
-      animated: false,
-    });
+    if (!isInView(target)) scrollToOffset(getRevealOffset(target, getViewport()));
   }
 
   function revealExpandedRow(): void {
@@ -105,16 +105,19 @@ export function useSongListScroll(songs: readonly Song[], metrics: RowMetrics): 
   return {
     listRef,
     viewportHeight,
+    getViewport,
+    scrollToOffset,
     setFieldOffset,
     listProps: {
       contentContainerStyle: {
         flexGrow: 1,
-        // In a browser, a row dragged past the end would otherwise extend the content.
-        overflow: 'hidden',
         // Lets the last row's last field scroll clear of the keyboard.
         paddingBottom: isEditing && isKeyboardVisible ? viewportHeight : 0,
       },
-      onScroll: useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y)),
+      scrollEventThrottle: 1,
+      onScroll({ nativeEvent }) {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      },
       onLayout: ({ nativeEvent }) => resizeViewport(nativeEvent.layout.height),
       // An offset past the old content's end is reachable only after the new layout.
       onContentSizeChange(_, contentHeight) {

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,10 +11,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import notationFont from '../assets/fonts/Bravura.otf';
 import wordmarkFont from '../assets/fonts/Inter-Black.ttf';
 import displayFont from '../assets/fonts/Inter-Bold.ttf';
+import { FailedWriteGuard } from './components/storage/FailedWriteGuard';
 import { ToastProvider } from './components/ui/Toast';
 import { COLORS, FONT_FAMILIES } from './constants/tokens';
 import { AppContext } from './hooks/useStores';
 import { Navigator } from './navigation/Navigator';
+import { ErrorScreen } from './screens/ErrorScreen';
 import { createI18n } from './services/i18n';
 import type { Services } from './services/types';
 import { createStores, loadStores, type Stores } from './store/createStores';
@@ -61,11 +64,17 @@ export function createApp(services: Services): AppInstance {
           <KeyboardProvider>
             <I18nextProvider i18n={i18n}>
               <AppContext value={context}>
-                <ToastProvider>
-                  <StatusBar style="light" />
+                <StatusBar style="light" />
+                <FailedWriteGuard />
+                {/* The app stays usable without pedals. */}
+                <ErrorBoundary fallback={null}>
                   <KeyListener />
-                  <Navigator onReady={SplashScreen.hide} />
-                </ToastProvider>
+                </ErrorBoundary>
+                <ErrorBoundary FallbackComponent={ErrorScreen}>
+                  <ToastProvider>
+                    <Navigator onReady={SplashScreen.hide} />
+                  </ToastProvider>
+                </ErrorBoundary>
               </AppContext>
             </I18nextProvider>
           </KeyboardProvider>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 
 import { IncomingFileListener } from '../components/files/IncomingFileListener';
@@ -90,7 +91,10 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
         <Stack.Screen name="DataInfo" component={DataInfoScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
-      <IncomingFileListener />
+      {/* The app stays usable without "Open with". */}
+      <ErrorBoundary fallback={null}>
+        <IncomingFileListener />
+      </ErrorBoundary>
       <RowDraftPrompt />
     </NavigationContainer>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useStorageStore } from '../../hooks/useStores';
-import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { SETLIST_KEY_PREFIX } from '../../store/library/libraryStore';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -22,7 +21,6 @@ export function StorageNotice({
 }: StorageNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const storage = useStorageStore((state) => state);
-  useUnloadWarning(storage.hasFailedWrite);
   const formatMessage = (summary: string, hint: string): string =>
     isCompact ? summary : `${summary} ${hint}`;
 

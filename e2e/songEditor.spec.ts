@@ -115,3 +115,9 @@ test("the browser's Back button asks before dropping a typed name", async ({ pag
   await page.getByTestId('unsaved-save').click();
   await expect(getVisible(page, 'song-row-name')).toHaveText('Night Ferry');
 });
+
+test("the return key moves from a new song's name to its tempo", async ({ page }) => {
+  await openNewSong(page);
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('song-bpm')).toBeFocused();
+});

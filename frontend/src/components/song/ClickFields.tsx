@@ -1,8 +1,8 @@
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
 import type { SongContent } from '@steady-set/core/setlist/song';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { useTapTempo } from '../../hooks/useTapTempo';
 import { useTempoText } from '../../hooks/useTempoText';
@@ -33,6 +33,7 @@ const FIELD_NAMES = [
 
 interface ClickFieldsProps extends Pick<SongFieldsProps, 'onChange'> {
   song: Pick<SongContent, (typeof FIELD_NAMES)[number]>;
+  bpmInputRef: RefObject<TextInput | null>;
 }
 
 function arePropsEqual(previous: ClickFieldsProps, next: ClickFieldsProps): boolean {
@@ -46,6 +47,7 @@ function arePropsEqual(previous: ClickFieldsProps, next: ClickFieldsProps): bool
 export const ClickFields = memo(function ClickFields({
   song,
   onChange,
+  bpmInputRef,
 }: ClickFieldsProps): ReactElement {
   const { t } = useTranslation();
   const getTempoText = useTempoText();
@@ -58,6 +60,7 @@ export const ClickFields = memo(function ClickFields({
       <View className="flex-row items-end gap-3">
         <StepperField
           testID="song-bpm"
+          inputRef={bpmInputRef}
           label={t('song.tempo', { unit: getTempoText(song).unit })}
           value={song.bpm}
           range={BPM_RANGE}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
 import { DEFAULT_SONG_CONTENT } from '@steady-set/core/setlist/song';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useStores } from '../../hooks/useStores';
@@ -41,6 +41,7 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
     initialSong ?? DEFAULT_SONG_CONTENT,
   );
   const saveSong = useSaveSong(setlistId, initialSong);
+  const bpmInputRef = useRef<TextInput>(null);
   const [sectionIndex, setSectionIndex] = useState<number | null>(null);
   const [versions] = useState(() =>
     initialSong ? library.getState().listReplacedVersions(setlistId, initialSong.id) : [],
@@ -75,9 +76,11 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
         label={t('setlists.name')}
         autoFocus={!initialSong}
         autoCapitalize="words"
-        returnKeyType="done"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bpmInputRef.current?.focus()}
       />
-      <ClickFields {...fieldsProps} />
+      <ClickFields {...fieldsProps} bpmInputRef={bpmInputRef} />
       <FormTextField
         multiline
         testID="song-notes"

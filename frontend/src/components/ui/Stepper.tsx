@@ -1,7 +1,7 @@
 import { clampToRange, type NumericRange } from '@steady-set/core/clamp';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { useIntegerInput } from '../../hooks/useIntegerInput';
 import { IconButton } from './IconButton';
@@ -15,6 +15,7 @@ interface StepperProps {
   step?: number;
   onChange: (value: number) => void;
   isOnCard?: boolean;
+  inputRef?: Ref<TextInput>;
   testID?: string;
 }
 
@@ -25,6 +26,7 @@ export function Stepper({
   step = 1,
   onChange,
   isOnCard,
+  inputRef,
   testID,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +43,7 @@ export function Stepper({
       />
       <Input
         {...inputProps}
+        ref={inputRef}
         testID={testID}
         label={label}
         isOnCard={isOnCard}

@@ -127,7 +127,7 @@ test("Next keeps the active row in view in Stage's tablet panel", async ({ page 
   for (let pressCount = 0; pressCount < 15; pressCount++)
     await page.getByTestId('stage-next').click();
 
-  await expect(getVisible(page, 'song-row').filter({ hasText: 'Song 16' })).toBeInViewport({
+  await expect(getVisible(page, 'stage-song-row').filter({ hasText: 'Song 16' })).toBeInViewport({
     ratio: 1,
   });
 });
@@ -136,7 +136,7 @@ test("Stage's sheet opens at the active song", async ({ page }) => {
   await openSetlistDetail(page, 30);
   await getVisible(page, 'song-row').nth(19).click();
   await page.getByTestId('stage-sheet-toggle').click();
-  await expect(getVisible(page, 'song-row').filter({ hasText: 'Song 20' })).toBeInViewport();
+  await expect(getVisible(page, 'stage-song-row').filter({ hasText: 'Song 20' })).toBeInViewport();
 });
 
 test('a song added to a long setlist scrolls into view', async ({ page }) => {

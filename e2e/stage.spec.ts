@@ -101,14 +101,14 @@ test('"Save to song" writes a temporary tempo to the setlist', async ({ page }) 
   await page.getByTestId('stage-bpm-increase').click();
   await page.getByTestId('stage-save-to-song').click();
   await page.getByTestId('stage-sheet-toggle').click();
-  await expect(page.getByTestId('song-row').first()).toContainText('97');
+  await expect(page.getByTestId('stage-song-row').first()).toContainText('97');
 });
 
 test('a row in the sheet loads its song and closes the sheet', async ({ page }) => {
   await loadSetlist(page, SETLIST);
   await page.getByTestId('stage-sheet-toggle').click();
-  await page.getByTestId('song-row').nth(1).click();
-  await expect(page.getByTestId('song-row')).toHaveCount(0);
+  await page.getByTestId('stage-song-row').nth(1).click();
+  await expect(page.getByTestId('stage-song-row')).toHaveCount(0);
   await expect(page.getByTestId('stage-song-name')).toHaveText('Waltz');
 });
 
@@ -178,5 +178,5 @@ test('the metronome is saved as a new song', async ({ page }) => {
   await page.getByTestId('stage-save-as-song').click();
   await page.getByTestId('stage-new-song-name').fill('New idea');
   await page.keyboard.press('Enter');
-  await expect(page.getByTestId('song-row')).toHaveText(/New idea.*121/);
+  await expect(page.getByTestId('stage-song-row')).toHaveText(/New idea.*121/);
 });

@@ -94,7 +94,7 @@ test('Focus keeps the whole name, the tempo and the transport in view at every s
 test('Stage, its setlist sheet and Focus have no accessibility violations', async ({ page }) => {
   await expectNoViolations(page);
   await page.getByTestId('stage-sheet-toggle').click();
-  await page.getByTestId('song-row').first().hover();
+  await page.getByTestId('stage-song-row').first().hover();
   await expectNoViolations(page);
   await page.getByTestId('open-focus').click();
   await page.getByTestId('focus-lock').click();

@@ -88,7 +88,12 @@ export function SetlistDetailScreen({
           <ListLayout
             sidePanel={hasSidePanel && <SetlistSidePanel setlist={setlist} actions={actions} />}
           >
-            <SongList setlist={setlist} onSelectSong={loadSong} hasActions={!hasSidePanel} />
+            <SongList
+              rowTestID="song-row"
+              setlist={setlist}
+              onSelectSong={loadSong}
+              hasActions={!hasSidePanel}
+            />
             <ActionSheet
               title={setlist.name}
               actions={actions}

@@ -34,14 +34,33 @@ test.each(WINDOWS)('Next then Play plays the second song on %s', async (_name, w
 
 test('a tablet shows the setlist and the pattern grid alongside', async () => {
   await renderStage({}, TABLET_WINDOW);
-  expect(screen.getAllByTestId('song-row')).toHaveLength(2);
+  expect(screen.getAllByTestId('stage-song-row')).toHaveLength(2);
   expect(screen.getByTestId('pattern-grid')).toBeOnTheScreen();
+});
+
+test("the phone's sheet can stop the click", async () => {
+  const { stores } = await renderStage();
+  await pressControl('stage-play');
+  await pressControl('stage-sheet-toggle');
+  await pressControl('stage-sheet-play');
+  expect(stores.playback.getState().source).toBeNull();
+});
+
+test.each([
+  ['closes behind Setlists', 'open-setlists', 'header-back', 0],
+  ['stays open behind the Song editor', 'add-song', 'song-cancel', 2],
+])("the phone's sheet %s", async (_, openTestID, closeTestID, expectedRowCount) => {
+  await renderStage();
+  await pressControl('stage-sheet-toggle');
+  await pressControl(openTestID);
+  await pressControl(closeTestID);
+  expect(screen.queryAllByTestId('stage-song-row')).toHaveLength(expectedRowCount);
 });
 
 test("a row in the phone's sheet loads its song", async () => {
   const { stores } = await renderStage();
   await pressControl('stage-sheet-toggle');
-  await userEvent.press(screen.getAllByTestId('song-row')[1]);
+  await userEvent.press(screen.getAllByTestId('stage-song-row')[1]);
   expect(stores.stage.getState().workingSong.name).toBe('Perché');
 });
 

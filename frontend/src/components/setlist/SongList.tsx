@@ -22,6 +22,8 @@ const IDLE_WINDOW_SIZE = 7;
 interface SongListProps {
   setlist: Setlist;
   onSelectSong: (song: Song) => void;
+  /** Stage's list stays mounted under Setlist detail, so each list names its own rows. */
+  rowTestID: string;
   /** Set it when the list sits on the card colour, as in a sheet. */
   isOnCard?: boolean;
   /** Set it to false when the screen shows `SongListActions` elsewhere. */
@@ -36,7 +38,12 @@ function includeDraftSong(songs: readonly Song[], draftSong: Song | null): Song[
   return rows;
 }
 
-function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): ReactElement {
+function SongRows({
+  setlist,
+  onSelectSong,
+  rowTestID,
+  isOnCard = false,
+}: SongListProps): ReactElement {
   const { t } = useTranslation();
   const { library } = useStores();
   // Stage's list stays mounted under Setlist detail; only the visible one shows the form.
@@ -83,6 +90,7 @@ function SongRows({ setlist, onSelectSong, isOnCard = false }: SongListProps): R
           />
         ) : (
           <SongRow
+            testID={rowTestID}
             song={item}
             index={index}
             isLast={index === songs.length - 1}

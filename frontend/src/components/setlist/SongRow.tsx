@@ -13,6 +13,7 @@ import { useMoveActions } from './useMoveActions';
 import type { DragController } from './useSongDrag';
 
 interface SongRowProps {
+  testID: string;
   song: Song;
   index: number;
   isLast: boolean;
@@ -22,6 +23,7 @@ interface SongRowProps {
 }
 
 export const SongRow = memo(function SongRow({
+  testID,
   song,
   index,
   isLast,
@@ -39,7 +41,7 @@ export const SongRow = memo(function SongRow({
   return (
     <View className="flex-row pl-4 pr-1" style={{ height }}>
       <Touchable
-        testID="song-row"
+        testID={testID}
         aria-label={label}
         aria-current={isActive}
         accessibilityState={{ selected: isActive }}

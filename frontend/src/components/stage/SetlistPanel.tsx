@@ -51,13 +51,13 @@ export function SetlistHeading({ children }: { children: ReactNode }): ReactElem
 }
 
 export function SetlistSongs(
-  props: Omit<ComponentProps<typeof SongList>, 'setlist'>,
+  props: Omit<ComponentProps<typeof SongList>, 'setlist' | 'rowTestID'>,
 ): ReactElement {
   const { t } = useTranslation();
   const setlist = useActiveSetlist();
   const hasSetlists = useLibraryStore((state) => state.setlists.length > 0);
   const leaveStage = useLeaveStage();
-  if (setlist) return <SongList setlist={setlist} {...props} />;
+  if (setlist) return <SongList rowTestID="stage-song-row" setlist={setlist} {...props} />;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
       <EmptyState

@@ -5,7 +5,7 @@ import { getVisible } from './app';
 import { test as base, expect } from './test';
 
 // The port of EXPO_PUBLIC_API_URL in `npm run build:test`.
-const API_PORT = '4310';
+export const API_PORT = '4310';
 
 /**
  * Adds the production server, on its own database and SMTP listener. Its port is fixed, so every

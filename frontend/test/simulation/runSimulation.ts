@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 
 import { vi } from 'vitest';
 
+import { createRandom } from '../../../core/test/random';
 import { createMemoryBackend } from '../../../dev/memoryBackend';
 import { flushPromises } from '../dataStores';
 import { createFakeClock } from '../fakes/clock';
 import { createHistory } from './history';
-import { createRandom } from './random';
 import { createSimulatedDevice } from './simulatedDevice';
 import { applyRandomStep, EMAILS, signIn } from './steps';
 

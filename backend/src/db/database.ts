@@ -7,7 +7,8 @@ import type { Database, Tables } from './schema';
 
 const MIGRATIONS = { '001-initial': { up: createInitialTables } };
 
-const CONNECTION_TIMEOUT_MS = 5000;
+// Includes the wait for a free connection. Shorter than the app's request timeout.
+const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
 // A server process that freezes inside a transaction must not hold a user's row lock for ever.
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;

@@ -17,14 +17,22 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({
-          text,
-          values,
-          name: values.length > 0 ? getStatementName(text) : undefined,
-        });
+      let hasFailed = false;
+
+      async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+        const name = values.length > 0 ? getStatementName(text) : undefined;
+        try {
+          return await client.query({ text, values, name });
+        } catch (error) {
+          hasFailed = true;
+          throw error;
+        }
+      }
+
+      // After an error the connection may be closing or still busy, so the pool discards it.
+      const release = (): void => client.release(hasFailed);
       // The interface also has an overload for cursors, which this server does not use.
-      return { query, release: client.release } as unknown as PostgresPoolClient;
+      return { query, release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };

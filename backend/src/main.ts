@@ -1,10 +1,13 @@
-import { once } from 'node:events';
-
 import { parseConfig } from './config';
 import { openDatabase } from './db/database';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { createPostgresBackend } from './postgresBackend';
 import { createServer } from './server';
+
+/** The listeners stay, because npm repeats a signal that the whole process group received. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
 
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -14,7 +17,7 @@ async function runServer(): Promise<void> {
     const { authSecret, host, port } = config;
     const backend = createPostgresBackend({ database, mailer, clock: Date, authSecret });
     const server = await createServer({ ...config, backend, logLevel: 'info' });
-    const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    const stopSignal = waitForStopSignal();
     await server.listen({ host, port });
 
     await stopSignal;

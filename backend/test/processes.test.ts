@@ -33,12 +33,9 @@ afterEach(async () => {
   await database?.drop();
 });
 
-async function startServer(settings) {
-  const server = await startServerProcess({
-    DATABASE_URL: database.url,
-    SMTP_URL: mailbox.url,
-    ...settings,
-  });
+async function startServer(settings, command) {
+  const allSettings = { DATABASE_URL: database.url, SMTP_URL: mailbox.url, ...settings };
+  const server = await startServerProcess(allSettings, command);
   onTestFinished(server.stop);
   return { ...server, mailbox, client: createHttpBackend(server.url) };
 }
@@ -94,7 +91,7 @@ test('a reader misses no change of three writers on two processes', async () => 
 
 test('the server answers 503 while the database is down and recovers when it returns', async () => {
   const proxy = await startDatabaseProxy(database.url);
-  onTestFinished(proxy.stop);
+  onTestFinished(proxy.close);
   const server = await startServer({ DATABASE_URL: proxy.url });
   const session = await signIn(server);
 
@@ -103,7 +100,7 @@ test('the server answers 503 while the database is down and recovers when it ret
     code: 'unavailable',
   });
   expect((await fetch(`${server.url}/health`)).status).toBe(503);
-  await proxy.start();
+  proxy.start();
 
   expect((await session.sync({ songs: [createSong()] })).songs).toHaveLength(1);
   expect((await fetch(`${server.url}/health`)).status).toBe(200);
@@ -127,7 +124,14 @@ test('a connection that is terminated inside a transaction writes nothing', asyn
   expect((await session.sync()).songs).toEqual([]);
 });
 
-test('SIGTERM lets a request in progress finish and exits with code 0', async () => {
+test('SIGTERM to npm start stops the server', async () => {
+  const server = await startServer({}, ['npm', 'start', '--no-update-notifier']);
+
+  expect(await server.stop()).toBe(0);
+  expect(server.getOutput()).toContain('Shutting down');
+});
+
+test('SIGTERM, even repeated, lets a request in progress finish and exits with code 0', async () => {
   let acceptRecipient;
   const slowMailbox = await startSmtpListener({
     onRcptTo: (_address, _session, callback) => (acceptRecipient = callback),
@@ -139,6 +143,7 @@ test('SIGTERM lets a request in progress finish and exits with code 0', async ()
 
   const exitCode = server.stop();
   await expect.poll(server.getOutput, POLL_OPTIONS).toContain('Shutting down');
+  void server.stop();
   acceptRecipient();
 
   await expect(request).resolves.toBeUndefined();

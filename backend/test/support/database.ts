@@ -37,7 +37,11 @@ export async function createTestDatabase() {
   return {
     url,
     query,
-    drop: () => runQuery(serverUrl, `drop database ${name} with (force)`),
+    // Only a superuser can force autovacuum to disconnect. A plain drop waits for it to stop.
+    drop: () =>
+      runQuery(serverUrl, `drop database ${name} with (force)`).catch(() =>
+        runQuery(serverUrl, `drop database if exists ${name}`),
+      ),
 
     /** Returns the rows of every application table as text, by table name. */
     async dumpTables() {

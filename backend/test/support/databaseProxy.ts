@@ -4,12 +4,17 @@ import { pipeline } from 'node:stream';
 
 import pg from 'pg';
 
-/** A loopback TCP proxy. To its clients, `stop` followed by `start` is a database restart. */
+/**
+ * A loopback TCP proxy. To its clients, `stop` followed by `start` is a database restart. It keeps
+ * listening meanwhile, so that no other test is assigned its port.
+ */
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port, user, password, database } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set();
+  let isStopped = false;
   const server = createServer((socket) => {
+    if (isStopped) return socket.destroy();
     sockets.add(socket);
     pipeline(socket, connect(target), socket, () => sockets.delete(socket));
   });
@@ -19,10 +24,13 @@ export async function startDatabaseProxy(databaseUrl) {
   const credentials = `${encodeURIComponent(user)}:${encodeURIComponent(password ?? '')}`;
   return {
     url: `postgresql://${credentials}@127.0.0.1:${proxyPort}/${database}`,
-    start: () => once(server.listen(proxyPort, '127.0.0.1'), 'listening'),
+    start() {
+      isStopped = false;
+    },
     stop() {
-      server.close();
+      isStopped = true;
       for (const socket of sockets) socket.destroy();
     },
+    close: () => void server.close(),
   };
 }

@@ -8,11 +8,20 @@ export const REQUIRED_SETTINGS = {
   AUTH_SECRET: 'a-secret-for-tests-of-32-characters',
 };
 
-/** Runs the production entry point with `settings` as its whole environment. */
-export function spawnServer(settings, entryPath = 'src/main.ts') {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+// The variables that npm needs, and those from which pg completes DATABASE_URL.
+const INHERITED_VARIABLES = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => /^(PATH|HOME|USER|PG.+)$/.test(name)),
+);
+
+export function createNodeCommand(entryPath) {
+  return [process.execPath, '--no-warnings', '--import', 'tsx', entryPath];
+}
+
+/** Runs the production entry point with no settings other than `settings`. */
+export function spawnServer(settings, command = createNodeCommand('src/main.ts')) {
+  const child = spawn(command[0], command.slice(1), {
     cwd: BACKEND_DIRECTORY,
-    env: { PATH: process.env.PATH, ...settings },
+    env: { ...INHERITED_VARIABLES, ...settings },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => (output += data));
@@ -21,9 +30,9 @@ export function spawnServer(settings, entryPath = 'src/main.ts') {
 }
 
 /** Resolves once the server listens, by default on a free port. */
-export async function startServerProcess(settings, entryPath) {
+export async function startServerProcess(settings, command) {
   const allSettings = { ...REQUIRED_SETTINGS, PORT: '0', ...settings };
-  const { child, exitPromise, getOutput } = spawnServer(allSettings, entryPath);
+  const { child, exitPromise, getOutput } = spawnServer(allSettings, command);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', function findUrl() {
       const match = /listening at (https?:[^"]+)"/.exec(getOutput());

@@ -14,7 +14,10 @@ import { startSmtpListener } from './smtpListener';
  */
 export async function startTestServer() {
   const testDatabase = await createTestDatabase();
-  const database = await openDatabase(testDatabase.url);
+  const database = await openDatabase(testDatabase.url).catch(async (error) => {
+    await testDatabase.drop();
+    throw error;
+  });
   const mailbox = await startSmtpListener();
   const clock = createFakeClock();
   const backend = createPostgresBackend({

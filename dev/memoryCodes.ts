@@ -56,6 +56,7 @@ export function createMemoryCodes(clock: Clock, mailer: Mailer): MemoryCodes {
         throw new BackendError('invalidCode');
       }
       pending.code = null;
+      pending.quota.sendCount -= 1;
     },
 
     deleteCode(email) {

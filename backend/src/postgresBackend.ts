@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { consumeCallerQuota, consumeCode, sendCode } from './accounts/codes';
+import { consumeCode, sendCode } from './accounts/codes';
 import { deleteAccount } from './accounts/deletion';
 import { authenticateUser, createSession, deleteSession } from './accounts/sessions';
 import { deleteExpiredData } from './db/cleanup';
@@ -23,11 +23,8 @@ export function createPostgresBackend({
   authSecret,
 }: PostgresBackendOptions): ServerBackend {
   return {
-    async requestCode(request, callerAddress) {
-      const context = { database, authSecret, now: clock.now() };
-      await consumeCallerQuota(context, callerAddress);
-      await sendCode(context, mailer, request);
-    },
+    requestCode: (request, callerAddress) =>
+      sendCode({ database, authSecret, now: clock.now() }, mailer, request, callerAddress),
 
     async verifyCode(request) {
       const now = clock.now();

@@ -65,6 +65,15 @@ describe('a failed send', () => {
   });
 });
 
+test("a refused resend does not count against the caller's limit", async () => {
+  await requestCode(server);
+
+  await expect(requestCode(server)).rejects.toMatchObject({ code: 'resendTooSoon' });
+
+  const rows = await server.database.query('select send_count from caller_quotas');
+  expect(rows).toEqual([{ send_count: 1 }]);
+});
+
 describe('a caller at the hourly limit', () => {
   beforeEach(async () => {
     await requestCode(server, OTHER_EMAIL);

@@ -30,7 +30,7 @@ function hashCode(authSecret: string, email: string, code: string): Buffer {
   return computeHmac(authSecret, 'code', email, code);
 }
 
-export async function consumeCallerQuota(
+async function consumeCallerQuota(
   { database, authSecret, now }: CodeContext,
   callerAddress: string,
 ): Promise<void> {
@@ -52,7 +52,13 @@ export async function consumeCallerQuota(
   }
 }
 
-async function reserveSend({ database, now }: CodeContext, emailHash: Buffer): Promise<void> {
+/** One transaction, so a request that either quota refuses counts against neither. */
+async function reserveSend(
+  context: CodeContext,
+  emailHash: Buffer,
+  callerAddress: string,
+): Promise<void> {
+  const { database, now } = context;
   await database.transaction().execute(async (transaction) => {
     // The no-op update locks an existing row, so parallel requests take turns.
     const quota = await transaction
@@ -66,6 +72,7 @@ async function reserveSend({ database, now }: CodeContext, emailHash: Buffer): P
       .set(consumeEmailQuota(quota, now))
       .where('emailHash', '=', emailHash)
       .execute();
+    await consumeCallerQuota({ ...context, database: transaction }, callerAddress);
   });
 }
 
@@ -77,11 +84,12 @@ export async function sendCode(
   context: CodeContext,
   mailer: Mailer,
   request: CodeRequest,
+  callerAddress: string,
 ): Promise<void> {
   const { database, authSecret, now } = context;
   const emailHash = hashEmail(authSecret, request.email);
   const rowUpdate = database.updateTable('signInCodes').where('emailHash', '=', emailHash);
-  await reserveSend(context, emailHash);
+  await reserveSend(context, emailHash, callerAddress);
 
   const code = generateCode();
   try {
@@ -110,6 +118,7 @@ export async function consumeCode(
     .set({
       attemptCount: sql`attempt_count + 1`,
       failureCount: sql`failure_count + (code_hash <> ${codeHash})::integer`,
+      sendCount: sql`send_count - (code_hash = ${codeHash})::integer`,
       codeHash: sql`nullif(code_hash, ${codeHash})`,
     })
     .where('emailHash', '=', hashEmail(authSecret, email))

@@ -11,9 +11,10 @@ export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
 export const MAX_DAILY_FAILURES_PER_EMAIL = 20;
+/** A code that is used to sign in does not count. */
 const MAX_DAILY_SENDS_PER_EMAIL = 20;
-/** High enough for several bands that sign in behind one venue's IP address. */
-export const MAX_HOURLY_SENDS_PER_CALLER = 120;
+/** High enough for a school, a festival or a mobile carrier behind one IP address. */
+export const MAX_HOURLY_SENDS_PER_CALLER = 300;
 
 /** The counters of one email address. They reset at `windowEndsAt`. */
 export interface EmailQuota {
@@ -56,7 +57,7 @@ export function consumeEmailQuota(storedQuota: EmailQuota, now: number): EmailQu
     throw createRateLimitError(message, quota.windowEndsAt, now);
   }
   if (quota.sendCount >= MAX_DAILY_SENDS_PER_EMAIL) {
-    const message = `The limit is ${MAX_DAILY_SENDS_PER_EMAIL} codes per email per day`;
+    const message = `The limit is ${MAX_DAILY_SENDS_PER_EMAIL} unused codes per email per day`;
     throw createRateLimitError(message, quota.windowEndsAt, now);
   }
   return {

@@ -44,10 +44,22 @@ describeBackends((server) => {
   });
 
   test.each([
+    "o'clock+gigs@example.com",
+    'r&b=soul/funk@mail.example.com',
+    'batería@example.com',
+    'drummer@café.example',
+  ])('%s can sign in', async (email) => {
+    expect(await signIn(server, email)).toHaveProperty('token');
+  });
+
+  test.each([
     `${EMAIL},${OTHER_EMAIL}`,
     `${EMAIL} ${OTHER_EMAIL}`,
     `${EMAIL}\r\nBcc: ${OTHER_EMAIL}`,
     `Drummer <${EMAIL}>`,
+    `band:${EMAIL};`,
+    `bassist,${EMAIL}`,
+    'drummer@example',
     'drummer',
     '',
   ])('%j is refused as an address', async (email) => {
@@ -136,7 +148,16 @@ describeBackends((server) => {
     expect(await session.sync()).toMatchObject({ songs: [] });
   });
 
-  test('an address gets twenty codes a day', async () => {
+  test('an address can sign in more than twenty times a day', async () => {
+    for (let index = 0; index < 20; index++) {
+      await signIn(server);
+      server.clock.advance(30_000);
+    }
+
+    expect(await signIn(server)).toHaveProperty('token');
+  });
+
+  test('an address gets twenty unused codes a day', async () => {
     for (let index = 0; index < 20; index++) {
       await requestCode(server);
       server.clock.advance(30_000);

@@ -14,7 +14,7 @@ export const ERROR_STATUSES = {
   notFound: 404,
   requestTooLarge: 413,
   accountFull: 413,
-  /** The previous code was sent less than `RESEND_INTERVAL_SECONDS` ago and is still valid. */
+  /** The previous code was sent less than `RESEND_INTERVAL_SECONDS` ago. */
   resendTooSoon: 429,
   rateLimited: 429,
   serverError: 500,

@@ -6,8 +6,20 @@ export const RESEND_INTERVAL_SECONDS = 30;
 
 const MAX_EMAIL_LENGTH = 254;
 
+// Zod's pattern refuses valid addresses such as r&b@example.com and info@café.example.
+const ALPHANUMERIC = 'a-z0-9\u00C0-\u1FFF\u3040-\uD7FF';
+const ATOM = `[${ALPHANUMERIC}!#$%&'*+/=?^_\`{|}~-]+`;
+const LABEL = `[${ALPHANUMERIC}][${ALPHANUMERIC}-]*`;
+const EMAIL_ADDRESS = new RegExp(`^${ATOM}(\\.${ATOM})*@${LABEL}(\\.${LABEL})+$`);
+
 /** Accepts exactly one address: the mail library would deliver to every address of a list. */
-const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(MAX_EMAIL_LENGTH)
+  .pipe(z.email({ pattern: EMAIL_ADDRESS }));
 
 export const codeRequestSchema = z.object({
   email: emailSchema,

@@ -1,17 +1,15 @@
 import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
 import { MAX_RECORDS_PER_PAGE, REQUEST_TIMEOUT_MS } from '@steady-set/core/sync/limits';
-import { syncRequestSchema } from '@steady-set/core/sync/protocol';
 import {
   codeRequestSchema,
   verifyRequestSchema,
   type CodeRequest,
   type Session,
 } from '@steady-set/core/sync/signIn';
-import type { z } from 'zod';
 
 import { SESSION_LIFETIME_MS } from '../backend/src/accounts/rules';
 import { deriveUserId, generateToken } from '../backend/src/accounts/secrets';
-import { assertRecordCount } from '../backend/src/sync/requestSize';
+import { parseSyncRequest, parseValue } from '../backend/src/routes/parseRequest';
 import type { Clock, ServerBackend } from '../backend/src/types';
 import { createMailOutbox, type MailOutbox } from './mailOutbox';
 import { createMemoryCodes } from './memoryCodes';
@@ -45,12 +43,6 @@ interface MemoryBackendOptions {
   outbox?: MailOutbox;
   /** Records per reply. */
   pageSize?: number;
-}
-
-function parseRequest<Request>(schema: z.ZodType<Request>, request: unknown): Request {
-  const result = schema.safeParse(request);
-  if (!result.success) throw new BackendError('invalidRequest', result.error.message);
-  return result.data;
 }
 
 /** The stand-in for the server, in the app's tests and behind the routes in `npm run dev`. */
@@ -101,12 +93,12 @@ export function createMemoryBackend({
 
     async requestCode(request) {
       await applyFailure();
-      await codes.sendCode(parseRequest(codeRequestSchema, request));
+      await codes.sendCode(parseValue(codeRequestSchema, request));
     },
 
     async verifyCode(request) {
       await applyFailure();
-      const validRequest = parseRequest(verifyRequestSchema, request);
+      const validRequest = parseValue(verifyRequestSchema, request);
       codes.consumeCode(validRequest);
       return signIn(validRequest.email);
     },
@@ -117,8 +109,7 @@ export function createMemoryBackend({
 
     async sync(token, request) {
       await applyFailure();
-      assertRecordCount(request);
-      const validRequest = parseRequest(syncRequestSchema, request);
+      const validRequest = parseSyncRequest(request);
       const { records } = authenticateUser(token);
       return syncMemoryRecords(records, validRequest, clock.now(), pageSize);
     },

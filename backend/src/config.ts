@@ -46,7 +46,8 @@ const environmentSchema = z.object({
     .string('is required')
     .pipe(
       z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
-    ),
+    )
+    .refine((url) => !/%(?![\da-f]{2})/i.test(url), 'must have each % sign written as %25'),
   MAIL_FROM: z.string('is required').regex(/\S@\S/, 'must contain an email address'),
   AUTH_SECRET: z
     .string('is required')

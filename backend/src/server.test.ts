@@ -89,6 +89,14 @@ describe('statuses', () => {
   });
 });
 
+test('replies forbid caching', async () => {
+  const { server, headers } = await createTestServer();
+
+  const response = await server.inject({ method: 'POST', url: '/sync', headers, payload: {} });
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 describe('limits', () => {
   test('an oversized body answers 413 and names the limit', async () => {
     const { server, headers } = await createTestServer();
@@ -97,7 +105,8 @@ describe('limits', () => {
     const response = await server.inject({ method: 'POST', url: '/sync', headers, payload });
 
     expect(response.statusCode).toBe(413);
-    expect(response.json().message).toBe('The limit is 2097152 bytes per request body');
+    expect(response.json().message).toBe('The limit is 16777216 bytes per request body');
+    expect(response.headers.connection).not.toBe('close');
   });
 
   test('a large body with an unknown token answers 401 without being parsed', async () => {

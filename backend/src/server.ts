@@ -5,6 +5,7 @@ import { BackendError } from '@steady-set/core/sync/backend';
 import Fastify, {
   LogController,
   type FastifyInstance,
+  type FastifyReply,
   type FastifyRequest,
   type LogLevel,
 } from 'fastify';
@@ -21,7 +22,7 @@ import type { ServerBackend } from './types';
 const DEFAULT_REQUESTS_PER_MINUTE = 3000;
 /** For every route except /sync. */
 const DEFAULT_BODY_LIMIT_BYTES = 4096;
-const RECEIVE_TIMEOUT_MS = 30_000;
+const RECEIVE_TIMEOUT_MS = 120_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 interface ServerOptions {
@@ -39,6 +40,11 @@ async function requireHttps(request: FastifyRequest): Promise<void> {
   if (request.protocol !== 'https' && request.routeOptions.url !== HEALTH_PATH) {
     throw new BackendError('httpsRequired', 'Requests must use HTTPS');
   }
+}
+
+/** iOS would otherwise write replies, tokens included, to the app's HTTP cache on disk. */
+async function disableCaching(_request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  reply.header('cache-control', 'no-store');
 }
 
 /** Runs the cleanup at start and then hourly, until the server closes. */
@@ -117,6 +123,7 @@ export async function createServer({
       return new BackendError('rateLimited', message, Math.ceil(ttl / 1000));
     },
   });
+  server.addHook('onRequest', disableCaching);
   if (isBehindProxy) server.addHook('onRequest', requireHttps);
 
   registerRoutes(server, backend);

@@ -2,7 +2,7 @@ import { SONG_FIELD_NAMES } from '@steady-set/core/setlist/song';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { createSetlist, createSong, EMAIL, signIn } from './support/requests';
+import { createSetlist, createSong, createSongs, EMAIL, signIn } from './support/requests';
 import { startTestServer } from './support/testServer';
 
 const RUN_OPTIONS = { seed: 4310, numRuns: 400 };
@@ -107,11 +107,13 @@ test.each([
   expect((await postBody('/sync', body)).status).toBe(400);
 });
 
-test('a validation error names the field', async () => {
-  const { body } = await postBody('/sync', JSON.stringify({ songs: [createSong({ name: 5 })] }));
+test('a validation error in a large body names the record and field', async () => {
+  const songs = [...createSongs(900), createSong({ name: 5 })];
+
+  const { body } = await postBody('/sync', JSON.stringify({ songs }));
 
   expect(JSON.parse(body)).toEqual({
     error: 'invalidRequest',
-    message: expect.stringContaining('body/songs/0/name'),
+    message: expect.stringContaining('body/songs/900/name'),
   });
 });

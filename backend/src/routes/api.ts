@@ -1,19 +1,16 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { BackendError } from '@steady-set/core/sync/backend';
 import { MAX_BODY_BYTES } from '@steady-set/core/sync/limits';
-import { syncRequestSchema } from '@steady-set/core/sync/protocol';
 import { codeRequestSchema, verifyRequestSchema } from '@steady-set/core/sync/signIn';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
-import { assertRecordCount } from '../sync/requestSize';
+import { joinPages } from '../sync/joinPages';
 import type { ServerBackend } from '../types';
+import { parseSyncRequest } from './parseRequest';
 
 export const HEALTH_PATH = '/health';
 const MAX_SMALL_BODY_BYTES = 16 * 1024;
-
-const syncBodySchema = z.compile(syncRequestSchema);
 
 function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -51,25 +48,20 @@ export function registerRoutes(server: FastifyInstance, backend: ServerBackend):
   routes.post(
     '/sync',
     {
-      schema: { body: syncBodySchema },
       bodyLimit: MAX_BODY_BYTES,
       async onRequest(request) {
         const token = getBearerToken(request);
         // Only a signed-in user can make the server read and parse a large body.
         if (!hasSmallBody(request)) await backend.checkToken(token);
       },
-      async preValidation(request) {
-        assertRecordCount(request.body);
-        // Listing every issue of a large body can take seconds; z.validate stops at the first.
-        if (!hasSmallBody(request) && !z.validate(syncBodySchema, request.body)) {
-          throw new BackendError(
-            'invalidRequest',
-            'body: a field is missing or has the wrong type',
-          );
-        }
-      },
     },
-    (request) => backend.sync(getBearerToken(request), request.body),
+    async (request) => {
+      const token = getBearerToken(request);
+      const { paged, ...syncRequest } = parseSyncRequest(request.body);
+      const page = await backend.sync(token, syncRequest);
+      if (paged) return page;
+      return joinPages(page, (since) => backend.sync(token, { since, setlists: [], songs: [] }));
+    },
   );
 
   routes.delete('/account', async (request, reply) => {

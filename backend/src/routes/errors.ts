@@ -28,6 +28,8 @@ export function handleError(
   if (status >= 500) request.log.error({ req: request, err: error.cause ?? error }, message);
   else request.log.info({ req: request, code }, 'Request refused');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  // Fastify would close the connection, and a client that is still sending would miss the reply.
+  if (code === 'requestTooLarge') reply.removeHeader('connection');
   reply.code(status);
   return { error: code, message, retryAfterSeconds };
 }

@@ -7,7 +7,7 @@ import {
   takePage,
 } from '@steady-set/core/sync/limits';
 import { mergeSetlist, mergeSong } from '@steady-set/core/sync/merge';
-import type { SyncReply, SyncRequest } from '@steady-set/core/sync/protocol';
+import type { SongUpload, SyncReply, SyncRequest } from '@steady-set/core/sync/protocol';
 
 type TaggedRecord = { kind: 'setlist'; record: SetlistRecord } | { kind: 'song'; record: Song };
 
@@ -50,6 +50,13 @@ function getDeletionTime(
   return isSameDeletion ? stored.deletedAt : new Date(now);
 }
 
+function mergeSongUpload(stored: Song | undefined, upload: SongUpload): Song {
+  const setlistId = upload.setlistId ?? stored?.setlistId;
+  if (!setlistId)
+    throw new BackendError('invalidRequest', `New song ${upload.id} has no setlistId`);
+  return mergeSong(stored, { ...upload, setlistId });
+}
+
 /**
  * Merges `request` into `storedEntries`, which comes from `indexEntries`. Returns the entries to
  * write, one per id, and the account's next state.
@@ -82,7 +89,7 @@ export function planChanges(
   for (const update of request.songs) {
     mergeEntry(getEntryKey('song', update.id), (stored) => ({
       kind: 'song',
-      record: mergeSong(stored?.kind === 'song' ? stored.record : undefined, update),
+      record: mergeSongUpload(stored?.kind === 'song' ? stored.record : undefined, update),
     }));
   }
 

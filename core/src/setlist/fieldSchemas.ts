@@ -38,7 +38,18 @@ export function createEnumField<Option extends string>(
   });
 }
 
-const stepsField = z.array(z.boolean()).default([]);
+/** Drops the items past `maxLength` before it validates, so a very long list costs no more. */
+export function createListField<Item>(item: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength) : value),
+    z.array(item),
+  );
+}
+
+/** More than the steps or beats of a bar in any signature. */
+export const MAX_BAR_LIST_LENGTH = 32;
+
+const stepsField = createListField(z.boolean(), MAX_BAR_LIST_LENGTH).default([]);
 
 /** The voices are resized to the signature by `normalizeSongContent`. */
 export const patternField: z.ZodType<Pattern> = z.object({

@@ -9,10 +9,12 @@ import {
   createDecimalField,
   createEnumField,
   createIntegerField,
+  createListField,
   createOrdinalField,
   createPatchSchema,
   defineField,
   getDefaultValues,
+  MAX_BAR_LIST_LENGTH,
   numberField,
   patternField,
 } from './fieldSchemas';
@@ -37,9 +39,7 @@ const nameField = z
   .string()
   .transform((text) => sanitizeSingleLineText(text, MAX_SONG_NAME_LENGTH));
 const notesField = z.string().transform((text) => sanitizeMultilineText(text, MAX_NOTES_LENGTH));
-const sectionsField = z
-  .array(sectionSchema)
-  .transform((sections) => sections.slice(0, MAX_SECTION_COUNT));
+const accentsField = createListField(createEnumField(BEAT_ACCENTS, 'normal'), MAX_BAR_LIST_LENGTH);
 
 /** The only definition of a song's fields. Storage, files and sync all derive from it. */
 const SONG_FIELDS = {
@@ -64,13 +64,13 @@ const SONG_FIELDS = {
   clickBars: defineField(createIntegerField(CLICK_BARS_RANGE), 0),
   clickEnding: defineField(createEnumField(CLICK_ENDINGS, 'stop'), 'stop'),
   /** One entry per counted beat, or empty for an accent on beat 1 only. */
-  accents: defineField(z.array(createEnumField(BEAT_ACCENTS, 'normal')), []),
+  accents: defineField(accentsField, []),
   /** One of the meter's groupings, or empty for none. */
-  grouping: defineField(z.array(numberField), []),
+  grouping: defineField(createListField(numberField, MAX_BAR_LIST_LENGTH), []),
   /** Percentage of each `swingUnit` pair that its first note takes; 50 is straight. */
   swing: defineField(createIntegerField(SWING_RANGE), 50),
   swingUnit: defineField(createEnumField(SWING_UNITS, 'eighth'), 'eighth'),
-  sections: defineField(sectionsField, []),
+  sections: defineField(createListField(sectionSchema, MAX_SECTION_COUNT), []),
   stopAfterSections: defineField(z.boolean(), false),
 };
 

@@ -1,6 +1,7 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
-export const MAX_BODY_BYTES = 2 * 1024 * 1024;
-export const MAX_RECORDS_PER_REQUEST = 1000;
+// A client that does not page sends a whole library in one request.
+export const MAX_BODY_BYTES = 16 * 1024 * 1024;
+export const MAX_RECORDS_PER_REQUEST = 12_000;
 /** Setlists and songs together, tombstones included. */
 export const MAX_RECORDS_PER_ACCOUNT = 100_000;
 /** The content of a tombstone is erased after this duration. */

@@ -37,11 +37,16 @@ const songArbitrary = fc
   })
   .map(createSong);
 
+const untiedSongArbitrary = songArbitrary.map((song) => ({
+  ...song,
+  positionUpdatedAt: [MIDDLE, LATE, EARLY][song.position],
+}));
+
 describe.each([
-  ['mergeSong', mergeSong, songArbitrary],
-  ['mergeSetlist', mergeSetlist, setlistArbitrary],
-])('%s', (_name, mergeRecords, arbitrary) => {
-  const assertProperty = (predicate) =>
+  ['mergeSong', mergeSong, songArbitrary, untiedSongArbitrary],
+  ['mergeSetlist', mergeSetlist, setlistArbitrary, setlistArbitrary],
+])('%s', (_name, mergeRecords, recordArbitrary, untiedArbitrary) => {
+  const assertProperty = (predicate, arbitrary = recordArbitrary) =>
     fc.assert(fc.property(arbitrary, arbitrary, arbitrary, predicate), { seed: 1, numRuns: 500 });
 
   test('is commutative', () => {
@@ -50,11 +55,20 @@ describe.each([
     });
   });
 
-  test('is associative', () => {
+  test('is associative unless two positions share a timestamp', () => {
     assertProperty((first, second, third) => {
       expect(mergeRecords(mergeRecords(first, second), third)).toEqual(
         mergeRecords(first, mergeRecords(second, third)),
       );
+    }, untiedArbitrary);
+  });
+
+  test('brings three devices to the same record through a server', () => {
+    assertProperty((...records) => {
+      const serverRecord = records.reduce((stored, record) => mergeRecords(stored, record));
+
+      for (const record of records)
+        expect(mergeRecords(record, serverRecord)).toEqual(serverRecord);
     });
   });
 
@@ -99,6 +113,15 @@ describe('a partial update', () => {
       bpm: 90,
       updatedAt: LATE,
     });
+  });
+
+  test.each([
+    [120, true],
+    [90, false],
+  ])('with bpm %d leaves tempoNotSet %s', (bpm, expected) => {
+    const song = createSong({ bpm: 120, tempoNotSet: true });
+
+    expect(mergeSong(song, { ...update, bpm }).tempoNotSet).toBe(expected);
   });
 
   test('dates its position from updatedAt', () => {

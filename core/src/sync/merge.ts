@@ -1,5 +1,6 @@
 // The app and the server both merge with these functions. For complete records they are
-// commutative, associative and idempotent, so the order of syncs does not affect the result.
+// commutative and idempotent, and associative unless two positions share a `positionUpdatedAt`.
+// In that case the order of syncs picks the position, and every device still gets the same one.
 import stringifyCanonically from 'fast-json-stable-stringify';
 
 import type { SetlistRecord, Song, Timestamp } from '../setlist/records';
@@ -21,7 +22,6 @@ export type SongUpdate = Pick<Song, 'id' | 'setlistId' | 'updatedAt'> &
   };
 
 type Version = Pick<SetlistRecord, 'name' | 'updatedAt' | 'deleted'>;
-type Placement = Pick<Song, 'position' | 'positionUpdatedAt'>;
 
 /** On equal timestamps, live beats deleted, named beats erased, then canonical content decides. */
 function isLaterVersion<Item extends Version>(
@@ -35,20 +35,25 @@ function isLaterVersion<Item extends Version>(
   return stringifyCanonically(getContent(candidate)) > stringifyCanonically(getContent(stored));
 }
 
-function isLaterPlacement(candidate: Placement, stored: Placement): boolean {
-  return candidate.positionUpdatedAt === stored.positionUpdatedAt
-    ? candidate.position > stored.position
-    : candidate.positionUpdatedAt > stored.positionUpdatedAt;
+function isLaterPlacement(candidate: Song, stored: Song): boolean {
+  if (candidate.positionUpdatedAt !== stored.positionUpdatedAt)
+    return candidate.positionUpdatedAt > stored.positionUpdatedAt;
+  // A client that knows only `updatedAt` moves a song and returns `positionUpdatedAt` unchanged.
+  if (candidate.updatedAt !== stored.updatedAt) return candidate.updatedAt > stored.updatedAt;
+  return candidate.position > stored.position;
 }
 
 function completeSong(stored: Song | undefined, update: SongUpdate): Song {
   const { id, setlistId, position, positionUpdatedAt, updatedAt, deleted, ...patch } = update;
+  const content = stored ?? DEFAULT_SONG_CONTENT;
+  // An update that repeats the stored `bpm` does not set the tempo.
+  const tempoNotSet = content.tempoNotSet && (patch.bpm ?? content.bpm) === content.bpm;
   return {
-    ...applySongPatch(stored ?? DEFAULT_SONG_CONTENT, patch),
+    ...applySongPatch(content, { tempoNotSet, ...patch }),
     id,
     // A song never changes setlist; moving one creates a new id.
     setlistId: stored?.setlistId ?? setlistId,
-    position: position ?? 0,
+    position: position ?? stored?.position ?? 0,
     positionUpdatedAt: position === undefined ? MIN_TIMESTAMP : (positionUpdatedAt ?? updatedAt),
     updatedAt,
     deleted: deleted ?? stored?.deleted ?? false,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { DEFAULT_SONG_CONTENT } from '../setlist/song';
-import { syncReplySchema, syncRequestSchema } from './protocol';
+import { setlistUpdateSchema, songUploadSchema, syncReplySchema } from './protocol';
 
 const SONG = {
   id: 'song',
@@ -15,7 +15,7 @@ const SONG = {
 };
 
 function parseSong(fields) {
-  return syncRequestSchema.parse({ songs: [{ ...SONG, ...fields }] }).songs[0];
+  return songUploadSchema.parse({ ...SONG, ...fields });
 }
 
 test("a request's partial song stays partial", () => {
@@ -29,11 +29,15 @@ test('null clears a field to its default', () => {
 test('device-only and unknown fields are dropped', () => {
   const setlist = { id: 'setlist', updatedAt: '2027-01-01T10:00:00.000Z' };
 
-  const request = syncRequestSchema.parse({
-    setlists: [{ ...setlist, activeIndex: 3, ownerId: 'user' }],
-  });
+  const update = setlistUpdateSchema.parse({ ...setlist, activeIndex: 3, ownerId: 'user' });
 
-  expect(request.setlists).toStrictEqual([setlist]);
+  expect(update).toStrictEqual(setlist);
+});
+
+test('list items past the limit are dropped without being validated', () => {
+  const sections = [...Array(32).fill({}), 'invalid'];
+
+  expect(parseSong({ sections }).sections).toHaveLength(32);
 });
 
 test.each(['', 'a\u0000', '\ud800', 'x'.repeat(65), 7])('the id %j is rejected', (id) => {

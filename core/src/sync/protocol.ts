@@ -11,16 +11,19 @@ import {
 import { songPatchSchema } from '../setlist/song';
 import { sanitizeSingleLineText } from '../text/sanitize';
 import { mergeSetlist, mergeSong, type SetlistUpdate, type SongUpdate } from './merge';
-import { normalizeTimestamp } from './timestamp';
+import { formatTimestamp, normalizeTimestamp } from './timestamp';
 
 const MAX_ID_LENGTH = 64;
 const POSITION_RANGE = { min: 0, max: 2 ** 31 - 1 } as const;
+
+/** `setlistId` is required only for a song that the server does not have. */
+export type SongUpload = Omit<SongUpdate, 'setlistId'> & { setlistId?: string };
 
 export interface SyncRequest {
   /** The `since` of the previous reply, or `null` for every record. */
   since: Timestamp | null;
   setlists: readonly SetlistUpdate[];
-  songs: readonly SongUpdate[];
+  songs: readonly SongUpload[];
 }
 
 /** A song can arrive on an earlier page than its setlist. */
@@ -39,7 +42,11 @@ const idSchema = z
     (id) => id !== '' && id === sanitizeSingleLineText(id, MAX_ID_LENGTH),
     `Expected 1 to ${MAX_ID_LENGTH} printable characters`,
   );
-const timestampSchema = z.string().transform(normalizeTimestamp);
+// A substitute for an unreadable time would make the record lose its merge without notice.
+const timestampSchema = z
+  .string()
+  .transform(normalizeTimestamp)
+  .pipe(z.string('Expected an ISO 8601 time, such as 2027-03-01T20:00:00Z'));
 
 const recordSchema = z.object({
   id: idSchema,
@@ -47,25 +54,42 @@ const recordSchema = z.object({
   deleted: z.boolean().exactOptional(),
 });
 
-const setlistUpdateSchema: z.ZodType<SetlistUpdate> = recordSchema.extend({
+export const setlistUpdateSchema: z.ZodType<SetlistUpdate> = recordSchema.extend({
   name: z
     .string()
     .transform((text) => sanitizeSingleLineText(text, MAX_SETLIST_NAME_LENGTH))
     .exactOptional(),
 });
 
-const songUpdateSchema: z.ZodType<SongUpdate> = recordSchema
-  .extend({
-    setlistId: idSchema,
-    position: createIntegerField(POSITION_RANGE).exactOptional(),
-    positionUpdatedAt: timestampSchema.nullable().exactOptional(),
-  })
+const songRecordSchema = recordSchema.extend({
+  setlistId: idSchema,
+  position: createIntegerField(POSITION_RANGE).exactOptional(),
+  positionUpdatedAt: timestampSchema.nullable().exactOptional(),
+});
+
+const songUpdateSchema: z.ZodType<SongUpdate> = songRecordSchema.and(songPatchSchema);
+
+export const songUploadSchema: z.ZodType<SongUpload> = songRecordSchema
+  .extend({ setlistId: idSchema.exactOptional() })
   .and(songPatchSchema);
 
-export const syncRequestSchema: z.ZodType<SyncRequest> = z.object({
-  since: timestampSchema.nullable().default(null),
-  setlists: z.array(setlistUpdateSchema).default([]),
-  songs: z.array(songUpdateSchema).default([]),
+/** An unreadable `since` becomes `null`, which skips no change. A number is in milliseconds. */
+const sinceSchema = z.union(
+  [z.string().transform(normalizeTimestamp), z.number().transform(formatTimestamp), z.null()],
+  'Expected an ISO 8601 time or null',
+);
+const recordListSchema = z
+  .array(z.unknown())
+  .nullish()
+  .transform((records) => records ?? []);
+
+/** The body of a request, with its records not yet validated. */
+export const syncEnvelopeSchema = z.object({
+  since: sinceSchema.default(null),
+  /** Asks for one page of changes instead of all of them. */
+  paged: z.boolean().default(false),
+  setlists: recordListSchema,
+  songs: recordListSchema,
 });
 
 export const syncReplySchema: z.ZodType<SyncReply> = z.object({

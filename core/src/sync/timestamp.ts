@@ -7,9 +7,9 @@ export const MIN_TIMESTAMP: Timestamp = new Date(0).toISOString();
 const FAR_FUTURE_TIME = Date.UTC(9000, 0, 1);
 const OVERFLOW_TIME = Date.UTC(9500, 0, 1);
 
-// Date.parse is engine-specific for every other format.
+/** Captures the date, the time, and the offset's hours and minutes. */
 const ISO_DATE_TIME =
-  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?)(Z|[+-]\d\d:\d\d)?$/;
+  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?)(?:Z|([+-]\d\d)(?::?(\d\d))?)?)?$/i;
 
 /** Results have one length, so comparing them as strings compares the instants. */
 export function formatTimestamp(time: number): Timestamp {
@@ -17,10 +17,14 @@ export function formatTimestamp(time: number): Timestamp {
   return new Date(time >= OVERFLOW_TIME ? FAR_FUTURE_TIME : time).toISOString();
 }
 
-/** Text without an offset is UTC. Malformed text becomes `MIN_TIMESTAMP`. */
-export function normalizeTimestamp(text: string): Timestamp {
-  const [, dateTime, offset = 'Z'] = ISO_DATE_TIME.exec(text) ?? [];
-  return dateTime ? formatTimestamp(Date.parse(dateTime + offset)) : MIN_TIMESTAMP;
+/** Text without an offset is UTC. Returns `null` if `text` is not an ISO 8601 time. */
+export function normalizeTimestamp(text: string): Timestamp | null {
+  const match = ISO_DATE_TIME.exec(text);
+  if (!match) return null;
+  const [, date, timeOfDay = '00:00', offsetHours = '+00', offsetMinutes = '00'] = match;
+  // Date.parse is engine-specific for every other format.
+  const time = Date.parse(`${date}T${timeOfDay}${offsetHours}:${offsetMinutes}`);
+  return Number.isNaN(time) ? null : formatTimestamp(time);
 }
 
 /** Returns `max(now, previous + 1 ms)`, so that an edit wins even if the clock is behind. */

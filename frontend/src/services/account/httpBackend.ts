@@ -72,7 +72,7 @@ export function createHttpBackend(apiUrl: string): Backend {
         method: 'POST',
         url: '/sync',
         headers: createAuthHeaders(token),
-        data,
+        data: { ...data, paged: true },
       }),
     signOut: (token) =>
       sendRequest(emptyReplySchema, {

@@ -15,6 +15,7 @@ import { PlayButton } from '../components/ui/PlayButton';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '../constants/tokens';
 import { useEditFeedback } from '../hooks/useEditFeedback';
 import { useLayout } from '../hooks/useLayout';
 import { usePreviewPlayback } from '../hooks/usePreviewPlayback';
@@ -102,6 +103,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
             variant="label"
             tone="secondary"
             numberOfLines={hasSideTransport ? 4 : 1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="text-center"
           >
             {loadedSong ? `${tempoAndSignature} · ${loadedSong.name}` : tempoAndSignature}

@@ -13,6 +13,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
+import { ScrollContent } from '../components/ui/ScrollContent';
 import { useLibraryStore, useRowDraftStore, useStores } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 import { hasDraftChanges } from '../store/rowDraftStore';
@@ -56,13 +57,15 @@ export function SetlistDetailScreen({
     return (
       <Screen testID="setlist-detail-screen">
         <Header title={t('setlists.title')} />
-        <EmptyState
-          icon="help-circle-outline"
-          title={t('setlists.notFoundTitle')}
-          hint={t('setlists.notFoundHint')}
-        >
-          <Button label={t('setlists.showSetlists')} onPress={showSetlists} />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon="help-circle-outline"
+            title={t('setlists.notFoundTitle')}
+            hint={t('setlists.notFoundHint')}
+          >
+            <Button label={t('setlists.showSetlists')} onPress={showSetlists} />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }

@@ -7,7 +7,7 @@ import { COLORS } from '../../constants/tokens';
 import type { CountedNote } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 
-const NOTE_HEIGHT_RATIO = 1.4;
+const NOTE_HEIGHT_RATIO = 1.55;
 const STEM_PATH = 'M8.3 0h1.9v19H8.3z';
 const FLAG_PATH = 'M10 0c.6 4.6 9 6.4 4.6 15 .9-5-2.2-7.4-4.6-8z';
 
@@ -27,10 +27,11 @@ export function TempoUnit({ note, fontSize, testID }: TempoUnitProps): ReactElem
       accessible
       role="img"
       aria-label={t(`stage.tempoUnits.${note}`)}
-      className="flex-row items-end gap-1"
+      className="flex-row items-end"
+      style={{ gap: fontSize / 3 }}
     >
       {note !== 'quarter' && (
-        <Svg width={fontSize} height={noteHeight} viewBox="0 0 18 25" fill={COLORS.primary}>
+        <Svg width={fontSize} height={noteHeight} viewBox="0 0 18 28" fill={COLORS.primary}>
           <Ellipse cx={5.2} cy={20} rx={5.2} ry={3.7} transform="rotate(-22 5.2 20)" />
           <Path d={STEM_PATH} />
           {note === 'eighth' ? <Path d={FLAG_PATH} /> : <Circle cx={15.2} cy={20} r={2.4} />}

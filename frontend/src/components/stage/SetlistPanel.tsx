@@ -3,6 +3,7 @@ import { useState, type ComponentProps, type ReactElement, type ReactNode } from
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useLibraryStore } from '../../hooks/useStores';
 import { SongList } from '../setlist/SongList';
 import { Button } from '../ui/Button';
@@ -39,7 +40,13 @@ export function SetlistHeading({ children }: { children: ReactNode }): ReactElem
     <View className="min-h-12 flex-row items-center justify-end pl-4 pr-1.5">
       {setlist && (
         <>
-          <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="flex-1"
+          >
             {setlist.name}
           </Text>
           <SaveAsSongButton isIconOnly />

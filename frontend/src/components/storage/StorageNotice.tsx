@@ -12,12 +12,15 @@ interface StorageNoticeProps {
   isCompact?: boolean;
   /** Applied only while there is a notice, so that margins take no space otherwise. */
   className?: string;
+  /** Rendered when there is nothing to report. */
+  fallback?: ReactElement;
 }
 
-/** Reports a failed save, or else unreadable data. Renders nothing when there is neither. */
+/** Reports a failed save, or else unreadable data.  */
 export function StorageNotice({
   isCompact = false,
   className,
+  fallback,
 }: StorageNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const storage = useStorageStore((state) => state);
@@ -28,7 +31,12 @@ export function StorageNotice({
     const message = formatMessage(t('storage.saveFailed'), t('storage.saveFailedHint'));
     return (
       <View className={className}>
-        <Notice status="danger" message={message} testID="storage-save-failed">
+        <Notice
+          status="danger"
+          isCompact={isCompact}
+          message={message}
+          testID="storage-save-failed"
+        >
           <IconButton
             icon="refresh"
             label={t('common.retry')}
@@ -41,7 +49,7 @@ export function StorageNotice({
   }
 
   const keys = storage.unreadableKeys.filter((key) => !storage.dismissedKeys.includes(key));
-  if (keys.length === 0) return null;
+  if (keys.length === 0) return fallback ?? null;
 
   // The prefix alone means that the keys could not be listed, so the count is unknown.
   const count = keys.filter(
@@ -53,6 +61,7 @@ export function StorageNotice({
     <View className={className}>
       <Notice
         status="warning"
+        isCompact={isCompact}
         message={formatMessage(summary, t('storage.unreadableHint'))}
         testID="storage-unreadable"
       >

@@ -17,7 +17,7 @@ interface BadgeRowProps {
   testID: string;
 }
 
-/** One row of badges. Those that do not fit are counted as "+2", and a tap shows them in turn. */
+/** One row of badges. A "+2" button counts those that do not fit, and shows them in turn. */
 export function BadgeRow({ labels, warningLabel, testID }: BadgeRowProps): ReactElement {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth(SIDE_MARGIN);
@@ -27,25 +27,27 @@ export function BadgeRow({ labels, warningLabel, testID }: BadgeRowProps): React
   const visibleLabels = labels.slice(startIndex, endIndex);
   const hiddenCount = labels.length - visibleLabels.length;
 
-  const rowProps = {
-    testID,
-    'aria-label': `${t('stage.badges.title')}, ${labels.join(', ')}`,
-    className: 'min-h-touch flex-row items-center justify-center gap-1',
-    onLayout,
-  };
-  const badges = visibleLabels.map((label) => (
-    <Badge key={label} label={label} tone={label === warningLabel ? 'warning' : 'accent'} />
-  ));
-  return hiddenCount === 0 ? (
-    <View {...rowProps} accessible role="group">
-      {badges}
+  return (
+    <View
+      testID={testID}
+      role="group"
+      aria-label={t('stage.badges.title')}
+      onLayout={onLayout}
+      className="flex-row items-center justify-center gap-1"
+    >
+      {visibleLabels.map((label) => (
+        <Badge key={label} label={label} tone={label === warningLabel ? 'warning' : 'accent'} />
+      ))}
+      {hiddenCount > 0 && (
+        <Touchable
+          testID={`${testID}-more`}
+          aria-label={t('stage.badges.more', { hiddenCount })}
+          onPress={() => setStartIndex(endIndex % labels.length)}
+          className="min-h-touch min-w-touch items-start justify-center"
+        >
+          <Badge label={`+${hiddenCount}`} />
+        </Touchable>
+      )}
     </View>
-  ) : (
-    <Touchable {...rowProps} onPress={() => setStartIndex(endIndex % labels.length)}>
-      {badges}
-      <View>
-        <Badge label={`+${hiddenCount}`} />
-      </View>
-    </Touchable>
   );
 }

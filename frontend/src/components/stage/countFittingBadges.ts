@@ -1,6 +1,6 @@
 /** A badge's padding. The label widths are upper estimates, which covers the gaps. */
 const PADDING_WIDTH = 16;
-const COUNTER_WIDTH = 40;
+const COUNTER_WIDTH = 48;
 
 /** Counts the badges from `startIndex` that fit beside a counter of the others. At least 1. */
 export function countFittingBadges(

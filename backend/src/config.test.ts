@@ -36,6 +36,7 @@ test.each([
   [{ AUTH_SECRET: 'short' }, 'AUTH_SECRET must have at least 32 characters'],
   [{ DATABASE_URL: 'mysql://localhost' }, 'DATABASE_URL must be a postgresql:// URL'],
   [{ SMTP_URL: 'mail.example.com:25' }, 'SMTP_URL must be an smtp:// or smtps:// URL'],
+  [{ SMTP_URL: 'smtp://user:100%@mail.example.com' }, 'SMTP_URL must have each % sign'],
   [{ MAIL_FROM: 'Steady Set' }, 'MAIL_FROM must contain an email address'],
   [{ PORT: 'http' }, 'PORT must be an integer from 0 to 65535'],
   [{ PORT: '70000' }, 'PORT must be an integer from 0 to 65535'],

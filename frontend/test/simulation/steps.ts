@@ -32,7 +32,6 @@ function ignoreBackendError(error) {
 /** Signs out first, except after a 401, when the app offers to sign in directly. */
 export async function signIn(device, email) {
   const { app } = device;
-  app.services.storage.faults.failsWrites = false;
   if (!app.account.needsSignIn) await app.account.signOut();
   await app.account.verifyCode(email, '000000').catch(ignoreBackendError);
   await flushPromises();

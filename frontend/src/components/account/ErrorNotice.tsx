@@ -1,7 +1,7 @@
-import type { BackendErrorCode } from '@steady-set/core/sync/backend';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { AccountErrorCode } from '../../store/account/types';
 import { Notice } from '../ui/Notice';
 
 const MESSAGE_KEYS = {
@@ -13,14 +13,15 @@ const MESSAGE_KEYS = {
   resendTooSoon: 'account.errors.rateLimited',
   rateLimited: 'account.errors.rateLimited',
   mailFailed: 'account.errors.mailFailed',
+  storageFailed: 'account.errors.storageFailed',
   invalidRequest: 'account.errors.serverError',
   httpsRequired: 'account.errors.serverError',
   notFound: 'account.errors.serverError',
   serverError: 'account.errors.serverError',
   unavailable: 'account.errors.serverError',
-} as const satisfies Record<BackendErrorCode, string>;
+} as const satisfies Record<AccountErrorCode, string>;
 
-export function ErrorNotice({ code }: { code: BackendErrorCode }): ReactElement {
+export function ErrorNotice({ code }: { code: AccountErrorCode }): ReactElement {
   const { t } = useTranslation();
   return <Notice testID="account-error" status="warning" message={t(MESSAGE_KEYS[code])} />;
 }

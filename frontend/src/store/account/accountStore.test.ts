@@ -137,6 +137,39 @@ describe('account switch', () => {
   });
 });
 
+describe('while writes fail', () => {
+  async function signInWithFailingWrites() {
+    const fixture = await createSyncFixture();
+    const device = await fixture.launchNewDevice();
+    device.addSetlist('Ownerless');
+    await flushPromises();
+    device.services.storage.faults.failsWrites = true;
+    await signIn(device);
+    return { ...fixture, device };
+  }
+
+  test('a setlist that another account could still adopt is not uploaded', async () => {
+    const { device, phone } = await signInWithFailingWrites();
+    await syncChanges(phone);
+    expect(phone.getSongNames()).toEqual(GIG);
+    expect(device.account.syncError).toBe('storageFailed');
+  });
+
+  test('that setlist is uploaded once its owner is saved', async () => {
+    const { device, phone } = await signInWithFailingWrites();
+    device.services.storage.faults.failsWrites = false;
+    await syncChanges(device, phone);
+    expect(phone.getSongNames()).toEqual({ ...GIG, Ownerless: [] });
+  });
+
+  test('a setlist created after sign-in is uploaded', async () => {
+    const { device, phone } = await signInWithFailingWrites();
+    device.addSetlist('Unsaved');
+    await syncChanges(device, phone);
+    expect(phone.getSongNames()).toEqual({ ...GIG, Unsaved: [] });
+  });
+});
+
 describe('account deletion', () => {
   test('signs out and keeps the setlists', async () => {
     const { phone } = await createSyncFixture();

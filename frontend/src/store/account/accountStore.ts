@@ -1,5 +1,5 @@
 import { isVisible } from '@steady-set/core/library/document';
-import { BackendError, type Backend, type BackendErrorCode } from '@steady-set/core/sync/backend';
+import { BackendError, type Backend } from '@steady-set/core/sync/backend';
 import { codeRequestSchema } from '@steady-set/core/sync/signIn';
 import { createStore } from 'zustand/vanilla';
 
@@ -15,7 +15,7 @@ import {
 } from './accountRecord';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { createSyncSession } from './syncSession';
-import type { AccountState, AccountStore } from './types';
+import type { AccountErrorCode, AccountState, AccountStore } from './types';
 
 const SIGNED_OUT = {
   account: null,
@@ -49,7 +49,7 @@ export function createAccountStore(
       if (foreignSetlistCount !== get().foreignSetlistCount) set({ foreignSetlistCount });
     }
 
-    function handleSyncFailure(syncError: BackendErrorCode): void {
+    function handleSyncFailure(syncError: AccountErrorCode): void {
       const needsSignIn = syncError === 'unauthorized';
       if (needsSignIn) signIn?.scheduler.stop();
       set({ isSyncing: false, syncError, needsSignIn });

@@ -1,8 +1,9 @@
 import type { Timestamp } from '@steady-set/core/setlist/records';
-import { BackendError, type BackendErrorCode } from '@steady-set/core/sync/backend';
+import { BackendError } from '@steady-set/core/sync/backend';
 
 import { getBackoffMs } from '../backoff';
-import type { SyncScope, SyncSession } from './syncSession';
+import { UnsavedOwnerError, type SyncScope, type SyncSession } from './syncSession';
+import type { AccountErrorCode } from './types';
 
 const CHANGE_DEBOUNCE_MS = 10_000;
 const RETRY_DELAY_RANGE_MS = { min: 15_000, max: 300_000 } as const;
@@ -10,7 +11,7 @@ const RETRY_DELAY_RANGE_MS = { min: 15_000, max: 300_000 } as const;
 interface SyncObserver {
   onStart(): void;
   onSuccess(lastSyncAt: Timestamp): void;
-  onFailure(code: BackendErrorCode): void;
+  onFailure(code: AccountErrorCode): void;
 }
 
 /** Decides when a session exchanges records. One exchange runs at a time. */
@@ -51,7 +52,7 @@ export function createSyncScheduler(session: SyncSession, observer: SyncObserver
     isRateLimited = code === 'rateLimited';
     const backoffMs = getBackoffMs(failureCount, RETRY_DELAY_RANGE_MS);
     scheduleSync(Math.max(backoffMs, retryAfterSeconds * 1000));
-    if (!isStopped) observer.onFailure(code);
+    if (!isStopped) observer.onFailure(error instanceof UnsavedOwnerError ? 'storageFailed' : code);
   }
 
   async function runSync(): Promise<void> {

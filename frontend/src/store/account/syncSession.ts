@@ -24,6 +24,9 @@ const PAGE_REFUSALS: readonly BackendErrorCode[] = [
   'invalidRequest',
 ];
 
+/** The exchange left out setlists whose owner could not be saved. */
+export class UnsavedOwnerError extends Error {}
+
 interface SyncSessionOptions {
   backend: Backend;
   clock: Clock;
@@ -95,9 +98,14 @@ export function createSyncSession(options: SyncSessionOptions): SyncSession {
 
   async function exchangePages(): Promise<void> {
     // Records that are marked after this point wait for the next exchange, so that this one ends.
-    const unsentRecords = listOwnDocuments().flatMap(listUnsentRecords);
+    const documents = listOwnDocuments();
     // A setlist's owner is saved before its upload, so that no other account can adopt it.
-    await storage.getState().flushWrites();
+    const isSaved = await storage.getState().flushWrites();
+    const { isStoredWithoutOwner } = library.getState();
+    const sendableDocuments = documents.filter(
+      (document) => isSaved || !isStoredWithoutOwner(document.record.id),
+    );
+    const unsentRecords = sendableDocuments.flatMap(listUnsentRecords);
 
     let refusal: BackendError | null = null;
     let hasMore = true;
@@ -112,6 +120,7 @@ export function createSyncSession(options: SyncSessionOptions): SyncSession {
       }
     }
     if (refusal) throw refusal;
+    if (sendableDocuments.length < documents.length) throw new UnsavedOwnerError();
   }
 
   /** A song can arrive for a deleted setlist whose name this device has already erased. */

@@ -2,6 +2,8 @@ import type { Timestamp } from '@steady-set/core/setlist/records';
 import type { BackendErrorCode } from '@steady-set/core/sync/backend';
 import type { StoreApi } from 'zustand';
 
+export type AccountErrorCode = BackendErrorCode | 'storageFailed';
+
 interface Account {
   userId: string;
   email: string;
@@ -17,7 +19,7 @@ export interface AccountState {
   needsSignIn: boolean;
   isSyncing: boolean;
   /** Why the last sync failed; `null` if it succeeded. */
-  syncError: BackendErrorCode | null;
+  syncError: AccountErrorCode | null;
   /** Setlists on this device that belong to another account and are not synchronized. */
   foreignSetlistCount: number;
 

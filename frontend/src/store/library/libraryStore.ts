@@ -117,6 +117,7 @@ export function createLibraryStore(
         ownerId = nextOwnerId;
         saveDocuments([...get().documents.values()], 'external');
       },
+      isStoredWithoutOwner: (setlistId) => collection.getStoredItem(setlistId)?.ownerId === null,
       putSyncedDocuments: (documents) => saveDocuments(documents, 'external'),
     };
   });

@@ -60,6 +60,8 @@ export interface LibraryState {
 
   /** Sets the account that adopts every ownerless setlist, now and until it is set to `null`. */
   setOwner: (ownerId: string | null) => void;
+  /** True until an adoption is saved. After a relaunch, another account could adopt the setlist. */
+  isStoredWithoutOwner: (setlistId: string) => boolean;
   /** Stores documents that sync has changed. No limit applies to them. */
   putSyncedDocuments: (documents: readonly SetlistDocument[]) => void;
 }

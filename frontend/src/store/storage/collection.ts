@@ -86,5 +86,9 @@ export function createCollection<Item>(
       }
     },
     save: (id) => queue.enqueue(getKey(id), () => writeItem(id)),
+    getStoredItem(id) {
+      const text = knownTexts.get(getKey(id));
+      return text ? decode(text) : null;
+    },
   };
 }

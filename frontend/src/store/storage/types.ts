@@ -18,6 +18,8 @@ export interface Collection<Item> {
   load: (onLoad: (items: Item[]) => void) => Promise<void>;
   /** Queues a write. The item is encoded when the write runs. */
   save: (id: string) => void;
+  /** Decodes what storage holds, which is out of date while a write is pending or has failed. */
+  getStoredItem: (id: string) => Item | null;
 }
 
 export interface StorageState {

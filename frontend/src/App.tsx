@@ -12,7 +12,7 @@ import notationFont from '../assets/fonts/Bravura.otf';
 import wordmarkFont from '../assets/fonts/Inter-Black.ttf';
 import displayFont from '../assets/fonts/Inter-Bold.ttf';
 import { FailedWriteGuard } from './components/storage/FailedWriteGuard';
-import { ToastProvider } from './components/ui/Toast';
+import { ToastProvider } from './components/ui/ToastProvider';
 import { COLORS, FONT_FAMILIES } from './constants/tokens';
 import { AppContext } from './hooks/useStores';
 import { Navigator } from './navigation/Navigator';

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../components/ui/Toast';
 import type { EditResult } from '../store/library/types';
+import { useShowToast } from './useShowToast';
 
 type CheckEdit = <Value>(result: EditResult<Value>) => result is { ok: true; value: Value };
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { SetlistContent } from '@steady-set/core/setlist/records';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../components/ui/Toast';
 import type { ExportOutcome } from '../store/files/types';
+import { useShowToast } from './useShowToast';
 import { useFilesStore, useStores } from './useStores';
 
 interface FileActions {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Columns } from '../components/settings/Columns';
 import { DataTopic } from '../components/settings/DataTopic';
 import { Button } from '../components/ui/Button';
+import { Columns } from '../components/ui/Columns';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';

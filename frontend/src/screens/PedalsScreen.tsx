@@ -10,18 +10,18 @@ import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Columns } from '../components/settings/Columns';
 import { getKeyLabel } from '../components/settings/keyLabel';
 import { PedalActionRow } from '../components/settings/PedalActionRow';
 import { StorageNotice } from '../components/storage/StorageNotice';
 import { Button } from '../components/ui/Button';
+import { Columns } from '../components/ui/Columns';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
-import { useShowToast } from '../components/ui/Toast';
 import { useKeyHandler } from '../hooks/useKeyHandler';
+import { useShowToast } from '../hooks/useShowToast';
 import { useSettingsStore } from '../hooks/useStores';
 
 const LEFT_COLUMN_ROW_COUNT = Math.ceil(PEDAL_ACTIONS.length / 2);

@@ -2,10 +2,10 @@ import { getErrorCode, type BackendErrorCode } from '@steady-set/core/sync/backe
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { useShowToast } from '../ui/Toast';
 import { ErrorNotice } from './ErrorNotice';
 
 export function DeleteAccountButton(): ReactElement {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { PickerButton } from '../ui/PickerButton';
 import { Segments } from '../ui/Segments';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
-import { PickerButton } from './PickerButton';
 import type { SongControlProps } from './types';
 
 const PRESET_BAR_COUNTS = [0, 1, 2, 4, 8, 16];

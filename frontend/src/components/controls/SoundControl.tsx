@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '../ui/ListRow';
+import { PickerButton } from '../ui/PickerButton';
 import { Sheet } from '../ui/Sheet';
-import { PickerButton } from './PickerButton';
 import type { SongControlProps } from './types';
 
 export function SoundControl({

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useShowToast } from '../ui/Toast';
 import { ImportFooter } from './ImportFooter';
 
 function RestoreRow({ status, setlist }: RestoreItem): ReactElement {

@@ -1,5 +1,6 @@
 import type { NumericRange } from '@steady-set/core/clamp';
 
+import type { Size } from '../stage/useSafeSize';
 import { estimateTextWidth } from '../ui/estimateTextWidth';
 
 export const NAME_LINE_HEIGHT_RATIO = 1.04;
@@ -23,11 +24,7 @@ function countLines(wordWidths: readonly number[], lineWidth: number): number {
  * Returns the largest size in `range` at which `text` fits `box` without breaking a word.
  * It estimates instead of measuring, so a new song paints at its final size in one frame.
  */
-export function fitFontSize(
-  text: string,
-  box: { width: number; height: number },
-  range: NumericRange,
-): number {
+export function fitFontSize(text: string, box: Size, range: NumericRange): number {
   const wordWidths = text.split(' ').map(estimateTextWidth);
   const maxSize = Math.floor(Math.min(range.max, box.width / Math.max(...wordWidths)));
   for (let size = maxSize; size > range.min; size -= SIZE_STEP) {

@@ -4,10 +4,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { useShowToast } from '../ui/Toast';
 import { SongSearchList } from './SongSearchList';
 
 interface CopySongsSheetProps {

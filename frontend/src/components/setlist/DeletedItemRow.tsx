@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
 import type { DeletedItem } from '../../store/library/types';
 import { Icon } from '../ui/Icon';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { useShowToast } from '../ui/Toast';
 
 export function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
   const { t } = useTranslation();

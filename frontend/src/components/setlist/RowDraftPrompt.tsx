@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useRowDraftStore, useStores } from '../../hooks/useStores';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { hasDraftChanges } from '../../store/rowDraftStore';
-import { useShowToast } from '../ui/Toast';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
 
 /** The Save / Discard prompt for an edited song row. The app mounts it once. */

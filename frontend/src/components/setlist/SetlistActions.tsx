@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { ExportSheet } from '../files/ExportSheet';
 import type { SheetAction } from '../ui/ActionSheet';
-import { useShowToast } from '../ui/Toast';
 import { DeleteDialog } from './DeleteDialog';
 import { SetlistNameDialog } from './SetlistNameDialog';
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Dialog } from '../ui/Dialog';
+import { FormTextField } from '../ui/FormTextField';
 import type { OverlayProps } from '../ui/Overlay';
-import { FormTextField } from './FormTextField';
 
 const resolver = zodResolver(z.object({ name: setlistNameSchema }));
 

@@ -11,7 +11,7 @@ import { useStores } from '../../hooks/useStores';
 import { getDraftValues, hasDraftChanges, type RowDraft } from '../../store/rowDraftStore';
 import { SignatureControl } from '../controls/SignatureControl';
 import { Button } from '../ui/Button';
-import { FormTextField } from './FormTextField';
+import { FormTextField } from '../ui/FormTextField';
 
 const resolver = zodResolver(rowFormSchema);
 

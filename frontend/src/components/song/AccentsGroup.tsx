@@ -2,18 +2,18 @@ import { getEffectiveAccents } from '@steady-set/core/rhythm/accents';
 import { cycleAccent } from '@steady-set/core/rhythm/cycleAccent';
 import { METERS } from '@steady-set/core/rhythm/signature';
 import type { BeatAccent } from '@steady-set/core/setlist/song';
+import { joinSummary } from '@steady-set/core/text/summary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
 import { Field } from '../ui/Field';
 import { Icon, type IconName } from '../ui/Icon';
+import { SegmentsField } from '../ui/SegmentsField';
 import { Text, type Tone } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { FoldedGroup } from './FoldedGroup';
-import { SegmentsField } from './SegmentsField';
-import { joinSummary } from './summary';
 import type { SongFieldsProps } from './types';
 
 const ACCENT_STYLES: Record<BeatAccent, { icon: IconName; tone: Tone; classes: string }> = {
@@ -38,7 +38,7 @@ export function AccentsGroup({ song, onChange }: SongFieldsProps): ReactElement 
   }
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-accents"
       icon="pulse-outline"
       title={groupings.length > 0 ? t('song.accents.titleWithGrouping') : t('song.accents.title')}
@@ -79,6 +79,6 @@ export function AccentsGroup({ song, onChange }: SongFieldsProps): ReactElement 
           })}
         </View>
       </Field>
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

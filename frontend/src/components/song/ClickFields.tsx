@@ -15,7 +15,7 @@ import { VolumeControls } from '../controls/VolumeControls';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { StepperField } from './StepperField';
+import { StepperField } from '../ui/StepperField';
 import type { SongFieldsProps } from './types';
 
 const FIELD_NAMES = [

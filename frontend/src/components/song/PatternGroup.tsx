@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../hooks/useLayout';
 import { PatternPanel } from '../pattern/PatternPanel';
-import { FoldedGroup } from './FoldedGroup';
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
 import type { SongFieldsProps } from './types';
 
 export function PatternGroup(props: SongFieldsProps & { hasPlayhead: boolean }): ReactElement {
@@ -19,7 +19,7 @@ export function PatternGroup(props: SongFieldsProps & { hasPlayhead: boolean }):
   }
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-pattern"
       icon="grid-outline"
       title={t('song.pattern.title')}
@@ -27,6 +27,6 @@ export function PatternGroup(props: SongFieldsProps & { hasPlayhead: boolean }):
       isInitiallyExpanded={isTablet}
     >
       <PatternPanel {...props} source="preview" />
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

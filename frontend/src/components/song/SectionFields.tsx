@@ -15,9 +15,9 @@ import { useTempoText } from '../../hooks/useTempoText';
 import { SignatureControl } from '../controls/SignatureControl';
 import { PatternPanel } from '../pattern/PatternPanel';
 import { Field } from '../ui/Field';
+import { StepperField } from '../ui/StepperField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
-import { StepperField } from './StepperField';
 
 export interface SectionFieldsProps {
   song: SongContent;

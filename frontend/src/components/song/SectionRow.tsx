@@ -1,3 +1,4 @@
+import { joinSummary } from '@steady-set/core/text/summary';
 import { getSectionContent } from '@steady-set/core/timeline/sectionContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { SectionFields, type SectionFieldsProps } from './SectionFields';
-import { joinSummary } from './summary';
 
 interface SectionRowProps extends SectionFieldsProps {
   isExpanded: boolean;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '../ui/AddButton';
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { SegmentsField } from '../ui/SegmentsField';
 import { Text } from '../ui/Text';
-import { FoldedGroup } from './FoldedGroup';
 import { SectionRow } from './SectionRow';
-import { SegmentsField } from './SegmentsField';
 import type { SongFieldsProps } from './types';
 
 const ENDINGS = ['continue', 'stop'] as const;
@@ -48,7 +48,7 @@ export function SectionsGroup({
   }
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-sections"
       icon="layers-outline"
       title={t('song.sections.title')}
@@ -96,6 +96,6 @@ export function SectionsGroup({
         onConfirm={removeExpandedSection}
         onClose={() => setIsConfirmingRemoval(false)}
       />
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
-import { FormTextField } from '../setlist/FormTextField';
 import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
 import { Header } from '../ui/Header';
-import { useShowToast } from '../ui/Toast';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
 import { AccentsGroup } from './AccentsGroup';
 import { ClickFields } from './ClickFields';

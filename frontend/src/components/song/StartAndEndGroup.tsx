@@ -3,14 +3,14 @@ import {
   CLICK_ENDINGS,
   COUNT_IN_BARS_RANGE,
 } from '@steady-set/core/setlist/song';
+import { joinSummary } from '@steady-set/core/text/summary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
+import { SegmentsField } from '../ui/SegmentsField';
+import { StepperField } from '../ui/StepperField';
 import { SwitchRow } from '../ui/SwitchRow';
-import { FoldedGroup } from './FoldedGroup';
-import { SegmentsField } from './SegmentsField';
-import { StepperField } from './StepperField';
-import { joinSummary } from './summary';
 import type { SongFieldsProps } from './types';
 
 const COUNT_IN_OPTIONS = Array.from({ length: COUNT_IN_BARS_RANGE.max + 1 }, (_, value) => ({
@@ -27,7 +27,7 @@ export function StartAndEndGroup({ song, onChange }: SongFieldsProps): ReactElem
   ]);
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-ends"
       icon="flag-outline"
       title={t('song.ends.title')}
@@ -67,6 +67,6 @@ export function StartAndEndGroup({ song, onChange }: SongFieldsProps): ReactElem
         value={song.segue}
         onChange={(segue) => onChange({ segue })}
       />
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
+import { SegmentsField } from '../ui/SegmentsField';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
-import { FoldedGroup } from './FoldedGroup';
-import { SegmentsField } from './SegmentsField';
 import type { SongFieldsProps } from './types';
 
 export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
@@ -20,7 +20,7 @@ export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
   );
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-swing"
       icon="musical-notes-outline"
       title={t('song.swing.title')}
@@ -49,6 +49,6 @@ export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
           onChange={(swingUnit) => onChange({ swingUnit })}
         />
       )}
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

@@ -2,15 +2,15 @@ import { TEMPO_UNITS } from '@steady-set/core/rhythm/tempo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FoldedGroup } from './FoldedGroup';
-import { SegmentsField } from './SegmentsField';
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
+import { SegmentsField } from '../ui/SegmentsField';
 import type { SongFieldsProps } from './types';
 
 /** The number is kept when the unit changes, since it is usually copied from a chart. */
 export function TempoUnitGroup({ song, onChange }: SongFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-tempo-unit"
       icon="speedometer-outline"
       title={t('song.tempoUnit.title')}
@@ -24,6 +24,6 @@ export function TempoUnitGroup({ song, onChange }: SongFieldsProps): ReactElemen
         value={song.tempoUnit}
         onChange={(tempoUnit) => onChange({ tempoUnit })}
       />
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

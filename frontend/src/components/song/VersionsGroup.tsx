@@ -1,17 +1,17 @@
 import type { SongContent } from '@steady-set/core/setlist/song';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowToast } from '../../hooks/useShowToast';
 import { useTempoText } from '../../hooks/useTempoText';
 import type { ReplacedVersion } from '../../store/library/types';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CollapsibleGroup } from '../ui/CollapsibleGroup';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Text } from '../ui/Text';
-import { useShowToast } from '../ui/Toast';
-import { FoldedGroup } from './FoldedGroup';
-import { joinSummary } from './summary';
 
 const DATE_FORMAT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
@@ -40,7 +40,7 @@ export function VersionsGroup({
   }
 
   return (
-    <FoldedGroup
+    <CollapsibleGroup
       testID="song-group-versions"
       icon="time-outline"
       title={t('song.versions.title')}
@@ -82,6 +82,6 @@ export function VersionsGroup({
         onConfirm={() => pendingSong && restoreVersion(pendingSong)}
         onClose={() => setPendingSong(null)}
       />
-    </FoldedGroup>
+    </CollapsibleGroup>
   );
 }

@@ -1,6 +1,4 @@
 import type { NumericRange } from '@steady-set/core/clamp';
-import type { PracticeOptions } from '@steady-set/core/rhythm/practice';
-import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
 import {
   createSpeedTrainer,
   DEFAULT_GAP_TRAINER,
@@ -8,7 +6,9 @@ import {
   STEP_BPM_RANGE,
   TIMER_MINUTES_RANGE,
   TRAINER_BARS_RANGE,
-} from '@steady-set/core/stage/practiceSettings';
+  type PracticeOptions,
+} from '@steady-set/core/rhythm/practice';
+import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

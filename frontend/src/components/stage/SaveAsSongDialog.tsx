@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useStageStore } from '../../hooks/useStores';
-import { FormTextField } from '../setlist/FormTextField';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { FormTextField } from '../ui/FormTextField';
 import type { OverlayProps } from '../ui/Overlay';
-import { useShowToast } from '../ui/Toast';
 import { useActiveSetlist } from './useActiveSetlist';
 
 const resolver = zodResolver(z.object({ name: songNameSchema }));

@@ -1,5 +1,7 @@
 import { clampToRange } from '@steady-set/core/clamp';
 
+import type { Size } from './useSafeSize';
+
 export const SONG_BAR_HEIGHT = 72;
 
 // Sizes of the parts that do not scale. The beat bar and the dial share the remaining space.
@@ -16,11 +18,6 @@ const DIAL_SIDES_WIDTH = 128;
 
 const MIN_DIAL_SIZE = 140;
 const MAX_DIAL_SIZE = 300;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 interface StageMetrics {
   beatBarHeight: number;

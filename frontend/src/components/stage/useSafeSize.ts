@@ -1,7 +1,11 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../hooks/useLayout';
-import type { Size } from './stageMetrics';
+
+export interface Size {
+  width: number;
+  height: number;
+}
 
 /** The size of the window inside the safe area. It is known before the first layout pass. */
 export function useSafeSize(): Size {

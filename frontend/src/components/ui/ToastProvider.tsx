@@ -1,23 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ShowToastContext, type Toast } from '../../hooks/useShowToast';
 import { Notice, type NoticeStatus } from './Notice';
 
-interface Toast {
-  status: NoticeStatus;
-  message: string;
-}
-
 const DURATIONS_MS: Record<NoticeStatus, number> = { success: 2000, warning: 5000, danger: 5000 };
-
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
-
-export function useShowToast(): (toast: Toast) => void {
-  const showToast = use(ShowToastContext);
-  if (!showToast) throw new Error('useShowToast requires a ToastProvider ancestor');
-  return showToast;
-}
 
 /** Shows toasts over the header, where they cover neither the beat bar nor the transport. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

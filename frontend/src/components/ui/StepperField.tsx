@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Field, type FieldProps } from '../ui/Field';
-import { Stepper } from '../ui/Stepper';
+import { Field, type FieldProps } from './Field';
+import { Stepper } from './Stepper';
 
 type StepperFieldProps = ComponentProps<typeof Stepper> & Pick<FieldProps, 'hint' | 'className'>;
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Field } from '../ui/Field';
-import { Segments } from '../ui/Segments';
+import { Field } from './Field';
+import { Segments } from './Segments';
 
 export function SegmentsField<Value extends string | number>({
   hint,

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
-import { TextField } from '../ui/TextField';
+import { TextField } from './TextField';
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   ComponentProps<typeof TextField>,

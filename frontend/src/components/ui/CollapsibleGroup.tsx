@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 
-interface FoldedGroupProps {
+interface CollapsibleGroupProps {
   title: string;
-  /** The values in force, so that they can be read without unfolding the group. */
+  /** The current values, which stay visible while the group is collapsed. */
   summary: string;
   icon: IconName;
   isInitiallyExpanded?: boolean;
@@ -16,7 +16,7 @@ interface FoldedGroupProps {
 }
 
 /** The content has no side padding, so that a pattern grid gets the screen's full width. */
-export function FoldedGroup({
+export function CollapsibleGroup({
   title,
   summary,
   icon,
@@ -24,7 +24,7 @@ export function FoldedGroup({
   onToggle,
   testID,
   children,
-}: FoldedGroupProps): ReactElement {
+}: CollapsibleGroupProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
 
   function toggleGroup(): void {

@@ -16,6 +16,7 @@ describe('a file that is not a setlist', () => {
     ['prose with a spreadsheet extension', 'letter.csv', LETTER, 'plainText'],
     ['a shopping list', 'shop.txt', 'milk, 2\neggs, 12\nbread, 1', 'plainText'],
     ['a table of contacts', 'people.csv', 'Name,Email\nDrummer,drummer@example.com', 'plainText'],
+    ['a price list', 'prices.csv', 'Item,Price\nSticks,45\nHeads,120', 'plainText'],
     ['a configuration file', 'app.yaml', 'title: app\nkey: value', 'plainText'],
     ['other JSON', 'package.json', '{"name":"app"}', 'otherJson'],
     ['a JSON array', 'songs.json', '[{"name":"Kite"}]', 'otherJson'],

@@ -19,8 +19,8 @@ export function getMode<Value>(values: readonly Value[]): Value | undefined {
   return mode;
 }
 
-/** True when at least half of the steps between neighbouring `numbers` are +1. */
-export function isCountingSequence(numbers: readonly number[]): boolean {
+/** True when at least `minFraction` of the steps between neighbouring `numbers` are +1. */
+export function isCountingSequence(numbers: readonly number[], minFraction = 0.5): boolean {
   const steps = numbers.slice(1).map((value, index) => value - numbers[index]!);
-  return getFraction(steps, (step) => step === 1) >= 0.5;
+  return getFraction(steps, (step) => step === 1) >= minFraction;
 }

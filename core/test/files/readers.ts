@@ -1,7 +1,11 @@
-import { readImportBytes } from '../../src/files/readImport';
+import { readImportBytes, readListText } from '../../src/files/readImport';
 
 export function readFile(text, fileName = 'songs.csv') {
   return readImportBytes(new TextEncoder().encode(text), fileName);
+}
+
+export function readLines(...lines) {
+  return readListText(lines.join('\n'));
 }
 
 export function getSongs(result) {
@@ -20,6 +24,10 @@ export function summarizeSongs(result) {
 
 export function getNames(result) {
   return getSongs(result).map((song) => song.name);
+}
+
+export function getTempos(result) {
+  return summarizeSongs(result).map(([, bpm]) => bpm);
 }
 
 export function getNotices(result, kind) {

@@ -26,11 +26,21 @@ const TAG_NAMES: Record<TagKind, RegExp> = {
 const TAG_KINDS = Object.keys(TAG_NAMES) as TagKind[];
 
 const DIRECTIVE = /\{\s*(?:meta[:\s]\s*)?([a-z_]+)(?:[:\s]([^{}]*))?\}/gi;
-const LABELLED_LINE = /^([^:[{]{3,20}):\s*(\S.*)$/;
+const LABELLED_VALUE = /^([^:[{]{3,20}):\s*(\S.*)$/;
+/** Separates the tags of "Key: G, Tempo: 72" or "Key - G | Tempo - 72". */
+const TAG_SEPARATOR = /(?<!original)[\s,;|]+(?=(?:key|capo|tempo|bpm|time)(?::| - ))/i;
 
 function findTagKind(label: string): TagKind | undefined {
   const name = foldText(label).trim();
   return TAG_KINDS.find((kind) => TAG_NAMES[kind].test(name));
+}
+
+function parseLabelledValue(text: string): ChartTag[] {
+  const [, label, value = ''] = LABELLED_VALUE.exec(text) ?? [];
+  const kind = label && findTagKind(label);
+  // A lyric such as "Time: the great healer" has no number.
+  const isLyric = kind === 'time' && !/\d/.test(value);
+  return kind && !isLyric ? [{ kind, label: label.trim(), value }] : [];
 }
 
 /** Returns the tags on a trimmed `line`; none for lyrics and chords. */
@@ -43,9 +53,7 @@ export function parseTags(line: string): ChartTag[] {
       value: value.replace(/^\s*:/, '').trim(),
     }));
   }
-  const [, label, value = ''] = LABELLED_LINE.exec(line) ?? [];
-  const kind = label && findTagKind(label);
-  // A lyric such as "Time: the great healer" has no number.
-  const isLyric = kind === 'time' && !/\d/.test(value);
-  return kind && !isLyric ? [{ kind, label: label.trim(), value }] : [];
+  const parts = line.split(TAG_SEPARATOR);
+  const tags = parts.flatMap((part) => parseLabelledValue(part.replace(/^(\w+) - /, '$1: ')));
+  return parts.length > 1 && tags.length === parts.length ? tags : parseLabelledValue(line);
 }

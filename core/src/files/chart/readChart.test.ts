@@ -81,3 +81,11 @@ test('several charts become one setlist, and an unreadable file is listed', () =
   expect(getNotices(result, 'skippedFile')).toMatchObject([{ subject: 'cover.png' }]);
   expect(otherFiles).toEqual([]);
 });
+
+test.each([
+  'Amber\nKey: G  Tempo: 72  Time: 3/4\n[G]Slow [C]light',
+  'Amber\nKey - G | Tempo - 72 | Time - 3/4\n[G]Slow [C]light',
+  '{title: Amber}\n{subtitle: 3/4, 72 bpm}',
+])('the tempo and the signature are read from one line of %j', (text) => {
+  expect(summarizeSongs(readFile(text, 'amber.txt'))).toEqual([['Amber', 72, '3/4']]);
+});

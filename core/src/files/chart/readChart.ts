@@ -69,12 +69,13 @@ function toTableRow({ lineNumber, tags }: ChartSong, fallbackLines: readonly str
     });
   }
 
+  const signature = timeTag?.value ?? parseSongText(tempoComment?.value ?? '').signature;
   const details = [
     ...unlabelledDetails,
     ...getTags('artist').map(({ value }) => value),
     ...[...getTags('key'), ...tempoChanges, ...timeChanges].map(formatTag),
   ];
-  const cells = [name, tempo, timeTag?.value ?? '', details.join(' · ')];
+  const cells = [name, tempo, signature, details.join(' · ')];
   return { lineNumber, cells, isSkipped: false, notices };
 }
 

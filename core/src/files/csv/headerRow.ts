@@ -9,7 +9,7 @@ const SEARCHED_ROW_COUNT = 20;
 const VALUE_KINDS: readonly CellKind[] = ['number', 'tempo', 'signature'];
 
 /** True when `row` has text in a column that holds numbers in `followingRows`. */
-function labelsNumericColumn(row: CsvRow, followingRows: readonly CsvRow[]): boolean {
+export function labelsNumericColumn(row: CsvRow, followingRows: readonly CsvRow[]): boolean {
   return getColumnValues(followingRows, row.cells.length).some(
     (values, index) =>
       getCellKind(row.cells[index]!) === 'text' && VALUE_KINDS.includes(getColumnKind(values)),

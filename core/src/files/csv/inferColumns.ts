@@ -1,6 +1,6 @@
 import type { ColumnRole, TableColumn } from '../importResult';
 import { getFraction, isCountingSequence } from '../statistics';
-import { getHeaderTopic, type HeaderTopic } from '../table/headers';
+import { getHeaderTopic, hasTitleWord, type HeaderTopic } from '../table/headers';
 import { isPlausibleTempo, parseDecimal } from '../table/tempoCell';
 import { getCellKind, getColumnKind, type CellKind } from './cellKinds';
 
@@ -16,6 +16,11 @@ interface Candidate extends TableColumn {
   values: string[];
 }
 
+/** Rows copied from the middle of a sheet start at any number; sorted tempos skip some. */
+function isRowNumbering(numbers: readonly number[]): boolean {
+  return numbers.length > 2 && isCountingSequence(numbers, numbers[0] === 1 ? 0.5 : 0.75);
+}
+
 function hasTempoValues({ kind, values }: Candidate): boolean {
   if (kind !== 'number') return kind === 'tempo';
   const numberTexts = values.filter((value) => getCellKind(value) === 'number');
@@ -23,7 +28,7 @@ function hasTempoValues({ kind, values }: Candidate): boolean {
   const median = [...numbers].sort((left, right) => left - right)[(numbers.length - 1) >> 1]!;
   return (
     getFraction(numberTexts, isPlausibleTempo) >= 0.75 &&
-    !(numbers.length > 2 && isCountingSequence(numbers) && numbers[0] === 1) &&
+    !isRowNumbering(numbers) &&
     (numbers.length < MIN_VALUE_COUNT_FOR_MEDIAN || median <= MAX_MEDIAN_BPM)
   );
 }
@@ -76,7 +81,9 @@ function findNameByHeader(candidates: readonly Candidate[]): Candidate | undefin
   // "Track" also labels a column of track numbers.
   return (
     namedColumns.find(({ kind }) => kind === 'text') ??
-    namedColumns.find(({ topic }) => topic !== 'track')
+    namedColumns.find(({ topic }) => topic !== 'track') ??
+    // "Song / Artist" or "Title (original artist)"
+    candidates.find(({ header, kind }) => kind === 'text' && hasTitleWord(header))
   );
 }
 

@@ -5,12 +5,14 @@ import { getFraction, getMode } from '../statistics';
 import { isSetHeading } from '../table/headings';
 import { isPlausibleTempo } from '../table/tempoCell';
 import { getColumnKind, getColumnValues, type CellKind } from './cellKinds';
-import { MAX_TITLE_ROW_COUNT } from './headerRow';
-import type { CsvRow } from './parseRows';
+import { labelsNumericColumn, MAX_TITLE_ROW_COUNT } from './headerRow';
+import { getFilledCells, type CsvRow } from './parseRows';
 
 const MIN_SENTENCE_WORD_COUNT = 6;
 const MAX_CELL_WORD_COUNT = 12;
 const MAX_TYPED_COLUMN_COUNT = 3;
+const TEMPO_IN_WORDS =
+  /\b(slow|medium|fast|free|rubato|ballad|click|lento?|libero|libre|veloce|r[aá]pid[eo])\b/i;
 
 /** `spreadsheet` is a file named .csv or .tsv; `list` is text that the user says is a list. */
 export type TextOrigin = 'spreadsheet' | 'file' | 'list';
@@ -50,6 +52,18 @@ function isTypedList(rows: readonly CsvRow[], kinds: readonly CellKind[]): boole
   );
 }
 
+/** True for "Item, Price" above numbers: the table has a header, and it is not about songs. */
+function hasUnknownHeader([firstRow, ...otherRows]: readonly CsvRow[]): boolean {
+  const text = firstRow!.cells.join(' ');
+  const isTitleRow = getFilledCells(firstRow!).length === 1;
+  return (
+    !isTitleRow &&
+    !/\d/.test(text) &&
+    !TEMPO_IN_WORDS.test(text) &&
+    labelsNumericColumn(firstRow!, otherRows)
+  );
+}
+
 export function isHeaderlessTable(
   allRows: readonly CsvRow[],
   delimiter: string,
@@ -59,6 +73,7 @@ export function isHeaderlessTable(
   const splitRows = rows.filter((row) => row.cells.length > 1);
   const minRowCount = allRows.length === 1 && origin !== 'file' ? 1 : 2;
   if (splitRows.length < Math.max(minRowCount, rows.length * 0.6)) return false;
+  if (origin !== 'list' && hasUnknownHeader(splitRows)) return false;
 
   const columnValues = getColumnValues(
     splitRows,

@@ -45,12 +45,20 @@ function parseLineByLine(text: string, delimiter: string, maxRowCount: number): 
   return rows;
 }
 
+/** A sheet with formatted columns is exported with a million empty rows, which parse slowly. */
+function trimEmptyRows(text: string, delimiter: string): string {
+  let index = text.length - 1;
+  while (text[index] === '\n' || text[index] === delimiter) index -= 1;
+  const endIndex = text.indexOf('\n', index);
+  return endIndex < 0 ? text : text.slice(0, endIndex);
+}
+
 /** Returns the first `maxRowCount` non-empty rows of `text`. */
 export function parseRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   // A quote opens a field only directly after the delimiter, but people type a space there.
   const spaceBeforeQuote = new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g');
   const plainText = delimiter === '|' ? removeMarkdownSpans(text) : text;
-  const csvText = plainText.replace(spaceBeforeQuote, '$1$2');
+  const csvText = trimEmptyRows(plainText, delimiter).replace(spaceBeforeQuote, '$1$2');
 
   const rows: CsvRow[] = [];
   let lineNumber = 0;

@@ -94,6 +94,7 @@ const SAVE_STYLES = {
   'a space after each comma': (rows) => Papa.unparse(rows, { delimiter: ', ', quotes: true }),
   'a separator line': (rows) => `sep=;\r\n${Papa.unparse(rows, { delimiter: ';' })}`,
   'blank rows': (rows) => Papa.unparse(rows.flatMap((row) => [padRow(rows), row])),
+  'trailing blank rows': (rows) => Papa.unparse([...rows, ...Array(6000).fill(padRow(rows))]),
   'a title row': (rows) => Papa.unparse([padRow(rows, 'Summer tour'), ...rows]),
   'a title line and a gap': (rows) =>
     `Summer tour\r\n\r\n${Papa.unparse(rows, { delimiter: ';' })}`,
@@ -127,6 +128,8 @@ describe('columns', () => {
     ['exponents under "Tempo"', 'Song,Tempo\nKite,9.6E+01', 96, '4/4'],
     ['minutes under "Tempo"', 'Song,Tempo\nKite,4.5', null, '4/4'],
     ['numbers under an unknown header', 'Song,Rating\nKite,85', null, '4/4'],
+    ['beat counts under "Beats"', 'Song,Beats\nKite,3', null, '3/4'],
+    ['titles under "Song / Artist"', 'Song / Artist,BPM\nKite,96', 96, '4/4'],
     ['track numbers under "Track"', 'Track,Name,Beats Per Minute\n1,Kite,96', 96, '4/4'],
   ])('%s are read by what they hold', (_, text, bpm, signature) => {
     expect(summarizeSongs(readFile(text))).toEqual([['Kite', bpm, signature]]);
@@ -157,6 +160,15 @@ describe('columns', () => {
       ['Far Shore', 67, '4/4'],
       ['Amber', 120, '4/4'],
     ]);
+  });
+
+  test('sets side by side under set headings alone are read one after the other', () => {
+    const result = readFile('Set 1,Set 2\nKite,Amber\nFar Shore,Jig');
+    expect(getNames(result)).toEqual(['Kite', 'Far Shore', 'Amber', 'Jig']);
+  });
+
+  test('a first tempo in words is not taken for a header', () => {
+    expect(getNames(readFile('Kite,rubato\nAmber,96\nJig,120'))).toEqual(['Kite', 'Amber', 'Jig']);
   });
 
   test('a Markdown table is read as a sheet', () => {

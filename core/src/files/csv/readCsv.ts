@@ -7,7 +7,7 @@ import { joinExtraCells, type ColumnShape } from './extraCells';
 import { findHeaderRow, MAX_TITLE_ROW_COUNT } from './headerRow';
 import { inferColumns } from './inferColumns';
 import { getFilledCells, parseRows, type CsvRow } from './parseRows';
-import { stackBlocks } from './stackBlocks';
+import { stackHeaderBlocks, stackSetBlocks } from './stackBlocks';
 
 /** Counts the rows above a table without a header that are a title and not songs. */
 function countTitleRows(rows: readonly CsvRow[]): number {
@@ -63,9 +63,12 @@ function splitSections(rows: readonly CsvRow[]): {
   const headerIndex = findHeaderRow(rows).index;
   if (headerIndex < 0) {
     const titleRowCount = countTitleRows(rows);
-    return { preamble: rows.slice(0, titleRowCount), body: rows.slice(titleRowCount) };
+    return {
+      preamble: rows.slice(0, titleRowCount),
+      body: stackSetBlocks(rows.slice(titleRowCount)),
+    };
   }
-  const [header, ...body] = stackBlocks(rows.slice(headerIndex));
+  const [header, ...body] = stackHeaderBlocks(rows.slice(headerIndex));
   return { preamble: rows.slice(0, headerIndex), header, body };
 }
 

@@ -1,4 +1,5 @@
 import { getHeaderTopic } from '../table/headers';
+import { isSetHeading } from '../table/headings';
 import { getFilledCells, type CsvRow } from './parseRows';
 
 const MAX_BLOCK_COUNT = 6;
@@ -17,21 +18,43 @@ function findBlockWidth(headers: readonly string[]): number {
   return isRepeated && headers.length <= width * MAX_BLOCK_COUNT ? width : 0;
 }
 
-/** Puts sets that a sheet shows side by side under one another. `rows` starts at the header. */
-export function stackBlocks(rows: readonly CsvRow[]): readonly CsvRow[] {
-  const [header, ...bodyRows] = rows;
-  const offset = header?.cells.findIndex(Boolean) ?? 0;
-  const width = findBlockWidth(header?.cells.slice(offset) ?? []);
-  if (!header || width === 0) return rows;
+/** Returns the distance between the set headings of `cells`, as in "Set 1, , Set 2", or 0. */
+function findSetWidth(cells: readonly string[]): number {
+  const headings = cells.filter(Boolean);
+  const hasSets =
+    headings.length > 1 && headings.length <= MAX_BLOCK_COUNT && headings.every(isSetHeading);
+  return hasSets ? cells.indexOf(headings[1]!, 1) : 0;
+}
 
-  const sliceRow = (row: CsvRow, blockIndex: number): CsvRow => {
-    const start = offset + blockIndex * width;
-    const cells = row.cells.slice(start, start + width);
-    return { ...row, cells, rawCells: row.rawCells.slice(start, start + width) };
-  };
-  const blockCount = Math.ceil((header.cells.length - offset) / width);
-  const stackedRows = Array.from({ length: blockCount }, (_, blockIndex) =>
-    bodyRows.map((row) => sliceRow(row, blockIndex)),
-  ).flat();
-  return [sliceRow(header, 0), ...stackedRows.filter((row) => getFilledCells(row).length > 0)];
+function sliceRow(row: CsvRow, start: number, width: number): CsvRow {
+  const end = start + width;
+  return { ...row, cells: row.cells.slice(start, end), rawCells: row.rawCells.slice(start, end) };
+}
+
+/** Cuts `rows` into blocks of columns, of the width that `findWidth` finds in the first row. */
+function splitBlocks(
+  rows: readonly CsvRow[],
+  findWidth: (cells: readonly string[]) => number,
+): (readonly CsvRow[])[] {
+  const firstCells = rows[0]?.cells ?? [];
+  const offset = firstCells.findIndex(Boolean);
+  const width = findWidth(firstCells.slice(offset));
+  if (width === 0) return [rows];
+  return Array.from({ length: Math.ceil((firstCells.length - offset) / width) }, (_, index) =>
+    rows
+      .map((row) => sliceRow(row, offset + index * width, width))
+      .filter((row) => getFilledCells(row).length > 0),
+  );
+}
+
+/** Stacks sets that stand side by side under repeated headers. `rows` starts at the header. */
+export function stackHeaderBlocks(rows: readonly CsvRow[]): CsvRow[] {
+  return splitBlocks(rows, findBlockWidth).flatMap((block, index) =>
+    index === 0 ? block : block.slice(1),
+  );
+}
+
+/** Stacks sets that stand side by side under a row of set headings, which `rows` starts with. */
+export function stackSetBlocks(rows: readonly CsvRow[]): CsvRow[] {
+  return splitBlocks(rows, findSetWidth).flat();
 }

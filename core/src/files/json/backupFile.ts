@@ -18,7 +18,7 @@ export const BACKUP_SIGNATURE_BYTES = 64;
 const MAX_RECORD_COUNT = MAX_LIBRARY_SONG_COUNT * 3;
 
 const envelopeSchema = z.object({
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime({ offset: true }),
   setlists: z.custom<unknown[]>(Array.isArray),
 });
 const setlistSchema = z.object({

@@ -2,7 +2,9 @@
 import type { ImportNotice } from '../importResult';
 import { KEY_SOURCE } from '../table/musicalKey';
 import { isPlausibleTempo } from '../table/tempoCell';
+import { isPartOfName } from './numberedNames';
 import type { SongText } from './parseSongText';
+import { canBeTempo, TEMPO_SOURCE } from './tempoText';
 
 export interface ListedSong extends SongText {
   lineNumber: number;
@@ -11,32 +13,42 @@ export interface ListedSong extends SongText {
   notices: ImportNotice[];
 }
 
-const TRAILING_NUMBER = new RegExp(`^(.*\\S)[ -](\\d{2,3}(?:[.,]\\d+)?)(?: (${KEY_SOURCE}))?$`);
+/** "Kite 96", "Kite 96?" or "Kite 96 Em". */
+const TRAILING_NUMBER = new RegExp(
+  String.raw`^(.*?\S)[ -](${TEMPO_SOURCE}\??)(?:\.|-?ish| (${KEY_SOURCE}))?$`,
+);
+/** "Kite 96 guitar starts" or "Kite 96 (brushes)". */
+const NUMBER_BEFORE_REMARK = new RegExp(
+  String.raw`^([^(]*?\S) (?=\d\d)(${TEMPO_SOURCE}),? (\D.*)$`,
+);
 const BRACKETED_NUMBER = /\((\d{2,3})\)$/;
-/** Words that a number completes: "Summer of 69", "Sonata No. 32". */
-const ENDS_WITH_CONNECTOR =
-  /(^|\s)(of|the|del|dei|de|des|di|du|no\.|n[°º.]|nr\.?|number|numero|op\.?|vol\.?|part|pt\.?)$/i;
-/** Names that a number completes: "Route 66", "Blink-182". */
-const NUMBERED_NOUN =
-  /^(route|ruta|highway|interstate|room|studio|apartment|flight|channel|area|apollo|psalm|salmo|psaume|sonnet|catch|blink|sum|level|eiffel|front|heaven|matchbox|old|sham|isla|ub|m)$/i;
+const YEAR_HEADER = /\b(year|anno|año|année)\b/i;
+const TEMPO_HEADER = /\b(bpm|ti?empo)\b/i;
 
-function splitTrailingNumber(text: string): { head: string; tempo: string; keys: string[] } | null {
-  const [, head = '', tempo = '', key] = TRAILING_NUMBER.exec(text) ?? [];
-  const completesName = ENDS_WITH_CONNECTOR.test(head) || NUMBERED_NOUN.test(head);
-  return isPlausibleTempo(tempo) && !completesName ? { head, tempo, keys: key ? [key] : [] } : null;
+interface NumberSplit {
+  head: string;
+  tempo: string;
+  /** The key or remark after the number, if any. */
+  tail: string[];
+}
+
+function splitAtNumber(text: string, pattern: RegExp): NumberSplit | null {
+  const [, head = '', tempo = '', tail] = pattern.exec(text) ?? [];
+  if (isPartOfName(head, tempo) || !canBeTempo(tempo, tail)) return null;
+  return { head, tempo, tail: tail ? [tail] : [] };
 }
 
 type TempoReader = (song: SongText) => Partial<SongText> | null;
 
 const readAfterName: TempoReader = ({ name, details }) => {
-  const match = splitTrailingNumber(name);
-  return match && { name: match.head, tempo: match.tempo, details: [...match.keys, ...details] };
+  const match = splitAtNumber(name, TRAILING_NUMBER) ?? splitAtNumber(name, NUMBER_BEFORE_REMARK);
+  return match && { name: match.head, tempo: match.tempo, details: [...match.tail, ...details] };
 };
 
 const readAfterDetails: TempoReader = ({ details }) => {
-  const match = splitTrailingNumber(details.at(-1) ?? '');
+  const match = splitAtNumber(details.at(-1) ?? '', TRAILING_NUMBER);
   if (!match) return null;
-  return { tempo: match.tempo, details: [...details.slice(0, -1), match.head, ...match.keys] };
+  return { tempo: match.tempo, details: [...details.slice(0, -1), match.head, ...match.tail] };
 };
 
 const readFirstField: TempoReader = ({ name, details: [nextField, ...details] }) =>
@@ -75,34 +87,37 @@ function addNotice(song: ListedSong, notice: ImportNotice): ListedSong {
   return { ...song, notices: [...song.notices, notice] };
 }
 
+function moveTempoToDetails(song: ListedSong): ListedSong {
+  const fields = { tempo: '', details: [...song.details, song.tempo] };
+  return addNotice({ ...song, ...fields }, { kind: 'possibleTempo', original: song.tempo });
+}
+
+function markTempoAsGuessed(song: ListedSong): ListedSong {
+  return addNotice(song, { kind: 'guessedTempo', original: song.text, result: song.tempo });
+}
+
+function readBareTempo(song: ListedSong, readTempo: TempoReader | undefined): ListedSong {
+  const fields = readTempo?.(song);
+  if (fields) return markTempoAsGuessed({ ...song, ...fields });
+  const unreadNumber =
+    (readAfterName(song) ?? readAfterDetails(song))?.tempo ?? BRACKETED_NUMBER.exec(song.name)?.[1];
+  return unreadNumber ? addNotice(song, { kind: 'possibleTempo', original: unreadNumber }) : song;
+}
+
 /** Reads unlabelled numbers as tempos where the list does so throughout, and lists each case. */
-export function resolveBareTempos(songs: readonly ListedSong[]): ListedSong[] {
+export function resolveBareTempos(songs: readonly ListedSong[], headerLine: string): ListedSong[] {
   const songsWithoutTempo = songs.filter(({ tempo }) => tempo === '');
   const convention = CONVENTIONS.find(({ readTempo, minSongCount }) =>
     followsConvention(songsWithoutTempo.filter(readTempo).length, minSongCount, songs.length),
   );
   const numericArtistSong = findNumericArtist(songs);
+  const hasYears = YEAR_HEADER.test(headerLine) && !TEMPO_HEADER.test(headerLine);
 
   return songs.map((song) => {
-    const { text: original, tempo } = song;
-    if (song === numericArtistSong) {
-      const artistSong = { ...song, tempo: '', details: [tempo] };
-      return addNotice(artistSong, { kind: 'possibleTempo', original: tempo });
-    }
-    if (tempo !== '') {
-      const isAmbiguous = isPlausibleTempo(tempo) && song.details.some(isPlausibleTempo);
-      return isAmbiguous
-        ? addNotice(song, { kind: 'guessedTempo', original, result: tempo })
-        : song;
-    }
-    const fields = convention?.readTempo(song);
-    if (fields) {
-      const result = fields.tempo;
-      return addNotice({ ...song, ...fields }, { kind: 'guessedTempo', original, result });
-    }
-    const unreadNumber =
-      (readAfterName(song) ?? readAfterDetails(song))?.tempo ??
-      BRACKETED_NUMBER.exec(song.name)?.[1];
-    return unreadNumber ? addNotice(song, { kind: 'possibleTempo', original: unreadNumber }) : song;
+    if (song.tempo === '') return readBareTempo(song, convention?.readTempo);
+    const isBareNumber = isPlausibleTempo(song.tempo);
+    if (song === numericArtistSong || (isBareNumber && hasYears)) return moveTempoToDetails(song);
+    const hasOtherNumber = song.details.some(isPlausibleTempo);
+    return isBareNumber && hasOtherNumber ? markTempoAsGuessed(song) : song;
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_SONG_NAME_LENGTH } from '../../setlist/song';
 import { getFraction, getMode } from '../statistics';
-import { getHeaderTopic, isKnownHeader } from '../table/headers';
+import { getHeaderTopic, hasTitleWord, isKnownHeader } from '../table/headers';
 import { hasTitleHint, isSetHeading, isTotalLabel } from '../table/headings';
 import { isPlausibleTempo } from '../table/tempoCell';
 import type { Line } from './parseLine';
@@ -12,8 +12,8 @@ export interface ParsedLine extends Line {
   isSplit: boolean;
 }
 
-/** A `detail` line belongs to the song above it. */
-type LineRole = 'title' | 'song' | 'detail' | 'skipped';
+/** A `header` names the fields, as in "Song - BPM". A `detail` belongs to the song above it. */
+type LineRole = 'title' | 'header' | 'song' | 'detail' | 'skipped';
 
 interface ListStyle {
   isMarked: boolean;
@@ -25,7 +25,20 @@ interface ListStyle {
 
 const WEB_ADDRESS = /^(https?:\/\/|www\.|spotify:)\S+$/i;
 const MAIL_SIGNATURE = /^(sent from my|inviato da|enviado desde|envoy[eé] de(puis)? mon) /i;
+const GIG_DETAIL =
+  /^(venue|address|date|fee|dress code|locale|luogo|data|cach[eé]t?|lugar|fecha|lieu|adresse) ?: /i;
 const MIN_MESSAGE_WORD_COUNT = 4;
+const MAX_SET_MINUTES = 60;
+
+/** The number in "Set 1 (45)" or "Fee: 250" is not a tempo. */
+function hasTempo({ text, song }: ParsedLine): boolean {
+  const isSetLength = isSetHeading(song.name) && Number(song.tempo) <= MAX_SET_MINUTES;
+  return song.tempo !== '' && !isSetLength && !GIG_DETAIL.test(text);
+}
+
+function isHeader({ text, marker }: ParsedLine): boolean {
+  return marker === null && hasTitleWord(text) && isKnownHeader(text);
+}
 
 function isHeading({ text, marker, style }: ParsedLine, listStyle: ListStyle): boolean {
   if (marker === 'number') return false;
@@ -44,7 +57,11 @@ function isMessage({ text, marker, song }: ParsedLine, listStyle: ListStyle): bo
   if (marker !== null) return false;
   const isSentence = /[.!?]$/.test(text) && text.split(' ').length >= MIN_MESSAGE_WORD_COUNT;
   const isTooLong = song.name.length > MAX_SONG_NAME_LENGTH;
-  return MAIL_SIGNATURE.test(text) || (isSentence && (listStyle.isMarked || isTooLong));
+  return (
+    MAIL_SIGNATURE.test(text) ||
+    GIG_DETAIL.test(text) ||
+    (isSentence && (listStyle.isMarked || isTooLong))
+  );
 }
 
 function isDetail(line: ParsedLine, songLine: ParsedLine, listStyle: ListStyle): boolean {
@@ -74,7 +91,7 @@ function isTitle(lines: readonly ParsedLine[], index: number, listStyle: ListSty
   const isSetApart =
     lines.length > index + 2 && hasGapAfter(lines, index) && !hasGapAfter(lines, index + 1);
   const precedesFirstSet =
-    isSetHeading(nextLine.text) && /\b(1|i\b|one|first|pr[ie]m)/i.test(nextLine.text);
+    isSetHeading(nextLine.text) && /\b(1(?!\d)|i\b|one|first|pr[ie]m)/i.test(nextLine.text);
   const differsFromSongs = line.marker === null ? listStyle.isMarked : nextLine.marker === 'number';
   return (
     isHeading(line, listStyle) ||
@@ -103,13 +120,13 @@ export function classifyLines(lines: readonly ParsedLine[]): LineRole[] {
 
   function classifyLine(line: ParsedLine, index: number): LineRole {
     if (line.style === 'strikethrough' || WEB_ADDRESS.test(line.text)) return 'skipped';
-    const isColumnHeader = isKnownHeader(line.text) && getHeaderTopic(line.text) === 'title';
-    if (!songLine && line.marker === null && isColumnHeader) return 'skipped';
+    if (!songLine && isHeader(line)) return 'header';
     if (!songLine && isTitle(lines, index, listStyle)) return hasTitle ? 'skipped' : 'title';
-    const hasTempo = line.song.tempo !== '';
-    if (!hasTempo && isHeading(line, listStyle)) return 'skipped';
+    if (!hasTempo(line) && isHeading(line, listStyle)) return 'skipped';
     if (songLine && isDetail(line, songLine, listStyle)) return 'detail';
-    return line.song.name === '' || (!hasTempo && isMessage(line, listStyle)) ? 'skipped' : 'song';
+    return line.song.name === '' || (!hasTempo(line) && isMessage(line, listStyle))
+      ? 'skipped'
+      : 'song';
   }
 
   return lines.map((line, index) => {

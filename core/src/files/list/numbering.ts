@@ -1,7 +1,8 @@
 import { isCountingSequence } from '../statistics';
 import type { Line } from './parseLine';
 
-const BARE_NUMBER = /^#?(\d{1,3})(?:\s*[-–—:|]\s*(?!\d\d\b)|\s+(?:[-–—]\s+)?)(?=\S)/;
+const BARE_NUMBER = /^#?(\d{1,3})(?:\s*[-–—:|](?:\s+|(?!\d\d\b))|\s+(?:[-–—]\s+)?)(?=\S)/;
+const BRACKETED_NUMBER = /^[([](\d{2,3})[)\]]\s*/;
 const CLOCK_TIME = /^\d\d?[:h]\d\d(?::\d\d)?\s+(?:[-–—]\s+)?(?=\S)/;
 /** Songs get deleted from a list without renumbering it. */
 const MAX_NUMBER_STEP = 3;
@@ -13,6 +14,18 @@ function removePrefix(line: Line, prefix: RegExp): Line {
 function getBareNumber(line: Line): number | null {
   const digits = line.marker === 'number' ? undefined : BARE_NUMBER.exec(line.text)?.[1];
   return digits === undefined ? null : Number(digits);
+}
+
+/** "(31) Kite" is numbering in a list that is numbered or counts up; otherwise 31 is the tempo. */
+export function removeBracketedNumbering(lines: readonly Line[]): readonly Line[] {
+  const isCandidate = ({ text, marker }: Line): boolean =>
+    marker !== 'number' && BRACKETED_NUMBER.test(text);
+  const numbers = lines
+    .filter(isCandidate)
+    .map(({ text }) => Number(BRACKETED_NUMBER.exec(text)![1]));
+  const isNumbered = lines.some(({ marker }) => marker === 'number') || isCountingSequence(numbers);
+  if (!isNumbered) return lines;
+  return lines.map((line) => (isCandidate(line) ? removePrefix(line, BRACKETED_NUMBER) : line));
 }
 
 /**

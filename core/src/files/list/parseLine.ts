@@ -15,6 +15,9 @@ const CHAT_PREFIX = new RegExp(
   'i',
 );
 
+/** What a chat export adds: "<This message was edited>" or "<Media omitted>". */
+const CHAT_ANNOTATION = /<[^<>]*\b(?:message|messaggio|mensaje|m[eé]dias?|multimedia)\b[^<>]*>$/i;
+
 // Symbols and emoji, without the notes and accidentals U+2669-266F and the arrow U+27A1.
 const EMOJI = String.raw`(?:[\u2300-\u23FF\u25A0-\u2668\u266B\u266C\u2670-\u2793\u2B00-\u2BFF\uD83C-\uD83E][\uDC00-\uDFFF]?[\uFE0F\u200D]*)`;
 const LEADING_BULLET = new RegExp(
@@ -22,9 +25,9 @@ const LEADING_BULLET = new RegExp(
 );
 const TRAILING_EMOJI = new RegExp(String.raw`(?:\s{0,2}${EMOJI}){1,12}$`);
 const INNER_EMOJI = new RegExp(String.raw`\s(?:${EMOJI})+(?=\s+[-–—([\d])`, 'g');
-/** Forms that are never the start of a title: "1.", "2)", "(3)", "#4 -", a keycap or "⑤". */
+/** Forms that are never the start of a title: "1.", "2)", "(3)", "a)", "#4:", a keycap or "⑤". */
 const LEADING_NUMBER =
-  /^(?:\d{1,4}(?:\.-|\.\)| ?\)|[°º]\.?\s|\.\s|\.(?![\d.])|\/\s)|[([]\d\d?[)\]]|#\d{1,3}[.:)]|(?:\d\uFE0F?\u20E3)+|[\u2460-\u2473])\s*(?:[-–—]\s+)?/;
+  /^(?:\d{1,4}(?:\.-|\.\)| ?\)|[°º]\.?\s|\.\s|\.(?![\d.])|\/\s)|[([][0-2]?\d[)\]]|[a-z]\)|#\d{1,3}[.:)]|(?:\d\uFE0F?\u20E3)+|[\u2460-\u2473])\s*(?:[-–—]\s+)?/;
 const EMPHASIS = /(^|\s)(\*{1,3}|_{1,2}|`)([^\s*_](?:.*?\S)?)\2(?=$|[\s:,.])/g;
 const RULE = /^[-=*_~#`.–—─━═\s]+$/;
 const FRAME = '-=*_~–—─━═';
@@ -51,7 +54,8 @@ export function parseLine(rawLine: string, lineNumber: number): Line {
     .slice(0, MAX_PARSED_TEXT_LENGTH)
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(FIXED_WIDTH_SPACES, ' ')
-    .replace(CHAT_PREFIX, '');
+    .replace(CHAT_PREFIX, '')
+    .replace(CHAT_ANNOTATION, '');
   const indent = message.length - message.trimStart().length;
   if (RULE.test(message)) return { lineNumber, text: '', indent, marker: null, style: null };
 

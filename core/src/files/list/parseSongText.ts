@@ -1,5 +1,6 @@
-import { isMusicalKey, KEY_SOURCE } from '../table/musicalKey';
-import { isPlausibleTempo } from '../table/tempoCell';
+import { isMusicalKey } from '../table/musicalKey';
+import { isPlayingNote } from './remarks';
+import { findLabelledTempoPattern, matchTempoField, TEMPO_SOURCE } from './tempoText';
 
 export interface SongText {
   name: string;
@@ -14,52 +15,68 @@ export interface SongText {
 /** Each step of the parser marks a field boundary with this character. */
 const BOUNDARY = '\t';
 
-const NUMBER = String.raw`\d{1,3}(?:[.,]\d+(?![\d/]))?`;
-const APPROXIMATION = String.raw`(?:[~≈±]|\bca?\.|\bcirca|\bapprox\.?|\benv\.) ?`;
-const TEMPO = String.raw`(?:${APPROXIMATION})?${NUMBER}(?:(?:[-–/]| ?(?:->|→) ?)\d{2,3}(?![\d/]))?`;
-const UNIT = String.raw`(?:b\.?p\.?m|ppm)\b\.?`;
-const NOTE_LABEL = String.raw`(?:[♩♪]\.? ?=?|\bq\.? ?=) ?`;
-/** In order of precedence: in "Route 66 BPM: 140" the tempo follows the label. */
-const LABELLED_TEMPOS = [
-  String.raw`(?:\b(?:bpm|ppm|ti?empo) ?[:=] ?|${NOTE_LABEL}|@ ?(?=\d\d))${TEMPO}(?![\d:/]|h|\s?[ap]m)(?: ?${UNIT})?`,
-  String.raw`(?:\btempo )?(?<![\w/.,]|\d:)${TEMPO} ?${UNIT}|(?<=\D[.,])${TEMPO} ?${UNIT}`,
-  String.raw`\b(?:bpm|ppm|tempo) ?(?=\d\d)${TEMPO}(?![\w:/])`,
-].map((source) => new RegExp(source, 'i'));
+/** Regular expression source for "3:45", "3'45" or "3min45". */
+export const DURATION_SOURCE = String.raw`\d\d?(?:[:'’]|min)[0-5]\d`;
 
 const SIGNATURE =
   /(?:\b(?:time(?: signature)?|sig(?:nature)?|met(?:er|re|ro)|comp[aá]s|mesure) ?: ?)?(?<![\w/.])((?:[2-9]|1[1-5])\/(?:2|4|8|16)|¾)(?![\w/])/i;
-const DURATION = /^\d\d?:\d\d$/;
+const DURATION = new RegExp(`^${DURATION_SOURCE}$`);
+const WEB_ADDRESS = /\s(https?:\/\/\S+)/g;
+const SPACED_SLASH = ' / ';
 const BRACKETS = /[([]([^()[\]]*)[)\]]/g;
-const SEPARATOR =
-  /\t|\s[-–—|·•]+\s|[—|]|\s[-–](?=\d)|[-–]\s+(?=\d)|\s{3,}|(?:\s\s|\.{3,}\s*|…+\s*)(?=\d{2,3}\b)|(?<=[)\]])\s(?=\d{2,3}\s*(?:\t|$))/;
+const LEADING_BRACKETS = /^([([][^()[\]]*[)\]]) (.+)$/;
+const SEPARATOR_IN_BRACKETS = /[;|\t]|,\s|(?<!\d),|,(?!\d)|\s[-–—/]\s|(?<=\D)\/(?=\d)/;
+const SEPARATOR = new RegExp(
+  [
+    // Between any fields: a tab, a spaced dash, a bar or a wide gap
+    String.raw`\t|\s[-–—|·•]+\s|[—|]|\s{3,}`,
+    // Before a number: "Kite -96", "Kite- 96", "Kite  96" or "Kite....96"
+    String.raw`\s[-–](?=\d)|[-–]\s+(?=\d)|(?:\s\s|\.{3,}\s*|…+\s*)(?=\d{2,3}\b)`,
+    // "Kite (Live) 96"
+    String.raw`(?<=[)\]])\s(?=\d{2,3}\s*(?:\t|$))`,
+  ].join('|'),
+);
+/** "Kite, 96", "Kite: 96" or "Kite -> 96". */
 const PUNCTUATED_NUMBER = new RegExp(
-  String.raw`(?:[,;:=/] +|(?<!\d)[,;:=])(${TEMPO})\s*(?=[,;\t]|$|\s[-–—/(])`,
+  String.raw`(?:[,;:=/] +|(?<!\d)(?:[,;:=]| (?:[-=]>|→) ))(${TEMPO_SOURCE})\s*(?=[,;\t]|$|\s[-–—/(])`,
   'g',
 );
-const REMARK = String.raw`\(.*\)|(?:swing|shuffle|straight|half[ -]?time|double[ -]?time)\b.*`;
-/** A number, alone or beside a key or a remark: "~96", "96-100", "Am 96", "96 shuffle". */
-const TEMPO_FIELD = new RegExp(
-  `^(?:(${KEY_SOURCE}) )?(${TEMPO}\\??)(?: (${KEY_SOURCE}|${REMARK}))?$`,
+const ARROW = String.raw`\s*(?:[-–—=]+>|[→⇒➔➜➡⟶]\uFE0F?)|\s>+`;
+const SEGUE_WORD = '(?:segue|attacca(?:ta)?|enlaza(?:da|r)?|encha[iî]n(?:er?|é))';
+const TRAILING_SEGUE = new RegExp(
+  String.raw`(?:(?:${ARROW})(?: ${SEGUE_WORD})?|\s[-–—(] ?${SEGUE_WORD}\)?)$`,
+  'i',
 );
-const TRAILING_SEGUE = /(?:\s*(?:[-–—=]+>|[→⇒➔➜➡⟶]\uFE0F?)|\s>+|\s[-–—(] ?(?:segue|attacca)\)?)$/i;
 const QUOTED_TEXT = /^["“«] ?([^"“”«»]+?) ?["”»](?: (?:by|di|de|par) (.+))?$/;
 
-function matchTempoField(field: string): { tempo: string; details: string[] } | null {
-  const [, before, tempo = '', after] = TEMPO_FIELD.exec(field) ?? [];
-  const firstNumber = /\d[\d.,]*/.exec(tempo)?.[0] ?? '';
-  if (!isPlausibleTempo(firstNumber)) return null;
-  return { tempo, details: [before, after].filter((text) => text !== undefined) };
+function isSongValue(text: string): boolean {
+  return (
+    isMusicalKey(text) ||
+    DURATION.test(text) ||
+    isPlayingNote(text) ||
+    matchTempoField(text) !== null
+  );
 }
 
 /** Turns "(96, Am)" into fields, and leaves "(Live)" as part of the name. */
 function expandBrackets(text: string): string {
   return text.replace(BRACKETS, (group, content: string) => {
-    const parts = content.split(/[;|\t]|,\s|(?<!\d),|,(?!\d)|\s[-–—/]\s/).map(trimField);
-    const hasValue = parts.some(
-      (part) => isMusicalKey(part) || DURATION.test(part) || matchTempoField(part),
-    );
-    return hasValue || content.includes(BOUNDARY) ? ['', ...parts, ''].join(BOUNDARY) : group;
+    const parts = content.split(SEPARATOR_IN_BRACKETS).map(trimField);
+    const hasFields = parts.some(isSongValue) || content.includes(BOUNDARY);
+    return hasFields ? ['', ...parts, ''].join(BOUNDARY) : group;
   });
+}
+
+/** Turns "[Am] Kite" or "(96) Kite" into "Kite [Am]", so that the name is the first field. */
+function moveLeadingValues(text: string): string {
+  const [, group = '', remainder] = LEADING_BRACKETS.exec(text) ?? [];
+  return expandBrackets(group) === group ? text : `${remainder} ${group}`;
+}
+
+/** Slashes separate the fields of "Kite / The Owls / 96", but not the medley "Kite / Amber". */
+function expandSlashes(text: string): string {
+  const parts = text.split(SPACED_SLASH);
+  return parts.slice(1).some(isSongValue) ? parts.join(BOUNDARY) : text;
 }
 
 function trimField(field: string): string {
@@ -71,8 +88,8 @@ function extractSignature(text: string): { signature: string; remainder: string 
   const prefix = text.slice(0, match?.index);
   const suffix = text.slice(prefix.length + (match?.[0].length ?? 0));
   // It belongs to the title in "7/4 Shoreline" and in "Waltz in 3/4".
-  if (!match || (prefix === '' && /^ [\w(]/.test(suffix)))
-    return { signature: '', remainder: text };
+  const startsTitle = prefix === '' && /^ [\w(]/.test(suffix);
+  if (!match || startsTitle) return { signature: '', remainder: text };
   const isInTitle = /^[^\t([,–—-]+ [ie]n $/i.test(prefix);
   return { signature: match[1]!, remainder: isInTitle ? text : prefix + BOUNDARY + suffix };
 }
@@ -80,11 +97,12 @@ function extractSignature(text: string): { signature: string; remainder: string 
 /** Splits one song's text into fields. A number is a tempo only if labelled or set apart. */
 export function parseSongText(songText: string): SongText {
   const text = songText.replace(TRAILING_SEGUE, '');
-  const labelledTempo = LABELLED_TEMPOS.find((pattern) => pattern.test(text));
+  const labelledTempo = findLabelledTempoPattern(text);
   const { signature, remainder } = extractSignature(
     labelledTempo ? text.replace(labelledTempo, BOUNDARY) : text,
   );
-  const [nameField = '', ...details] = expandBrackets(remainder)
+  const [nameField = '', ...details] = expandSlashes(expandBrackets(moveLeadingValues(remainder)))
+    .replace(WEB_ADDRESS, `${BOUNDARY}$1${BOUNDARY}`)
     .replace(PUNCTUATED_NUMBER, (match, value: string) =>
       !labelledTempo && matchTempoField(value) ? BOUNDARY + value + BOUNDARY : match,
     )

@@ -1,11 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
-import { getNames, getNotices, getSongs, summarizeSongs } from '../../../test/files/readers';
+import {
+  getNames,
+  getNotices,
+  getSongs,
+  readLines,
+  summarizeSongs,
+} from '../../../test/files/readers';
 import { readListText } from '../readImport';
 import { buildDraft } from '../table/buildDraft';
 import { assignColumn } from '../table/columns';
-
-const readLines = (...lines) => readListText(lines.join('\n'));
 
 describe('a list from a chat', () => {
   const LIST = `# Sunday by the Canal
@@ -68,6 +72,19 @@ describe('one line', () => {
     'Kite : 96',
     'Kite, 96',
     'Kite | 96',
+    'Kite -> 96',
+    'Kite / The Owls / Em / 96',
+    'Kite at 96 bpm',
+    'Kite click 96',
+    'Kite (noire = 96)',
+    'Kite - 96 bass starts',
+    'Kite - 96 aprox.',
+    'Kite (Em/96)',
+    'Kite (capo 2) 96',
+    'Kite (96) => enchaîner',
+    'Kite (96) <This message was edited>',
+    '[Em] Kite (96)',
+    'a) Kite (96)',
     'Kite ..... 96',
     'Kite (Am, 96)',
     'Kite (G) 96',
@@ -98,6 +115,7 @@ describe('one line', () => {
     ['Route 66 BPM: 140', 'Route 66', 140, '4/4'],
     ['Route 66 140 bpm', 'Route 66', 140, '4/4'],
     ['(Not) Alone (Live) - 100', '(Not) Alone (Live)', 100, '4/4'],
+    ['Luna negra = 96', 'Luna negra', 96, '4/4'],
     ['3. Encore (94)', 'Encore', 94, '4/4'],
   ])('%j is %s at %i in %s', (line, ...expected) => {
     expect(summarizeSongs(readListText(line))).toEqual([expected]);
@@ -141,8 +159,10 @@ describe('numbers that are not tempos', () => {
 
   test('band names keep their numbers', () => {
     const bands = ['Blink-182', 'Sum 41', 'Level 42', 'UB40', '311', '112', '50 Cent'];
-    const songs = getSongs(readLines(...bands.map((band) => `Kite - ${band}`)));
-    expect(songs).toMatchObject(bands.map((notes) => ({ name: 'Kite', tempoNotSet: true, notes })));
+    const songs = getSongs(readLines(...bands.map((band, index) => `Kite ${index} - ${band}`)));
+    expect(songs).toMatchObject(
+      bands.map((notes, index) => ({ name: `Kite ${index}`, tempoNotSet: true, notes })),
+    );
   });
 
   test('a single trailing number stays in the name and is listed', () => {
@@ -173,6 +193,10 @@ describe('conventions of the whole list', () => {
     ]);
   });
 
+  test('a numeric title after bare numbering is the name', () => {
+    expect(getNames(readLines('1- Kite', '2- Amber', '3- 22'))).toEqual(['Kite', 'Amber', '22']);
+  });
+
   test('numbering followed by a tab is not a column', () => {
     expect(summarizeSongs(readLines('1.\tKite (96)', '2.\tAmber'))).toEqual([
       ['Kite', 96, '4/4'],
@@ -190,6 +214,9 @@ describe('conventions of the whole list', () => {
     'Segunda parte',
     '2º pase',
     'Descanso',
+    'Prueba de sonido 19:00 h',
+    '20 min break',
+    'Break 15 min',
     '21:00 - Break (20 min)',
     '2ème partie',
     'Rappel :',

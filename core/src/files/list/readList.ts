@@ -1,24 +1,25 @@
-import type { ImportNotice, SongTable, TableRow } from '../importResult';
+// Reads a typed list in three steps: parse each line on its own, classify the lines as songs or
+// other text, then resolve the fields that only the whole list can decide.
+import type { ImportNotice, SongTable, TableColumn, TableRow } from '../importResult';
 import { MAX_PARSED_TEXT_LENGTH, MAX_ROW_COUNT } from '../limits';
 import { SEGUE_SYMBOL } from '../symbols';
 import { createColumns } from '../table/columns';
 import { isPlausibleTempo } from '../table/tempoCell';
+import { hasTwoNames, resolveArtistOrder } from './artistOrder';
 import { resolveBareTempos, type ListedSong } from './bareTempos';
 import { classifyLines, type ParsedLine } from './classifyLines';
-import { removeBareNumbering } from './numbering';
+import { moveNameSuffixes } from './nameSuffixes';
+import { removeBareNumbering, removeBracketedNumbering } from './numbering';
 import { parseLine } from './parseLine';
 import { parseSongText } from './parseSongText';
 import { splitSongs } from './splitSongs';
-
-// The first detail has its own column, so that an "Artist - Title" list can be reassigned.
-const COLUMNS = createColumns(['name', 'notes', 'notes', 'bpm', 'signature', 'segue']);
 
 function parseLines(rawLines: readonly string[]): ParsedLine[] | null {
   if (rawLines.filter((line) => line.trim() !== '').length > MAX_ROW_COUNT) return null;
   const lines = rawLines
     .flatMap((rawLine, index) => (rawLine.trim() === '' ? [] : parseLine(rawLine, index + 1)))
     .filter((line) => line.text !== '');
-  const songLines = removeBareNumbering(lines).flatMap((line) => {
+  const songLines = removeBareNumbering(removeBracketedNumbering(lines)).flatMap((line) => {
     const texts = splitSongs(line.text, lines.length === 1);
     const isSplit = texts[0] !== line.text;
     return texts.map((text) => ({ ...line, text, isSplit }));
@@ -51,6 +52,14 @@ function mergeDetailLine(target: ListedSong, { song, text, lineNumber }: ParsedL
   target.notices.push({ kind: 'mergedLine', lineNumber, original: text });
 }
 
+/** The first detail has its own column, so that the user can make it the name. */
+function createListColumns(isNameGuessed: boolean): TableColumn[] {
+  return [
+    { header: '', role: 'name', isGuessed: isNameGuessed },
+    ...createColumns(['notes', 'notes', 'bpm', 'signature', 'segue']),
+  ];
+}
+
 function toTableRow({ lineNumber, notices, ...song }: ListedSong): TableRow {
   const [firstDetail = '', ...otherDetails] = song.details;
   const segue = song.hasSegue ? SEGUE_SYMBOL : '';
@@ -73,19 +82,24 @@ export function readList(text: string): SongTable | null {
   const songs: ListedSong[] = [];
   const skippedRows: TableRow[] = [];
   let title = '';
+  let headerLine = '';
 
   classifyLines(lines).forEach((role, index) => {
     const line = lines[index]!;
     const { lineNumber } = line;
+    if (role === 'header') headerLine = line.text;
     if (role === 'title') title = line.text.replace(/\s*:$/, '');
     else if (role === 'song') songs.push(createSong(line, rawLines[lineNumber - 1]!));
     else if (role === 'detail') mergeDetailLine(songs.at(-1)!, line);
     else skippedRows.push({ lineNumber, cells: [line.text], isSkipped: true, notices: [] });
   });
 
-  const rows = [...resolveBareTempos(songs).map(toTableRow), ...skippedRows].sort(
+  const songsWithTempos = resolveBareTempos(songs, headerLine);
+  const isNameGuessed = headerLine === '' && songsWithTempos.filter(hasTwoNames).length > 1;
+  const resolvedSongs = moveNameSuffixes(resolveArtistOrder(songsWithTempos, headerLine));
+  const rows = [...resolvedSongs.map(toTableRow), ...skippedRows].sort(
     (left, right) => left.lineNumber - right.lineNumber,
   );
   const notices: ImportNotice[] = title ? [{ kind: 'guessedTitle', original: title }] : [];
-  return { source: 'list', title, columns: COLUMNS, rows, notices };
+  return { source: 'list', title, columns: createListColumns(isNameGuessed), rows, notices };
 }

@@ -8,9 +8,12 @@ const MIN_COMMA_SEPARATED_SONG_COUNT = 4;
 
 function splitAtArrows(text: string): string[] {
   const parts = text.split(AFTER_INNER_ARROW);
+  if (parts.length === 1) return parts;
   // In "Kite - verse -> chorus" the arrow is part of a remark.
-  const hasRemark = parts.length > 1 && parseSongText(parts[0]!).details.length > 0;
-  return hasRemark ? [text] : parts;
+  const hasRemark = parseSongText(parts[0]!).details.length > 0;
+  // In "Kite -> segue" no title follows the arrow.
+  const hasNextTitle = parseSongText(`-> ${parts.at(-1)}`).name !== '';
+  return hasRemark || !hasNextTitle ? [text] : parts;
 }
 
 /**

@@ -24,7 +24,7 @@ const TOPIC_WORDS: Record<HeaderTopic, string> = {
   tempoUnit: 'unit unita unidad unite',
   bpm: 'bpm bpms ppm metronome metronomo',
   signature:
-    'signature sig timesig ts meter metre metro metrica metrique compas mesure misura battuta chiffrage',
+    'signature sig beats timesig ts meter metre metro metrica metrique compas mesure misura battuta chiffrage',
   duration:
     'duration length runtime durata duracion duree ms sec secs seconds secondi segundos secondes min mins minutes minuti minutos',
   tempo: 'tempo tempos tempi speed velocita velocidad vitesse click clic claqueta',
@@ -35,7 +35,7 @@ const TOPIC_WORDS: Record<HeaderTopic, string> = {
     'artist artists band author composer performer artista artisti artistas autore autori autor gruppo grupo interprete compositore compositor artiste artistes auteur groupe compositeur',
   detail:
     'key capo tuning feel groove style intro ending outro cue cues starts singer vocals vocal drums tonalita tono chiave stile ritmo cantante voce finale tonalidad clave estilo cejilla voz tonalite ton chant chanteur rythme',
-  time: 'time tiempo temps beats',
+  time: 'time tiempo temps',
   metadata:
     'set setlist number num no nr n pos position order index date year genre added popularity count numero ordine orden ordre posizione posicion data fecha anno ano annee genere genero',
   title:
@@ -69,6 +69,10 @@ function splitWords(header: string): string[] {
 export function getHeaderTopic(header: string): HeaderTopic | undefined {
   const wordTopics = splitWords(header).map((word) => TOPICS_BY_WORD.get(word));
   return TOPICS.find((topic) => wordTopics.includes(topic));
+}
+
+export function hasTitleWord(header: string): boolean {
+  return splitWords(header).some((word) => TOPICS_BY_WORD.get(word) === 'title');
 }
 
 /** Stricter than `getHeaderTopic`: every word must be known, so "Love Song" is not a header. */

@@ -12,13 +12,14 @@ const NUMBER_WORD = [
 ].join('|');
 const PART = 'set|part|half|act|block|parte|tempo|atto|blocco|pase|tanda|bloque|acto|partie|bloc';
 const SET_STYLE = 'acoustic|electric|main|dinner|dance|last|final|acustico|acoustique';
-const ENCORE = 'encores?|bis(?:es)?|rappels?';
+const ENCORE = 'encores?|bis(?:es)?|otras|rappels?';
 const INTERMISSION = [
   '(?:set )?break|interval|intermission|sound ?check|load[ -]in|extras?|spares?|reserves?|backups?',
   'pausa|intervallo|riserv[ae]|descanso|intermedio|reservas?|pause|entracte',
+  'prueba de sonido|balances|doors(?= \\d)',
 ].join('|');
 const LIST_WORD = String.raw`set[ -]?list|song ?list|playlist|scaletta|repertorio|repertoire`;
-const TIME_PREFIX = /^(?:\d\d?[:.h]\d\d(?: ?[ap]m)?\W+){1,2}/;
+const TIME_PREFIX = /^(?:\d\d?[:.h]\d\d(?: ?[ap]m)?\W+){1,2}|^\d\d ?min\w* (?:d[ei] )?/;
 const TIME_SUFFIX = String.raw`(?:[\s\d:.,()~'’–—-]|min\w*|[ap]m|h)*`;
 
 const NUMBERED_PART = [

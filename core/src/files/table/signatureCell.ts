@@ -56,7 +56,7 @@ function recoverSignatureFromDate(text: string): Signature | undefined {
 
 function guessSignature(text: string): Signature | undefined {
   // Playlist exporters write the beat count alone.
-  const beatCount = /^([2-7])([.,]0+)?$/.exec(text)?.[1];
+  const beatCount = /^([2-7])([.,]0+| (beats|quarti|tiempos|temps))?$/.exec(text)?.[1];
   if (beatCount) return SIGNATURES_BY_NUMERATOR[beatCount];
   if (/^(waltz|valzer|valse?)$/.test(text)) return '3/4';
   if (/^[1-9]\d?\/[1-9]\d?$/.test(text)) return undefined;
@@ -67,7 +67,7 @@ export function parseSignatureCell(text: string): SignatureCell {
   // NFKC expands "¾" to "3⁄4". The prefixes ' and =" stop a spreadsheet from making a date.
   const normalizedText = foldText(text.slice(0, MAX_PARSED_TEXT_LENGTH).normalize('NFKC'))
     .replace(/^['=]|"/g, '')
-    .replace(/\s*[/⁄\\]\s*/g, '/');
+    .replace(/\s*[/⁄\\]\s*|(?<=\d)x(?=\d)/g, '/');
   const isCommonTime = isPlaceholder(normalizedText) || /^(c|4([.,]0+)?)$/.test(normalizedText);
   const exactSignature = isCommonTime ? DEFAULT_SIGNATURE : findSignature(normalizedText);
   if (exactSignature) return { signature: exactSignature, remark: '', notices: [] };

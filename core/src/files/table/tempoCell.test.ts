@@ -14,6 +14,7 @@ test.each([
   ['~96', 96, ['guessedTempo']],
   ['96-100', 96, ['guessedTempo']],
   ['slow 6/8, 54', 54, ['guessedTempo']],
+  ['from bar 32: 140', 140, ['guessedTempo']],
   ['', null, []],
   ['0', null, []],
   ['TBD', null, []],

@@ -9,12 +9,15 @@ const MAX_CLAMPED_BPM = 500;
 const MIN_UNLABELLED_BPM = 30;
 
 const PLACEHOLDER = /^([-–—?.x/]*|tb[acd]|#?n[/.]?[ad]\.?|nan|null|none|unknown|0([.,]0+)?)$/i;
-const TEMPO_LABEL = /b\.?p\.?m\.?|ppm|tempo|^q\.?(?= ?=)|[♩♪]\.?|[=@]/gi;
-// Excludes digits that belong to a time, a date, a negative number or a word such as "80s".
+const TEMPO_LABEL =
+  /b\.?p\.?m\.?|ppm|ti?empo|^(?:q\.?|negra|noire|semiminima)(?= ?=)|^ ?(?:at|à|click?)\b|[♩♪]\.?|[=@]/gi;
+// Excludes digits that belong to a time, a date, a negative number, "bar 32" or "80s".
 const STANDALONE_NUMBER =
-  /(?<![\w:/-]|\d[.,'’′]|\d ?min )\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/g;
+  /(?<![\w:/-]|\d[.,'’′]|\d ?min |\b(?:bar|battuta|comp[aá]s|mesure) )\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/gi;
 const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
-const DURATION_UNIT = /^\s*(s|secs?|seconds?|mins?|minutes?|ms|bars?)\b/i;
+/** Regular expression source for the units that make a number a length and not a tempo. */
+export const LENGTH_UNIT_SOURCE = String.raw`(?:m?s|secs?|second[eis]*|segundos|mins?|minut[eios]+|bars?|battute|compases|mesures)\b`;
+const LENGTH_UNIT = new RegExp(String.raw`^\s*${LENGTH_UNIT_SOURCE}`, 'i');
 
 interface TempoCell {
   /** `null` when the cell holds no tempo. */
@@ -48,8 +51,8 @@ export function parseTempoUnit(text: string): TempoUnit | null {
 function findTempoNumber(text: string): string | undefined {
   return Array.from(text.matchAll(STANDALONE_NUMBER)).find((match) => {
     const value = parseDecimal(match[0]);
-    const isDuration = DURATION_UNIT.test(text.slice(match.index + match[0].length));
-    return !isDuration && value >= BPM_RANGE.min && value <= MAX_CLAMPED_BPM;
+    const isLength = LENGTH_UNIT.test(text.slice(match.index + match[0].length));
+    return !isLength && value >= BPM_RANGE.min && value <= MAX_CLAMPED_BPM;
   })?.[0];
 }
 

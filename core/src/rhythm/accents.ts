@@ -1,7 +1,16 @@
-import type { BeatAccent, SongContent } from '../setlist/song';
-import { METERS, type Grouping } from './signature';
+import isEqual from 'fast-deep-equal';
 
-type AccentFields = Pick<SongContent, 'signature' | 'tempoUnit' | 'accents' | 'grouping'>;
+import { METERS, type Grouping } from './signature';
+import type { GroupedMeter } from './stepGroups';
+import type { TempoUnit } from './tempo';
+
+export const BEAT_ACCENTS = ['accent', 'normal', 'silent'] as const;
+export type BeatAccent = (typeof BEAT_ACCENTS)[number];
+
+interface AccentFields extends GroupedMeter {
+  tempoUnit: TempoUnit;
+  accents: BeatAccent[];
+}
 
 const DOTTED_QUARTER_GROUPING: Grouping = [3, 3];
 
@@ -24,4 +33,18 @@ export function getEffectiveAccents(song: AccentFields): BeatAccent[] {
   return Array.from({ length: METERS[song.signature].beatCount }, (_, beatIndex) =>
     startIndexes.includes(beatIndex) ? 'accent' : 'normal',
   );
+}
+
+const NEXT_ACCENTS: Record<BeatAccent, BeatAccent> = {
+  normal: 'accent',
+  accent: 'silent',
+  silent: 'normal',
+};
+
+/** Returns the song's `accents` with one beat at its next level; empty if all are the defaults. */
+export function cycleAccent(song: AccentFields, beatIndex: number): BeatAccent[] {
+  const accents = getEffectiveAccents(song).map((accent, index) =>
+    index === beatIndex ? NEXT_ACCENTS[accent] : accent,
+  );
+  return isEqual(accents, getEffectiveAccents({ ...song, accents: [] })) ? [] : accents;
 }

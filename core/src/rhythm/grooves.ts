@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import { SWING_RANGE, type SongContent } from '../setlist/song';
 import type { Pattern } from './pattern';
 import { getStepsPerBar, type Signature } from './signature';
 import { getWrittenBeats, type GroupedMeter } from './stepGroups';
+import { SWING_RANGE, type SwingFields } from './swing';
 
 type GrooveName =
   | 'rock'
@@ -26,6 +26,12 @@ export interface Groove {
   snare: string;
   kick: string;
 }
+
+interface GrooveFields extends GroupedMeter, SwingFields {
+  pattern: Pattern;
+}
+
+type GroovePatch = Partial<Pick<GrooveFields, 'pattern' | 'swing' | 'swingUnit'>>;
 
 /** Two thirds: a triplet feel. */
 const SHUFFLE_SWING = 67;
@@ -91,14 +97,14 @@ function createGroovePattern(groove: Groove, meter: GroupedMeter): Pattern {
 }
 
 /** Returns the starter groove that has exactly the song's hits. */
-export function findGroove(song: SongContent): Groove | undefined {
+export function findGroove(song: GrooveFields): Groove | undefined {
   return GROOVES[song.signature].find((groove) =>
     isEqual(createGroovePattern(groove, song), song.pattern),
   );
 }
 
 /** The shuffle sets swing. Other grooves remove the shuffle's swing and keep any other amount. */
-export function createGroovePatch(groove: Groove, song: SongContent): Partial<SongContent> {
+export function createGroovePatch(groove: Groove, song: GrooveFields): GroovePatch {
   const pattern = createGroovePattern(groove, song);
   if (isSwungGroove(groove)) return { pattern, swing: SHUFFLE_SWING, swingUnit: 'eighth' };
   return song.swing === SHUFFLE_SWING ? { pattern, swing: SWING_RANGE.min } : { pattern };

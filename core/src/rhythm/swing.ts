@@ -1,5 +1,14 @@
-import type { SongContent } from '../setlist/song';
-import { METERS } from './signature';
+import { METERS, type Signature } from './signature';
+
+export const SWING_RANGE = { min: 50, max: 75 } as const;
+export const SWING_UNITS = ['eighth', 'sixteenth'] as const;
+type SwingUnit = (typeof SWING_UNITS)[number];
+
+export interface SwingFields {
+  signature: Signature;
+  swing: number;
+  swingUnit: SwingUnit;
+}
 
 export interface Swing {
   /** Grid steps in one pair of swung notes. */
@@ -11,14 +20,11 @@ export interface Swing {
 const PAIR_STEPS = { eighth: 4, sixteenth: 2 } as const;
 
 /** Swing never moves a counted beat, so in x/8 it always applies to sixteenths. */
-export function getSwingUnit({
-  signature,
-  swingUnit,
-}: Pick<SongContent, 'signature' | 'swingUnit'>): SongContent['swingUnit'] {
+export function getSwingUnit({ signature, swingUnit }: SwingFields): SwingUnit {
   return METERS[signature].denominator === 8 ? 'sixteenth' : swingUnit;
 }
 
-export function getSwing(song: SongContent): Swing {
+export function getSwing(song: SwingFields): Swing {
   return { pairSteps: PAIR_STEPS[getSwingUnit(song)], ratio: song.swing / 100 };
 }
 

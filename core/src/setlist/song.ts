@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import { BEAT_ACCENTS } from '../rhythm/accents';
 import { createEmptyPattern, resizePattern } from '../rhythm/pattern';
 import { METERS, SIGNATURES, SUBDIVISIONS, type Signature } from '../rhythm/signature';
+import { SWING_RANGE, SWING_UNITS } from '../rhythm/swing';
 import { BPM_RANGE, TEMPO_UNITS } from '../rhythm/tempo';
 import { sanitizeMultilineText, sanitizeSingleLineText } from '../text/sanitize';
 import {
@@ -26,14 +28,11 @@ export const VOLUME_RANGE = { min: 0, max: 1 } as const;
 export const DRUM_BARS_RANGE = { min: 0, max: 64 } as const;
 export const COUNT_IN_BARS_RANGE = { min: 0, max: 4 } as const;
 export const CLICK_BARS_RANGE = { min: 0, max: 999 } as const;
-export const SWING_RANGE = { min: 50, max: 75 } as const;
 
 export const CLICK_SOUNDS = [1, 2, 3, 4, 5] as const;
 export type ClickSound = (typeof CLICK_SOUNDS)[number];
-export const BEAT_ACCENTS = ['accent', 'normal', 'silent'] as const;
-export type BeatAccent = (typeof BEAT_ACCENTS)[number];
+
 export const CLICK_ENDINGS = ['stop', 'silent'] as const;
-export const SWING_UNITS = ['eighth', 'sixteenth'] as const;
 
 const nameField = z
   .string()

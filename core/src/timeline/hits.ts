@@ -1,7 +1,7 @@
-import { getEffectiveAccents } from '../rhythm/accents';
+import { getEffectiveAccents, type BeatAccent } from '../rhythm/accents';
 import { DRUM_VOICES } from '../rhythm/pattern';
 import { applySwing } from '../rhythm/swing';
-import type { BeatAccent, SongContent } from '../setlist/song';
+import type { SongContent } from '../setlist/song';
 import type { ClickLevel, ClickTimbre, Hit, Layer } from '../sound/types';
 import type { Segment, SegmentTiming } from './types';
 

@@ -1,5 +1,9 @@
-import { getEffectiveAccents, getGroupStartIndexes } from '@steady-set/core/rhythm/accents';
-import type { BeatAccent, SongContent } from '@steady-set/core/setlist/song';
+import {
+  getEffectiveAccents,
+  getGroupStartIndexes,
+  type BeatAccent,
+} from '@steady-set/core/rhythm/accents';
+import type { SongContent } from '@steady-set/core/setlist/song';
 import type { Position } from '@steady-set/core/timeline/types';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

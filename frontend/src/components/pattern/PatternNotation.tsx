@@ -1,7 +1,7 @@
 import { DRUM_VOICES } from '@steady-set/core/rhythm/pattern';
 import { getCountName } from '@steady-set/core/rhythm/stepGroups';
-import { getSwingUnit } from '@steady-set/core/rhythm/swing';
-import { SWING_RANGE, type SongContent } from '@steady-set/core/setlist/song';
+import { getSwingUnit, SWING_RANGE } from '@steady-set/core/rhythm/swing';
+import type { SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

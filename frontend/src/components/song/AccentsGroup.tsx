@@ -1,7 +1,5 @@
-import { getEffectiveAccents } from '@steady-set/core/rhythm/accents';
-import { cycleAccent } from '@steady-set/core/rhythm/cycleAccent';
+import { cycleAccent, getEffectiveAccents, type BeatAccent } from '@steady-set/core/rhythm/accents';
 import { METERS } from '@steady-set/core/rhythm/signature';
-import type { BeatAccent } from '@steady-set/core/setlist/song';
 import { joinSummary } from '@steady-set/core/text/summary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,5 @@
 import { METERS } from '@steady-set/core/rhythm/signature';
-import { getSwingUnit } from '@steady-set/core/rhythm/swing';
-import { SWING_RANGE, SWING_UNITS } from '@steady-set/core/setlist/song';
+import { getSwingUnit, SWING_RANGE, SWING_UNITS } from '@steady-set/core/rhythm/swing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,6 @@
 import type { PracticeOptions } from '@steady-set/core/rhythm/practice';
-import { SWING_RANGE, type SongContent } from '@steady-set/core/setlist/song';
+import { SWING_RANGE } from '@steady-set/core/rhythm/swing';
+import type { SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

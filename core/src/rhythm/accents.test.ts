@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createSongContent } from '../setlist/song';
-import { cycleAccent } from './cycleAccent';
+import { cycleAccent } from './accents';
 
 describe('cycleAccent', () => {
   const song = createSongContent({ signature: '2/4' });

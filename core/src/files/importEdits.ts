@@ -1,7 +1,6 @@
 // The user's corrections in the import preview.
-import { clampBpm, type TempoUnit } from '../rhythm/tempo';
-import { numberField } from '../setlist/fieldSchemas';
-import { songNameSchema, type FieldErrorCode } from '../setlist/formSchemas';
+import { BPM_RANGE, type TempoUnit } from '../rhythm/tempo';
+import { parseIntegerText, songNameSchema, type FieldErrorCode } from '../setlist/formSchemas';
 import { applySongPatch, DEFAULT_SONG_CONTENT, type SongContent } from '../setlist/song';
 import type { ImportRow } from './importResult';
 
@@ -23,8 +22,7 @@ export function getRowValues({ song, isSkipped }: ImportRow, edit?: RowEdit): Ro
 
 /** Rounds and clamps a typed number. Other text is only trimmed. */
 export function normalizeBpmText(bpmText: string): string {
-  const value = numberField.safeParse(bpmText).data;
-  return value === undefined ? bpmText.trim() : String(clampBpm(value));
+  return String(parseIntegerText(bpmText, BPM_RANGE) ?? bpmText.trim());
 }
 
 /** Only edited fields are checked: a reader's own values are always valid. */

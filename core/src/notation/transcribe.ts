@@ -1,4 +1,4 @@
-import { DRUM_VOICES, hasHits, type DrumVoice, type Pattern } from '../rhythm/pattern';
+import { getVoicesAt, hasHits, type DrumVoice, type Pattern } from '../rhythm/pattern';
 import type { Signature } from '../rhythm/signature';
 import {
   getWrittenBeats,
@@ -62,10 +62,6 @@ function fillSteps(startStep: number, endStep: number, voices: DrumVoice[]): Rhy
     { ...duration, startStep, voices },
     ...fillSteps(startStep + duration.stepCount, endStep, []),
   ];
-}
-
-function getVoicesAt(pattern: Pattern, stepIndex: number): DrumVoice[] {
-  return DRUM_VOICES.filter((voice) => pattern[voice][stepIndex]);
 }
 
 function transcribeBeat(pattern: Pattern, beat: StepRange): RhythmEvent[] {

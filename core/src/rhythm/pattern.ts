@@ -36,3 +36,7 @@ export function toggleStep(pattern: Pattern, voice: DrumVoice, stepIndex: number
   const steps = pattern[voice].map((isHit, index) => (index === stepIndex ? !isHit : isHit));
   return { ...pattern, [voice]: steps };
 }
+
+export function getVoicesAt(pattern: Pattern, stepIndex: number): DrumVoice[] {
+  return DRUM_VOICES.filter((voice) => pattern[voice][stepIndex]);
+}

@@ -1,7 +1,9 @@
 // Rules for typed text. Unlike imported values, typed text is rejected and never truncated.
 import { z } from 'zod';
 
+import { clampToRange, type NumericRange } from '../clamp';
 import { countCodePoints, sanitizeMultilineText, sanitizeSingleLineText } from '../text/sanitize';
+import { numberField } from './fieldSchemas';
 import { MAX_SETLIST_NAME_LENGTH } from './records';
 import { MAX_NOTES_LENGTH, MAX_SONG_NAME_LENGTH } from './song';
 
@@ -31,3 +33,9 @@ export const songNotesSchema: z.ZodType<string, string> = z
     (text) => countCodePoints(text) <= MAX_NOTES_LENGTH,
     'notesTooLong' satisfies FieldErrorCode,
   );
+
+/** Rounds and clamps a typed number. Returns `null` when `text` is not a number. */
+export function parseIntegerText(text: string, range: NumericRange): number | null {
+  const result = numberField.safeParse(text);
+  return result.success ? clampToRange(Math.round(result.data), range) : null;
+}

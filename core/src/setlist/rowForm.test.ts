@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createRowPatch, getRowFormValues, normalizeBpmText } from './rowForm';
+import { createRowPatch, getRowFormValues, getSavedBpmText } from './rowForm';
 import { createSongContent } from './song';
 
 const SONG = createSongContent({ name: 'Night Ferry', bpm: 96 });
@@ -38,13 +38,13 @@ describe('createRowPatch', () => {
   });
 });
 
-describe('normalizeBpmText', () => {
+describe('getSavedBpmText', () => {
   it.each([
     ['5', '20'],
     ['99,6', '100'],
     ['', '96'],
     ['fast', 'fast'],
   ])('turns %j into %j', (text, expectedText) => {
-    expect(normalizeBpmText(SONG, text)).toBe(expectedText);
+    expect(getSavedBpmText(SONG, text)).toBe(expectedText);
   });
 });

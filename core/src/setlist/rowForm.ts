@@ -2,13 +2,14 @@
 import { z } from 'zod';
 
 import { SIGNATURES } from '../rhythm/signature';
-import { songNameSchema, songNotesSchema, type FieldErrorCode } from './formSchemas';
-import { songPatchSchema, type SongContent } from './song';
-
-/** Returns the clamped tempo, or `undefined` when `text` is not a number. */
-function parseBpmText(text: string): number | undefined {
-  return songPatchSchema.safeParse({ bpm: text }).data?.bpm;
-}
+import { BPM_RANGE } from '../rhythm/tempo';
+import {
+  parseIntegerText,
+  songNameSchema,
+  songNotesSchema,
+  type FieldErrorCode,
+} from './formSchemas';
+import type { SongContent } from './song';
 
 export const rowFormSchema = z.object({
   name: songNameSchema,
@@ -17,7 +18,7 @@ export const rowFormSchema = z.object({
     .string()
     .trim()
     .refine(
-      (text) => text === '' || parseBpmText(text) !== undefined,
+      (text) => text === '' || parseIntegerText(text, BPM_RANGE) !== null,
       'bpmNotNumeric' satisfies FieldErrorCode,
     ),
   signature: z.enum(SIGNATURES),
@@ -32,9 +33,9 @@ export function getRowFormValues(song: SongContent): RowFormValues {
 }
 
 /** Returns the tempo that saving `bpmText` would give `song`. Invalid text is returned as it is. */
-export function normalizeBpmText(song: SongContent, bpmText: string): string {
+export function getSavedBpmText(song: SongContent, bpmText: string): string {
   if (bpmText.trim() === '') return getRowFormValues(song).bpmText;
-  return String(parseBpmText(bpmText) ?? bpmText);
+  return String(parseIntegerText(bpmText, BPM_RANGE) ?? bpmText);
 }
 
 /** Returns the fields of `values` that differ from `song`, or `null` when `values` is invalid. */
@@ -46,10 +47,10 @@ export function createRowPatch(
   if (!result.success) return null;
 
   const { name, bpmText, signature, notes } = result.data;
-  const bpm = parseBpmText(bpmText);
+  const bpm = parseIntegerText(bpmText, BPM_RANGE);
   const patch: Partial<SongContent> = {};
   if (name !== song.name) patch.name = name;
-  if (bpm !== undefined && (bpm !== song.bpm || song.tempoNotSet)) patch.bpm = bpm;
+  if (bpm !== null && (bpm !== song.bpm || song.tempoNotSet)) patch.bpm = bpm;
   if (signature !== song.signature) patch.signature = signature;
   if (notes !== song.notes) patch.notes = notes;
   return patch;

@@ -1,4 +1,5 @@
 import { clampToRange } from '../clamp';
+import { getMedian } from '../median';
 import { VISUAL_DELAY_RANGE_MS, VISUAL_DELAY_STEP_MS } from './settings';
 
 /** Slow enough that a tap 500 ms after one beat is not mistaken for an early tap on the next. */
@@ -9,11 +10,6 @@ const BEAT_DURATION_MS = 60_000 / CALIBRATION_BPM;
 const WARM_UP_TAP_COUNT = 4;
 const MAX_EARLY_TAP_MS = 125;
 const MAX_MEDIAN_DEVIATION_MS = 40;
-
-function getMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  return sortedValues[Math.floor(sortedValues.length / 2)] ?? 0;
-}
 
 /**
  * Returns the visual delay that matches the taps, or `null` if they are too uneven.

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { findIndexById, findSetlist, findSong } from '../setlist/lookup';
 import type { Setlist, Song } from '../setlist/records';
 
 const songReferenceSchema = z.object({ setlistId: z.string(), id: z.string() });
-type SongReference = z.infer<typeof songReferenceSchema>;
 
 export const songCallsSchema = z.object({
   /** The called song that is loaded in place of the active song. */
@@ -36,34 +36,9 @@ export interface SongQueue {
   songCount: number;
 }
 
-// Lists are immutable, so each is indexed once and a later lookup takes constant time.
-const indexCache = new WeakMap<object, Map<string | null, number>>();
-
-function findIndexById(items: readonly { id: string }[], id: string | null): number {
-  let indexById = indexCache.get(items);
-  if (!indexById) {
-    indexById = new Map(items.map((item, index) => [item.id, index]));
-    indexCache.set(items, indexById);
-  }
-  return indexById.get(id) ?? -1;
-}
-
-function getSongs(setlists: readonly Setlist[], setlistId: string | null): readonly Song[] {
-  return setlists[findIndexById(setlists, setlistId)]?.songs ?? [];
-}
-
-export function findSong(
-  setlists: readonly Setlist[],
-  reference: SongReference | null,
-): Song | null {
-  if (!reference) return null;
-  const songs = getSongs(setlists, reference.setlistId);
-  return songs[findIndexById(songs, reference.id)] ?? null;
-}
-
 /** A call whose song has been deleted is ignored. */
 export function resolveSongQueue(library: LibrarySelection, calls: SongCalls): SongQueue {
-  const songs = getSongs(library.setlists, library.activeSetlistId);
+  const songs = findSetlist(library.setlists, library.activeSetlistId)?.songs ?? [];
   const activeIndex = findIndexById(songs, library.activeSongId);
   const calledSong = findSong(library.setlists, calls.current);
   const nextCalledSong = findSong(library.setlists, calls.next);

@@ -1,5 +1,5 @@
 import { getEffectiveAccents, type BeatAccent } from '../rhythm/accents';
-import { DRUM_VOICES } from '../rhythm/pattern';
+import { getVoicesAt } from '../rhythm/pattern';
 import { applySwing } from '../rhythm/swing';
 import type { SongContent } from '../setlist/song';
 import type { ClickLevel, ClickTimbre, Hit, Layer } from '../sound/types';
@@ -33,7 +33,7 @@ function getClickHits(content: SongContent, timing: SegmentTiming, timbre: Click
 function getDrumHits({ pattern }: SongContent, { stepsPerBar, swing }: SegmentTiming): Hit[] {
   const hits: Hit[] = [];
   for (let stepIndex = 0; stepIndex < stepsPerBar; stepIndex++) {
-    const voices = DRUM_VOICES.filter((voice) => pattern[voice][stepIndex]);
+    const voices = getVoicesAt(pattern, stepIndex);
     const phase = applySwing(stepIndex, swing) / stepsPerBar;
     if (voices.length > 0) hits.push({ phase, sound: { layer: 'drums', voices } });
   }

@@ -40,6 +40,12 @@ export const FONT_FAMILIES = {
 
 export const RADII = { input: 10, button: 14, card: 16, sheet: 20 } as const;
 
+/** The margin on each side of a screen: `px-4`. */
+export const GUTTER = 16;
+
+/** Keeps the line under a focused field visible above the keyboard. */
+export const KEYBOARD_CLEARANCE = 48;
+
 export const TOUCH_TARGETS = { touch: 44, transport: 64, play: 72 } as const;
 
 /** Caps system text scaling, which reaches 3.6 on iOS. */

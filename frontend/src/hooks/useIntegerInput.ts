@@ -1,5 +1,5 @@
-import { clampToRange, type NumericRange } from '@steady-set/core/clamp';
-import { numberField } from '@steady-set/core/setlist/fieldSchemas';
+import type { NumericRange } from '@steady-set/core/clamp';
+import { parseIntegerText } from '@steady-set/core/setlist/formSchemas';
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
@@ -33,19 +33,15 @@ export function useIntegerInput({
   const activeDraft = draft?.expectedValue === value ? draft : null;
   const initialValue = activeDraft?.initialValue ?? value;
 
-  function parseText(text: string): number | null {
-    const result = numberField.safeParse(text);
-    return result.success ? clampToRange(Math.round(result.data), range) : null;
-  }
-
   function handleChangeText(text: string): void {
-    const expectedValue = commitOn === 'change' ? (parseText(text) ?? initialValue) : value;
+    const expectedValue =
+      commitOn === 'change' ? (parseIntegerText(text, range) ?? initialValue) : value;
     setDraft({ text, initialValue, expectedValue });
     if (commitOn === 'change') onChange(expectedValue);
   }
 
   function handleBlur(): void {
-    const typedValue = activeDraft && parseText(activeDraft.text);
+    const typedValue = activeDraft && parseIntegerText(activeDraft.text, range);
     if (commitOn === 'blur' && typedValue !== null) onChange(typedValue);
     setDraft(null);
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-const SCREEN_GUTTER = 16;
+import { GUTTER } from '../constants/tokens';
 
 interface MeasuredWidth {
   width: number;
@@ -9,7 +9,7 @@ interface MeasuredWidth {
 }
 
 /** Until the first layout event, `width` is the window's width less two side margins. */
-export function useMeasuredWidth(sideMargin = SCREEN_GUTTER): MeasuredWidth {
+export function useMeasuredWidth(sideMargin = GUTTER): MeasuredWidth {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 2 * sideMargin);
 

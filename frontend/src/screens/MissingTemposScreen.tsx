@@ -1,3 +1,4 @@
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,9 +18,7 @@ export function MissingTemposScreen({
 }: ScreenProps<'MissingTempos'>): ReactElement {
   const { t } = useTranslation();
   const { isLandscape } = useLayout();
-  const setlist = useLibraryStore((state) =>
-    state.setlists.find(({ id }) => id === route.params.setlistId),
-  );
+  const setlist = useLibraryStore((state) => findSetlist(state.setlists, route.params.setlistId));
   const [visitedIds, setVisitedIds] = useState<ReadonlySet<string>>(new Set());
   const songsWithoutTempo = setlist?.songs.filter((song) => song.tempoNotSet) ?? [];
   const remainingSongs = songsWithoutTempo.filter(({ id }) => !visitedIds.has(id));

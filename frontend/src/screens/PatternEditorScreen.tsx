@@ -1,5 +1,6 @@
 import { createLoopSong } from '@steady-set/core/setlist/previewSongs';
 import { diffSongContent, type SongContent } from '@steady-set/core/setlist/song';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,7 +49,6 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
   const source = isStagePlaying ? 'stage' : 'preview';
   const changes = loadedSong ? getPatternChanges(loadedSong, song) : {};
   const hasSideTransport = isLandscape && !isTablet;
-  const tempoAndSignature = `${getTempoText(song).text} · ${song.signature}`;
 
   function saveAndClose(): void {
     if (loadedSong) {
@@ -106,7 +106,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="text-center"
           >
-            {loadedSong ? `${tempoAndSignature} · ${loadedSong.name}` : tempoAndSignature}
+            {joinSummary([getTempoText(song).text, song.signature, loadedSong && loadedSong.name])}
           </Text>
           <PlayButton
             testID="pattern-play"

@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import type { Song } from '@steady-set/core/setlist/records';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +26,7 @@ export function SetlistDetailScreen({
   const { t } = useTranslation();
   const { rowDraft, stage } = useStores();
   const { closeDraft } = rowDraft.getState();
-  const setlist = useLibraryStore((state) =>
-    state.setlists.find(({ id }) => id === route.params.setlistId),
-  );
+  const setlist = useLibraryStore((state) => findSetlist(state.setlists, route.params.setlistId));
   const hasChanges = useRowDraftStore((state) => hasDraftChanges(state.draft));
   const hasSidePanel = useHasSidePanel();
   const [isMenuVisible, setIsMenuVisible] = useState(false);

@@ -1,3 +1,4 @@
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -25,7 +26,7 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactEl
   // The id outlives the sheet, because the dialogs that it opens still need it.
   const [menuSetlistId, setMenuSetlistId] = useState<string | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const menuSetlist = setlists.find(({ id }) => id === menuSetlistId);
+  const menuSetlist = findSetlist(setlists, menuSetlistId);
 
   const openSetlist = useCallback(
     (setlistId: string) => navigation.navigate('SetlistDetail', { setlistId }),

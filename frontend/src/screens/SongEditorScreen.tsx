@@ -1,3 +1,4 @@
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ export function SongEditorScreen({ navigation, route }: ScreenProps<'SongEditor'
   const { setlistId, songId } = route.params;
   // Read once and not subscribed to, so that sync cannot change or close the form.
   const [setlists] = useState(() => library.getState().setlists);
-  const setlist = setlists.find(({ id }) => id === setlistId);
+  const setlist = findSetlist(setlists, setlistId);
   const song = setlist?.songs.find(({ id }) => id === songId) ?? null;
   const isMissing = !setlist || (songId !== undefined && !song);
 

@@ -1,5 +1,6 @@
 import type { Backup } from '@steady-set/core/files/importResult';
 import { planRestore, type RestoreItem } from '@steady-set/core/files/restorePlan';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -27,7 +28,7 @@ function RestoreRow({ status, setlist }: RestoreItem): ReactElement {
           {setlist.name}
         </Text>
         <Text variant="caption" tone="secondary">
-          {`${songCount} · ${t(`files.backup.statuses.${status}`)}`}
+          {joinSummary([songCount, t(`files.backup.statuses.${status}`)])}
         </Text>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { COLUMN_ROLES, type ColumnRole, type SongTable } from '@steady-set/core/files/importResult';
 import { summarizeColumns, type ColumnSummary } from '@steady-set/core/files/table/columns';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -32,7 +33,7 @@ function ColumnList({ table, initialTable, onAssign }: ColumnListProps): ReactEl
           {label}
         </Text>
         <Text variant="caption" tone="secondary" numberOfLines={1} className="pb-1">
-          {column.samples.join(' · ')}
+          {joinSummary(column.samples)}
         </Text>
         <Segments
           testID={`import-column-${column.index}`}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { KEYBOARD_CLEARANCE } from '../../constants/tokens';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -17,10 +18,6 @@ import { ImportFooter } from './ImportFooter';
 import { NoticeSheet } from './ImportNotices';
 import { ImportSongRow } from './ImportSongRow';
 import { useDraftEditor } from './useDraftEditor';
-
-const TWO_PANE_MIN_WIDTH = 760;
-// Keeps the line under a focused field visible above the keyboard.
-const KEYBOARD_CLEARANCE = 40;
 
 interface DraftPreviewProps {
   draft: ImportDraft;
@@ -37,7 +34,7 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
   const { library } = useStores();
   const checkEdit = useEditFeedback();
   const showToast = useShowToast();
-  const hasTwoPanes = useLayout().width >= TWO_PANE_MIN_WIDTH;
+  const { hasTwoColumns } = useLayout();
   const listRef = useRef<FlatList<ImportRow>>(null);
   const isImportedRef = useRef(false);
   const editor = useDraftEditor(draft);
@@ -91,7 +88,7 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
   return (
     <>
       <View className="w-full max-w-[1040px] flex-1 flex-row self-center">
-        {hasTwoPanes && (
+        {hasTwoColumns && (
           <View className="w-[42%] border-r border-divider">
             <ScrollView keyboardShouldPersistTaps="handled">{summary}</ScrollView>
           </View>
@@ -110,7 +107,7 @@ export function DraftPreview({ draft, onImported, onCancel }: DraftPreviewProps)
                 onEdit={editRow}
               />
             )}
-            ListHeaderComponent={hasTwoPanes ? null : summary}
+            ListHeaderComponent={hasTwoColumns ? null : summary}
             renderScrollComponent={renderScrollView}
             onScrollToIndexFailed={({ index, averageItemLength }) =>
               listRef.current?.scrollToOffset({ offset: index * averageItemLength })

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { useLayout } from '../../hooks/useLayout';
-import { Field } from '../ui/Field';
 import { Pill } from '../ui/Pill';
-import { Segments } from '../ui/Segments';
+import { SegmentsField } from '../ui/SegmentsField';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ImportNotices } from './ImportNotices';
@@ -53,18 +52,17 @@ export function DraftSummary({
         onShowAll={onShowNotices}
       />
       {includedRows.some((row) => row.needsTempoUnit) && (
-        <Field label={tempoUnitQuestion} hint={t(`files.preview.tempoUnitHints.${tempoUnit}`)}>
-          <Segments
-            testID="import-tempo-unit"
-            label={tempoUnitQuestion}
-            options={TEMPO_UNITS.map((value) => ({
-              value,
-              label: t(`song.tempoUnit.units.${value}`),
-            }))}
-            value={tempoUnit}
-            onChange={editor.setTempoUnit}
-          />
-        </Field>
+        <SegmentsField
+          testID="import-tempo-unit"
+          label={tempoUnitQuestion}
+          hint={t(`files.preview.tempoUnitHints.${tempoUnit}`)}
+          options={TEMPO_UNITS.map((value) => ({
+            value,
+            label: t(`song.tempoUnit.units.${value}`),
+          }))}
+          value={tempoUnit}
+          onChange={editor.setTempoUnit}
+        />
       )}
       <View className="min-h-touch flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">

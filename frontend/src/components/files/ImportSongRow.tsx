@@ -7,6 +7,7 @@ import {
 import type { ImportRow } from '@steady-set/core/files/importResult';
 import { getTempoSymbol, SEGUE_SYMBOL } from '@steady-set/core/files/symbols';
 import type { TempoUnit } from '@steady-set/core/rhythm/tempo';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -91,7 +92,7 @@ function SongFields({ row, index, edit, tempoUnit, onEdit }: ImportSongRowProps)
               {`${t('common.tempoNotSet')} · `}
             </Text>
           )}
-          {details.filter(Boolean).join(' · ')}
+          {joinSummary(details)}
         </Text>
       )}
     </View>

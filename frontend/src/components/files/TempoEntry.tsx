@@ -2,6 +2,7 @@ import { normalizeBpmText } from '@steady-set/core/files/importEdits';
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
 import type { Song } from '@steady-set/core/setlist/records';
 import { applySongPatch } from '@steady-set/core/setlist/song';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -66,7 +67,7 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
           {song.name}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={2} className="text-center">
-          {[song.signature, song.notes].filter(Boolean).join(' · ')}
+          {joinSummary([song.signature, song.notes])}
         </Text>
         <View className="flex-row items-center gap-3 pl-14 pt-2">
           <Input

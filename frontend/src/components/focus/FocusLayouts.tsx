@@ -2,6 +2,7 @@ import { clampToRange } from '@steady-set/core/clamp';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { GUTTER } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { StageBeatBar } from '../stage/StageBeatBar';
 import { StatusRow } from '../stage/StatusRow';
@@ -11,7 +12,6 @@ import { FocusHeader } from './FocusHeader';
 import { NextSong, SongName, SongNotes, SongTempo } from './FocusSong';
 import { FocusTransport } from './FocusTransport';
 
-const GUTTERS_WIDTH = 32;
 /** The header, the status row, the transport and two lines of notes. */
 const PORTRAIT_RESERVED_HEIGHT = 300;
 
@@ -31,7 +31,7 @@ export function PortraitFocus(props: FocusLayoutProps): ReactElement {
   const { width, height } = useSafeSize();
   const scale = Math.min(width / 390, height / 700);
   const nameBox = {
-    width: width - GUTTERS_WIDTH,
+    width: width - 2 * GUTTER,
     height: (height - PORTRAIT_RESERVED_HEIGHT) * 0.3,
   };
   return (
@@ -60,7 +60,7 @@ export function LandscapeFocus(props: FocusLayoutProps): ReactElement {
   const { isTablet } = useLayout();
   const { width, height } = useSafeSize();
   const scale = Math.min(width / 760, height / 400);
-  const nameBox = { width: width / 2 - GUTTERS_WIDTH, height: height * 0.29 };
+  const nameBox = { width: width / 2 - 2 * GUTTER, height: height * 0.29 };
   const beatBar = (
     <AdvanceArea isLocked={isLocked} className={isTablet ? 'px-4' : ''}>
       <StageBeatBar height={Math.round(height * 0.18)} />

@@ -1,3 +1,4 @@
+import { joinSummary } from '@steady-set/core/text/summary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +39,10 @@ export function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
         <Text variant="caption" tone="secondary" numberOfLines={2}>
           {item.kind === 'song'
             ? t('setlists.deleted.songDetail', { name: item.setlistName })
-            : `${t('setlists.deleted.setlist')} · ${t('common.songCount', { count: item.songCount })}`}
+            : joinSummary([
+                t('setlists.deleted.setlist'),
+                t('common.songCount', { count: item.songCount }),
+              ])}
         </Text>
         <Text variant="caption" tone="secondary">
           {t('setlists.deleted.remainingDays', { count: item.remainingDays })}

@@ -1,4 +1,5 @@
 import { createCopyName } from '@steady-set/core/setlist/copyName';
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import { MAX_SETLIST_NAME_LENGTH, type Setlist } from '@steady-set/core/setlist/records';
 import { pickSongContent } from '@steady-set/core/setlist/song';
 import { useState, type ReactElement } from 'react';
@@ -41,7 +42,7 @@ export function SetlistActions({
   function duplicateSetlist(): void {
     const { setlists, addSetlists } = library.getState();
     // The Save / Discard prompt may have just saved a newer version.
-    const { songs } = setlists.find(({ id }) => id === setlist.id) ?? setlist;
+    const { songs } = findSetlist(setlists, setlist.id) ?? setlist;
     const name = createCopyName(setlist.name, setlists, MAX_SETLIST_NAME_LENGTH);
     if (checkEdit(addSetlists([{ name, songs: songs.map(pickSongContent) }])))
       showToast({ status: 'success', message: t('setlists.duplicated', { name }) });

@@ -1,4 +1,5 @@
 import type { Setlist } from '@steady-set/core/setlist/records';
+import { joinSummary } from '@steady-set/core/text/summary';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,7 +48,7 @@ export const SetlistRow = memo(function SetlistRow({
           </Text>
           {previewSongs.length > 0 && (
             <Text variant="label" tone="secondary" numberOfLines={2} className="mt-1">
-              {previewSongs.map((song) => song.name).join(' · ')}
+              {joinSummary(previewSongs.map((song) => song.name))}
             </Text>
           )}
         </View>

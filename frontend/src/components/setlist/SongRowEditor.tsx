@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { normalizeBpmText, rowFormSchema } from '@steady-set/core/setlist/rowForm';
+import { getSavedBpmText, rowFormSchema } from '@steady-set/core/setlist/rowForm';
 import { applySongPatch } from '@steady-set/core/setlist/song';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -71,7 +71,7 @@ export function SongRowEditor({ draft, onFocusField, children }: SongRowEditorPr
           selectTextOnFocus
           onChangeText={(bpmText) => changeDraft({ bpmText })}
           onFocus={() => onFocusField(0)}
-          onBlur={() => changeDraft({ bpmText: normalizeBpmText(draft.song, values.bpmText) })}
+          onBlur={() => changeDraft({ bpmText: getSavedBpmText(draft.song, values.bpmText) })}
           className="min-w-20 flex-1"
         />
       </View>

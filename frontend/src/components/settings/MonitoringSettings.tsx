@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettingsStore } from '../../hooks/useStores';
-import { Field } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
-import { Segments } from '../ui/Segments';
+import { SegmentsField } from '../ui/SegmentsField';
 import { SettingsGroup } from './SettingsGroup';
 import { VisualDelaySlider } from './VisualDelaySlider';
 
@@ -17,18 +16,17 @@ export function MonitoringSettings(): ReactElement {
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   return (
     <SettingsGroup title={t('settings.groups.monitoring')}>
-      <Field label={t('settings.channels')} hint={t(`settings.routingHints.${routing}`)}>
-        <Segments
-          testID="settings-routing"
-          label={t('settings.channels')}
-          options={CHANNEL_ROUTINGS.map((value) => ({
-            value,
-            label: t(`settings.routings.${value}`),
-          }))}
-          value={routing}
-          onChange={(channelRouting) => updateSettings({ channelRouting })}
-        />
-      </Field>
+      <SegmentsField
+        testID="settings-routing"
+        label={t('settings.channels')}
+        hint={t(`settings.routingHints.${routing}`)}
+        options={CHANNEL_ROUTINGS.map((value) => ({
+          value,
+          label: t(`settings.routings.${value}`),
+        }))}
+        value={routing}
+        onChange={(channelRouting) => updateSettings({ channelRouting })}
+      />
       <VisualDelaySlider testID="settings-visual-delay" />
       <ListRow
         testID="open-calibration"

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettingsStore } from '../../hooks/useStores';
-import { Field } from '../ui/Field';
 import { ListRow } from '../ui/ListRow';
-import { Segments } from '../ui/Segments';
+import { SegmentsField } from '../ui/SegmentsField';
 import { SwitchRow } from '../ui/SwitchRow';
 import { SettingsGroup } from './SettingsGroup';
 
@@ -16,18 +15,16 @@ export function StageSettings(): ReactElement {
   const { settings, updateSettings } = useSettingsStore((state) => state);
   return (
     <SettingsGroup title={t('settings.groups.stage')}>
-      <Field label={t('settings.flash')}>
-        <Segments
-          testID="settings-flash"
-          label={t('settings.flash')}
-          options={FLASH_LEVELS.map((value) => ({
-            value,
-            label: t(`settings.flashLevels.${value}`),
-          }))}
-          value={settings.flash}
-          onChange={(flash) => updateSettings({ flash })}
-        />
-      </Field>
+      <SegmentsField
+        testID="settings-flash"
+        label={t('settings.flash')}
+        options={FLASH_LEVELS.map((value) => ({
+          value,
+          label: t(`settings.flashLevels.${value}`),
+        }))}
+        value={settings.flash}
+        onChange={(flash) => updateSettings({ flash })}
+      />
       <SwitchRow
         testID="settings-keep-awake"
         label={t('settings.keepAwake')}

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../hooks/useStores';
+import { DeleteDialog } from '../setlist/DeleteDialog';
 import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface DeleteSongButtonProps {
   song: Song;
@@ -14,11 +14,11 @@ interface DeleteSongButtonProps {
 export function DeleteSongButton({ song, onDeleted }: DeleteSongButtonProps): ReactElement {
   const { t } = useTranslation();
   const { library } = useStores();
-  const [status, setStatus] = useState<'idle' | 'confirming' | 'deleted'>('idle');
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteSong(): void {
     library.getState().deleteSong(song.setlistId, song.id);
-    setStatus('deleted');
+    onDeleted();
   }
 
   return (
@@ -28,17 +28,13 @@ export function DeleteSongButton({ song, onDeleted }: DeleteSongButtonProps): Re
         variant="destructive"
         icon="trash-outline"
         label={t('song.delete')}
-        onPress={() => setStatus('confirming')}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        isDestructive
-        isVisible={status === 'confirming'}
-        title={t('setlists.deleteTitle', { name: song.name })}
-        message={t('setlists.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        onConfirm={deleteSong}
-        onClose={() => setStatus('idle')}
-        onClosed={status === 'deleted' ? onDeleted : undefined}
+      <DeleteDialog
+        name={song.name}
+        isVisible={isConfirming}
+        onDelete={deleteSong}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -4,9 +4,6 @@ import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { ScrollContent } from '../ui/ScrollContent';
 
-/** Each column is then at least as wide as a small phone. */
-const TWO_COLUMN_MIN_WIDTH = 720;
-
 interface EditorColumnsProps {
   fields: ReactNode;
   groups: ReactNode;
@@ -15,8 +12,8 @@ interface EditorColumnsProps {
 
 /** Two columns scroll separately, so the tempo stays in view beside a long list of sections. */
 export function EditorColumns({ fields, groups, deleteButton }: EditorColumnsProps): ReactElement {
-  const { width } = useLayout();
-  if (width < TWO_COLUMN_MIN_WIDTH) {
+  const { hasTwoColumns } = useLayout();
+  if (!hasTwoColumns) {
     return (
       <ScrollContent>
         {fields}

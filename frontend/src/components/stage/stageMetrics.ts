@@ -1,5 +1,6 @@
 import { clampToRange } from '@steady-set/core/clamp';
 
+import { GUTTER } from '../../constants/tokens';
 import type { Size } from './useSafeSize';
 
 export const SONG_BAR_HEIGHT = 72;
@@ -12,7 +13,6 @@ const TRANSPORT_HEIGHT = 88;
 const PATTERN_GRID_HEIGHT = 180;
 const CURRENT_SONG_HEIGHT = 64;
 const GAP = 8;
-const GUTTER = 16;
 /** The − and + buttons with their gaps. */
 const DIAL_SIDES_WIDTH = 128;
 

@@ -1,7 +1,8 @@
+import { findSetlist } from '@steady-set/core/setlist/lookup';
 import type { Setlist } from '@steady-set/core/setlist/records';
 
 import { useLibraryStore } from '../../hooks/useStores';
 
 export function useActiveSetlist(): Setlist | undefined {
-  return useLibraryStore((state) => state.setlists.find(({ id }) => id === state.activeSetlistId));
+  return useLibraryStore((state) => findSetlist(state.setlists, state.activeSetlistId));
 }

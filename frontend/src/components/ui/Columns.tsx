@@ -3,8 +3,6 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 
-const MIN_TWO_COLUMN_WIDTH = 700;
-
 interface ColumnsProps {
   left: ReactNode;
   right: ReactNode;
@@ -14,10 +12,10 @@ interface ColumnsProps {
 
 /** Side by side in a wide window, and stacked in a narrow one. */
 export function Columns({ left, right, gapClassName = 'gap-8' }: ColumnsProps): ReactElement {
-  const isWide = useLayout().width >= MIN_TWO_COLUMN_WIDTH;
-  const columnClasses = `${gapClassName} ${isWide ? 'flex-1' : ''}`;
+  const { hasTwoColumns } = useLayout();
+  const columnClasses = `${gapClassName} ${hasTwoColumns ? 'flex-1' : ''}`;
   return (
-    <View className={`${gapClassName} ${isWide ? 'flex-row' : ''}`}>
+    <View className={`${gapClassName} ${hasTwoColumns ? 'flex-row' : ''}`}>
       <View className={columnClasses}>{left}</View>
       <View className={columnClasses}>{right}</View>
     </View>

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-// Keeps the focused field's error line visible above the keyboard.
-const KEYBOARD_CLEARANCE = 48;
+import { KEYBOARD_CLEARANCE } from '../../constants/tokens';
 
 interface ScrollContentProps {
   /** Set it for a two-column tablet layout. */

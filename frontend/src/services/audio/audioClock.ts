@@ -1,4 +1,5 @@
 import { clampToRange } from '@steady-set/core/clamp';
+import { getMedian } from '@steady-set/core/median';
 
 import { HEARTBEAT_INTERVAL_MS, type AudioOutput } from './outputTypes';
 
@@ -30,8 +31,7 @@ export function createAudioClock(output: AudioOutput): AudioClock {
     measureOffsetSeconds() {
       const offset = output.getContext().currentTime - output.getFrameClockSeconds();
       offsets = [...offsets, offset].slice(-WINDOW_SAMPLE_COUNT);
-      const sortedOffsets = [...offsets].sort((left, right) => left - right);
-      const medianOffset = sortedOffsets[Math.floor(offsets.length / 2)] ?? offset;
+      const medianOffset = getMedian(offsets);
       const maxOffset = Math.max(...offsets);
       stepSeconds = clampToRange(2 * (maxOffset - medianOffset), CLOCK_STEP_SECONDS_RANGE);
       return output.getHeardOffsetSeconds(maxOffset);

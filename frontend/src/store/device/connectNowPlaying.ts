@@ -1,3 +1,4 @@
+import { joinSummary } from '@steady-set/core/text/summary';
 import isEqual from 'fast-deep-equal';
 import type { i18n as I18n } from 'i18next';
 
@@ -14,7 +15,7 @@ function getNowPlayingInfo({ stage, playback }: Stores, i18n: I18n): NowPlayingI
     : `${workingSong.bpm} BPM`;
   return {
     title: loadedSong?.name ?? i18n.t('settings.nowPlaying.metronome'),
-    subtitle: `${tempoText} · ${workingSong.signature}`,
+    subtitle: joinSummary([tempoText, workingSong.signature]),
     isPlaying: playback.getState().source === 'stage',
     hasNextSong: nextSong !== null,
     hasPreviousSong,

@@ -1,5 +1,6 @@
+import { findSong } from '@steady-set/core/setlist/lookup';
 import { applySongPatch, diffSongContent } from '@steady-set/core/setlist/song';
-import { findSong, NO_CALLS, resolveSongQueue } from '@steady-set/core/stage/songQueue';
+import { NO_CALLS, resolveSongQueue } from '@steady-set/core/stage/songQueue';
 
 import type { LibraryState, LibraryStore } from '../library/types';
 import type { PlaybackStore } from '../playback/types';

@@ -8,7 +8,6 @@ interface LeaveGuardOptions {
   hasChanges: boolean;
   /** Returns false to stay on the screen, for example when a field is invalid. */
   onSave: () => boolean | Promise<boolean>;
-  onDiscard?: () => void;
 }
 
 /** All but `allowLeave` are the props of `UnsavedChangesDialog`. */
@@ -23,7 +22,7 @@ interface LeaveGuard {
 }
 
 /** Intercepts the header, the swipe, Android's and the browser's Back, and a reload. */
-export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptions): LeaveGuard {
+export function useLeaveGuard({ hasChanges, onSave }: LeaveGuardOptions): LeaveGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
@@ -40,11 +39,6 @@ export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptio
     if (await onSave()) navigation.dispatch(action);
   }
 
-  function discardAndLeave(action: NavigationAction): void {
-    onDiscard?.();
-    navigation.dispatch(action);
-  }
-
   /** On iOS the screen presents the dialog, so it must stay until the dialog has gone. */
   function closeDialog(onClosed: (action: NavigationAction) => unknown): void {
     if (blockedAction) deferAction(() => onClosed(blockedAction));
@@ -57,7 +51,7 @@ export function useLeaveGuard({ hasChanges, onSave, onDiscard }: LeaveGuardOptio
     },
     isVisible: blockedAction !== null,
     onSave: () => closeDialog(saveAndLeave),
-    onDiscard: () => closeDialog(discardAndLeave),
+    onDiscard: () => closeDialog((action) => navigation.dispatch(action)),
     onClose: () => setBlockedAction(null),
     onClosed: runDeferredAction,
   };

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { getPosition } from '@steady-set/core/timeline/position';
-import type { BarStatus, Position, SegmentTiming } from '@steady-set/core/timeline/types';
+import type { Position, SegmentTiming } from '@steady-set/core/timeline/types';
 import { useCallback } from 'react';
 import {
   useFrameCallback,
@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 
 import type { PlaybackSource, PlaybackState } from '../store/playback/types';
-import { usePlaybackStore, useStores } from './useStores';
+import { useStores } from './useStores';
 
 /** A longer interval is a dropped frame, not the display's refresh rate. */
 const MAX_FRAME_INTERVAL_MS = 1000 / 60;
@@ -62,9 +62,4 @@ export function usePlaybackPosition(source: PlaybackSource): SharedValue<Positio
   );
 
   return position;
-}
-
-/** Re-renders once per bar, and once per second while the practice timer runs. */
-export function useBarStatus(source: PlaybackSource): BarStatus | null {
-  return usePlaybackStore((state) => (state.source === source ? state.barStatus : null));
 }

@@ -31,7 +31,7 @@ export function DataInfoScreen({ navigation }: ScreenProps<'DataInfo'>): ReactEl
               <Button
                 testID="data-info-backup"
                 variant="outline"
-                label={t('settings.data.backUp')}
+                label={t('setlists.backUp')}
                 disabled={!hasSetlists}
                 isBusy={isBusy}
                 onPress={backUpLibrary}

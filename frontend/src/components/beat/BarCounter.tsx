@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
-import { useBarStatus } from '../../hooks/usePlaybackPosition';
+import { usePlaybackStore } from '../../hooks/useStores';
 import type { PlaybackSource } from '../../store/playback/types';
 import { Text } from '../ui/Text';
 
@@ -14,7 +14,7 @@ interface BarCounterProps {
 
 export function BarCounter({ source, countInBars, isLarge }: BarCounterProps): ReactElement | null {
   const { t } = useTranslation();
-  const status = useBarStatus(source);
+  const status = usePlaybackStore((state) => (state.source === source ? state.barStatus : null));
   if (!status) return null;
 
   const { isCountIn, barNumber } = status;

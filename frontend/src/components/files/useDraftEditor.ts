@@ -34,7 +34,7 @@ export interface DraftEditor {
 /** Holds the user's corrections to one import. Row edits outlast a column reassignment. */
 export function useDraftEditor(initialDraft: ImportDraft): DraftEditor {
   const { t } = useTranslation();
-  const initialName = initialDraft.name || t('files.preview.defaultName');
+  const initialName = initialDraft.name || t('setlists.newSetlist');
   const [draft, setDraft] = useState(initialDraft);
   const [name, setName] = useState(initialName);
   const [edits, setEdits] = useState<RowEdits>({});

@@ -71,7 +71,7 @@ export function SongNotes({ scale, isLocked }: ScaledProps & { isLocked: boolean
       key={songId}
       testID="focus-notes"
       role="region"
-      aria-label={t('focus.notes')}
+      aria-label={t('setlists.notes')}
       tabIndex={0}
       scrollEnabled={!isLocked}
       alwaysBounceVertical={false}

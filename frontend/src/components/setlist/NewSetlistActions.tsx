@@ -30,7 +30,7 @@ export function NewSetlistActions({ onCreate }: { onCreate: () => void }): React
           testID="setlists-paste"
           variant="secondary"
           icon="clipboard-outline"
-          label={t('setlists.paste')}
+          label={t('files.paste.title')}
           onPress={() => navigation.navigate('PasteList')}
           className="max-w-full grow"
         />

@@ -14,7 +14,7 @@ export function AccountSettings(): ReactElement {
         testID="open-account"
         icon="person-circle-outline"
         trailingIcon="chevron-forward"
-        label={t('settings.account')}
+        label={t('account.title')}
         detail={t('settings.accountSummary')}
         onPress={() => navigation.navigate('Account')}
       />

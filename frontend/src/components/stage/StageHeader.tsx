@@ -14,7 +14,7 @@ export function StageHeader(): ReactElement {
       <IconButton
         testID="open-setlists"
         icon="list-outline"
-        label={t('stage.openSetlists')}
+        label={t('setlists.title')}
         onPress={() => leaveStage('Setlists')}
       />
       <IconButton
@@ -35,7 +35,7 @@ export function StageHeader(): ReactElement {
       <IconButton
         testID="open-settings"
         icon="settings-outline"
-        label={t('stage.openSettings')}
+        label={t('settings.title')}
         onPress={() => leaveStage('Settings')}
       />
     </View>

@@ -12,7 +12,6 @@ interface StepperProps {
   label: string;
   value: number;
   range: NumericRange;
-  step?: number;
   onChange: (value: number) => void;
   isOnCard?: boolean;
   inputRef?: Ref<TextInput>;
@@ -23,7 +22,6 @@ export function Stepper({
   label,
   value,
   range,
-  step = 1,
   onChange,
   isOnCard,
   inputRef,
@@ -38,7 +36,7 @@ export function Stepper({
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= range.min}
-        onPress={() => onChange(clampToRange(value - step, range))}
+        onPress={() => onChange(clampToRange(value - 1, range))}
         className={buttonClasses}
       />
       <Input
@@ -54,7 +52,7 @@ export function Stepper({
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= range.max}
-        onPress={() => onChange(clampToRange(value + step, range))}
+        onPress={() => onChange(clampToRange(value + 1, range))}
         className={buttonClasses}
       />
     </View>

@@ -14,7 +14,7 @@ function getNowPlayingInfo({ stage, playback }: Stores, i18n: I18n): NowPlayingI
     ? i18n.t('common.tempoNotSet')
     : `${workingSong.bpm} BPM`;
   return {
-    title: loadedSong?.name ?? i18n.t('settings.nowPlaying.metronome'),
+    title: loadedSong?.name ?? i18n.t('stage.metronome'),
     subtitle: joinSummary([tempoText, workingSong.signature]),
     isPlaying: playback.getState().source === 'stage',
     hasNextSong: nextSong !== null,

@@ -21,7 +21,7 @@ function parsePattern(hihat: string, snare: string, kick: string): Pattern {
 
 const SONGS: Partial<SongContent>[] = [
   {
-    name: 'Night Ferry',
+    name: 'Night Market',
     bpm: 96,
     notes: 'Count four, guitar starts',
     drumBars: 2,
@@ -35,15 +35,15 @@ const SONGS: Partial<SongContent>[] = [
     pattern: parsePattern('..x...x...x...x.', '....x.......x...', 'x...x...x...x...'),
   },
   {
-    name: 'Slow Orbit',
+    name: 'Stone Garden',
     bpm: 168,
     signature: '6/8',
     notes: 'Brushes',
     pattern: parsePattern('x.x.x.x.x.x.', '......x.....', 'x...........'),
   },
   { name: 'Seven Stairs', bpm: 214, signature: '7/8', grouping: [2, 2, 3] },
-  { name: 'Last Tram Home', bpm: 88, signature: '3/4', countInBars: 2 },
-  { name: 'Copper Sky', bpm: 132, notes: 'Stop on the and of 4' },
+  { name: 'Long Weekend', bpm: 88, signature: '3/4', countInBars: 2 },
+  { name: 'Cedar Lane', bpm: 132, notes: 'Stop on the and of 4' },
 ];
 
 export async function seedDemoSetlist(backend: ServerBackend, token: string): Promise<void> {

@@ -8,7 +8,7 @@ async function openNewSong(page) {
   await page.getByTestId('setlist-name').fill('Saturday');
   await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('setlist-detail-screen').getByTestId('add-song').click();
-  await page.getByTestId('song-name').fill('Night Ferry');
+  await page.getByTestId('song-name').fill('Night Market');
 }
 
 async function saveReloadAndReopen(page) {
@@ -43,7 +43,7 @@ test('the plain fields survive a save and a reload', async ({ page }) => {
 
   await saveReloadAndReopen(page);
 
-  await expect(page.getByTestId('song-name')).toHaveValue('Night Ferry');
+  await expect(page.getByTestId('song-name')).toHaveValue('Night Market');
   await expect(page.getByTestId('song-bpm')).toHaveValue('137');
   await expect(page.getByTestId('song-notes')).toHaveValue('Count four\n<b>Guitar</b> starts');
   await expect(page.getByTestId('song-click-volume')).toHaveAttribute('aria-valuetext', '95%');
@@ -113,7 +113,7 @@ test('sections and their order survive a save and a reload', async ({ page }) =>
 test("the browser's Back button asks before dropping a typed name", async ({ page }) => {
   await page.goBack();
   await page.getByTestId('unsaved-save').click();
-  await expect(getVisible(page, 'song-row-name')).toHaveText('Night Ferry');
+  await expect(getVisible(page, 'song-row-name')).toHaveText('Night Market');
 });
 
 test("the return key moves from a new song's name to its tempo", async ({ page }) => {

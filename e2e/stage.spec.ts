@@ -7,7 +7,7 @@ const SETLIST = {
   songs: [
     { name: 'Opener', bpm: 96 },
     { name: 'Waltz', bpm: 150, signature: '3/4' },
-    { name: 'Perché no', bpm: 132 },
+    { name: 'Perché mai', bpm: 132 },
   ],
 };
 
@@ -136,7 +136,7 @@ test('a song is called by keys alone, and the set then continues', async ({ page
   await expect(page.getByTestId('song-search')).toBeFocused();
   await page.keyboard.type('PERCHE');
   await page.keyboard.press('Enter');
-  await expect(page.getByTestId('stage-song-name')).toHaveText('Perché no');
+  await expect(page.getByTestId('stage-song-name')).toHaveText('Perché mai');
   await expect(page.getByTestId('call-sheet')).toHaveCount(0);
   await page.keyboard.press('ArrowRight');
   await expect(page.getByTestId('stage-song-name')).toHaveText('Waltz');

@@ -86,7 +86,7 @@ export const DEVICE_STEPS = {
         page.evaluate(() => void window.restoreStorageWrites()),
       );
       model.isStorageFailing = false;
-      // Any write retries the failed ones, which spares the walk the back-off delay.
+      // Any write retries the failed ones, which skips the backoff delay.
       const bpmDelta = model.workingSong.bpm < 300 ? 1 : -1;
       await driver.pressPedal(bpmDelta > 0 ? 'ArrowUp' : 'ArrowDown');
       model.workingSong.bpm += bpmDelta;

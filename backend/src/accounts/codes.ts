@@ -77,7 +77,7 @@ async function reserveSend(
 }
 
 /**
- * Never reads `users`, so known and unknown addresses get the same answer. No connection is held
+ * Never reads `users`, so the reply cannot reveal that an account exists. No connection is held
  * while the mail is sent, and a failed send leaves the previous code valid.
  */
 export async function sendCode(

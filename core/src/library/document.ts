@@ -40,7 +40,7 @@ export function createEmptyDocument(id: string, ownerId: string | null): Setlist
   };
 }
 
-/** A deleted setlist stays visible while it has a live song, which another device can add. */
+/** Another device can add a song to a deleted setlist, which then shows again. */
 export function isVisible({ record, songs }: SetlistDocument): boolean {
   return !record.deleted || songs.length > 0;
 }

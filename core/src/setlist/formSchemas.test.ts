@@ -4,7 +4,7 @@ import { setlistNameSchema, songNameSchema, songNotesSchema } from './formSchema
 
 describe('form schemas', () => {
   it('trims a name and removes control characters', () => {
-    expect(songNameSchema.parse('  Night\u0000 Ferry\n')).toBe('Night Ferry');
+    expect(songNameSchema.parse('  Night\u0000 Market\n')).toBe('Night Market');
   });
 
   it('counts length in code points', () => {

@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { createRowPatch, getRowFormValues, getSavedBpmText } from './rowForm';
 import { createSongContent } from './song';
 
-const SONG = createSongContent({ name: 'Night Ferry', bpm: 96 });
-const SONG_WITHOUT_TEMPO = createSongContent({ name: 'Slow Orbit', tempoNotSet: true });
+const SONG = createSongContent({ name: 'Night Market', bpm: 96 });
+const SONG_WITHOUT_TEMPO = createSongContent({ name: 'Stone Garden', tempoNotSet: true });
 
 function createPatch(song, edits) {
   return createRowPatch(song, { ...getRowFormValues(song), ...edits });
@@ -12,7 +12,7 @@ function createPatch(song, edits) {
 
 describe('createRowPatch', () => {
   it('holds only the changed fields', () => {
-    expect(createPatch(SONG, { name: ' Night Ferry ', notes: 'Brushes' })).toEqual({
+    expect(createPatch(SONG, { name: ' Night Market ', notes: 'Brushes' })).toEqual({
       notes: 'Brushes',
     });
   });

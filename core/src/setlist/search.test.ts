@@ -13,14 +13,14 @@ function searchNames(songs, query) {
 
 describe('searchSongs', () => {
   it.each([
-    ['Night Ferry', 'FERRY'],
-    ['Perché no', 'perche'],
+    ['Night Market', 'MARKET'],
+    ['Perché mai', 'perche'],
     ['Perche no', 'PERCHÉ'],
     ['Canción del año', 'cancion ano'],
     ['Cœur de verre', 'coeur'],
     ["Don't Wait", 'don’t'],
     ['Don’t Wait', 'dont'],
-    ['Night Ferry', '  ferry   night '],
+    ['Night Market', '  market   night '],
     ['Half-Light', 'half light'],
     ['Intro [a+b]', '[a+'],
     ['夜の船', '船'],
@@ -29,16 +29,16 @@ describe('searchSongs', () => {
   });
 
   it('requires every word of the query', () => {
-    expect(searchNames([{ name: 'Night Ferry' }], 'night train')).toEqual([]);
+    expect(searchNames([{ name: 'Night Market' }], 'night train')).toEqual([]);
   });
 
   it('ranks a name prefix first and a match in the notes last', () => {
     const songs = [
       { name: 'Copper', notes: 'The Night Owls' },
       { name: 'Last Night' },
-      { name: 'Night Ferry' },
+      { name: 'Night Market' },
     ];
-    expect(searchNames(songs, 'night')).toEqual(['Night Ferry', 'Last Night', 'Copper']);
+    expect(searchNames(songs, 'night')).toEqual(['Night Market', 'Last Night', 'Copper']);
   });
 
   it('lists every song with its setlist for an empty query', () => {

@@ -12,7 +12,7 @@ import {
 } from '../setlist/song';
 import { MIN_TIMESTAMP } from './timestamp';
 
-/** Missing fields take defaults on insert and keep their stored values on update. */
+/** An omitted field is left unchanged, or gets its default in a new record. */
 export type SetlistUpdate = Pick<SetlistRecord, 'id' | 'updatedAt'> & Partial<SetlistRecord>;
 
 /** As `SetlistUpdate`. Without `positionUpdatedAt`, `position` dates from `updatedAt`. */

@@ -17,7 +17,7 @@ function ScreenFallback(props: FallbackProps): ReactElement {
     [navigation, resetErrorBoundary],
   );
 
-  // Nothing lies beneath Stage, so its way out leads to the setlists.
+  // Stage is the root route, so its button opens Setlists.
   const canGoBack = navigation.canGoBack();
   return (
     <ErrorScreen {...props}>

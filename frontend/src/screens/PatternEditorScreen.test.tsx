@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
 function createSetlists(song = {}) {
-  return [{ name: 'Saturday', songs: [{ name: 'Night Ferry', bpm: 96, ...song }] }];
+  return [{ name: 'Saturday', songs: [{ name: 'Night Market', bpm: 96, ...song }] }];
 }
 
 function pressControl(testID) {

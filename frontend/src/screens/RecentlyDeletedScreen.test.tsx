@@ -6,7 +6,7 @@ import { renderApp } from '../../test/renderApp';
 jest.useFakeTimers();
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const SETLIST = { name: 'Friday', songs: [{ name: 'Night Ferry' }, { name: 'Slow Orbit' }] };
+const SETLIST = { name: 'Friday', songs: [{ name: 'Night Market' }, { name: 'Stone Garden' }] };
 
 async function openAfterDeletingSetlist(elapsedDays) {
   const { stores, services } = await renderApp({ setlists: [SETLIST] });

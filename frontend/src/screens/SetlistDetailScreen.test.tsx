@@ -15,14 +15,14 @@ const SETLISTS = [
   {
     name: 'Friday',
     songs: [
-      { name: 'Night Ferry', bpm: 96, pattern: PATTERN, notes: 'Count four', segue: true },
-      { name: 'Slow Orbit', bpm: 60, signature: '6/8', tempoUnit: 'dottedQuarter' },
-      { name: 'Copper Sky', tempoNotSet: true },
+      { name: 'Night Market', bpm: 96, pattern: PATTERN, notes: 'Count four', segue: true },
+      { name: 'Stone Garden', bpm: 60, signature: '6/8', tempoUnit: 'dottedQuarter' },
+      { name: 'Cedar Lane', tempoNotSet: true },
     ],
   },
   {
     name: 'Sunday',
-    songs: [{ name: 'Perché', pattern: PATTERN, notes: 'Brushes' }, { name: 'Last Tram' }],
+    songs: [{ name: 'Perché', pattern: PATTERN, notes: 'Brushes' }, { name: 'Long Weekend' }],
   },
 ];
 
@@ -51,13 +51,13 @@ describe('song rows', () => {
     const rows = screen.getAllByTestId('song-row');
     expect(rows[0]).toHaveTextContent(/4\/4 · segue · Count four/);
     expect(rows[1]).toHaveAccessibleName(/60 dotted quarter/);
-    expect(rows[2]).toHaveAccessibleName('Copper Sky, tempo not set, 4/4');
+    expect(rows[2]).toHaveAccessibleName('Cedar Lane, tempo not set, 4/4');
   });
 
   it('load a song into Stage', async () => {
     await openDetail();
     await fireEventAsync.press(screen.getAllByTestId('song-row')[1]);
-    expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Slow Orbit');
+    expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Stone Garden');
   });
 
   it('move through a screen reader action', async () => {
@@ -65,12 +65,16 @@ describe('song rows', () => {
     await fireEventAsync(screen.getAllByTestId('song-row')[0], 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
     });
-    expect(getRowNames()).toEqual(['Slow Orbit', 'Night Ferry', 'Copper Sky']);
+    expect(getRowNames()).toEqual(['Stone Garden', 'Night Market', 'Cedar Lane']);
   });
 
   it.each([
-    ['move to where a drag is released', State.END, ['Copper Sky', 'Night Ferry', 'Slow Orbit']],
-    ['stay when a drag is cancelled', State.CANCELLED, ['Night Ferry', 'Slow Orbit', 'Copper Sky']],
+    ['move to where a drag is released', State.END, ['Cedar Lane', 'Night Market', 'Stone Garden']],
+    [
+      'stay when a drag is cancelled',
+      State.CANCELLED,
+      ['Night Market', 'Stone Garden', 'Cedar Lane'],
+    ],
   ])('%s', async (_, finalState, expectedNames) => {
     const getSongs = await openDetail();
     await act(async () => {
@@ -96,7 +100,7 @@ describe('an expanded row', () => {
   let getSongs;
   beforeEach(async () => {
     getSongs = await openDetail();
-    await expandRow('Night Ferry');
+    await expandRow('Night Market');
   });
 
   it('enables Save only with changes', async () => {
@@ -124,7 +128,7 @@ describe('an expanded row', () => {
     await pressButton('header-back');
     await pressButton('unsaved-save');
     expect(screen.getByText('Name required')).toBeVisible();
-    expect(getSongs()[0].name).toBe('Night Ferry');
+    expect(getSongs()[0].name).toBe('Night Market');
   });
 
   it('resizes a pattern with hits only after confirmation', async () => {
@@ -140,14 +144,14 @@ describe('an expanded row', () => {
     await pressButton('row-options');
     await pressButton('row-duplicate');
     await pressButton('unsaved-save');
-    expect(getSongs()[1]).toMatchObject({ name: 'Night Ferry (2)', bpm: 100, pattern: PATTERN });
+    expect(getSongs()[1]).toMatchObject({ name: 'Night Market (2)', bpm: 100, pattern: PATTERN });
   });
 
   it('deletes the song after confirmation', async () => {
     await pressButton('row-options');
     await pressButton('row-delete');
     await pressButton('dialog-confirm');
-    expect(getRowNames()).toEqual(['Slow Orbit', 'Copper Sky']);
+    expect(getRowNames()).toEqual(['Stone Garden', 'Cedar Lane']);
   });
 
   it('prompts when iOS cancels a swipe back', async () => {
@@ -173,7 +177,7 @@ describe('an expanded row', () => {
 it("prompts on Android's back button, and Discard keeps the saved tempo", async () => {
   const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
   const getSongs = await openDetail();
-  await expandRow('Night Ferry');
+  await expandRow('Night Market');
   await typeText('row-bpm', '100');
 
   // Android calls the newest listener first, until one returns true.

@@ -6,8 +6,8 @@ import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 jest.useFakeTimers();
 
 const SETLISTS = [
-  { name: 'Friday', songs: [{ name: 'Night Ferry', notes: 'Brushes' }, { name: 'Slow Orbit' }] },
-  { name: 'Sunday', songs: [{ name: 'Copper Sky' }] },
+  { name: 'Friday', songs: [{ name: 'Night Market', notes: 'Brushes' }, { name: 'Stone Garden' }] },
+  { name: 'Sunday', songs: [{ name: 'Cedar Lane' }] },
 ];
 
 async function openSetlists(options) {
@@ -93,7 +93,7 @@ describe('Setlists', () => {
   it('loads the first song of a setlist that is made active', async () => {
     const { stores } = await openSetlists();
     selectMenuAction('Sunday', 'setlist-activate');
-    expect(stores.stage.getState().loadedSong.name).toBe('Copper Sky');
+    expect(stores.stage.getState().loadedSong.name).toBe('Cedar Lane');
   });
 
   it('opens the export sheet', async () => {

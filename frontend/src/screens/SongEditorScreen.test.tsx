@@ -18,7 +18,7 @@ async function typeText(testID, text) {
 }
 
 async function openSetlist(song = {}, options = {}) {
-  const songs = [{ name: 'Night Ferry', bpm: 96, ...song }];
+  const songs = [{ name: 'Night Market', bpm: 96, ...song }];
   const app = await renderApp({ setlists: [{ name: 'Saturday', songs }], ...options });
   await pressControls('open-setlists', 'setlist-row');
   return app;
@@ -49,16 +49,16 @@ describe('Song editor', () => {
   it('adds a new song to the end of the setlist', async () => {
     const app = await openSetlist();
     await pressControls('add-song');
-    await typeText('song-name', ' Copper Sky ');
+    await typeText('song-name', ' Cedar Lane ');
     await typeText('song-bpm', '132');
     await pressControls('song-signature-7/8', 'song-save');
-    expect(getSavedSongs(app)[1]).toMatchObject({ name: 'Copper Sky', bpm: 132, signature: '7/8' });
+    expect(getSavedSongs(app)[1]).toMatchObject({ name: 'Cedar Lane', bpm: 132, signature: '7/8' });
   });
 
   it('adds one song when Save is tapped twice', async () => {
     const app = await openSetlist();
     await pressControls('add-song');
-    await typeText('song-name', 'Copper Sky');
+    await typeText('song-name', 'Cedar Lane');
     fireEvent.press(screen.getByTestId('song-save'));
     await pressControls('song-save');
     expect(getSavedSongs(app)).toHaveLength(2);
@@ -163,7 +163,7 @@ describe('Song editor and sync', () => {
   it('does not change the open form', async () => {
     const app = await openSongEditor();
     receiveRemoteEdit(app, { name: 'Day Ferry', bpm: 180 });
-    expect(screen.getByTestId('song-name')).toHaveDisplayValue('Night Ferry');
+    expect(screen.getByTestId('song-name')).toHaveDisplayValue('Night Market');
     expect(screen.getByTestId('song-bpm')).toHaveDisplayValue('96');
   });
 
@@ -188,7 +188,7 @@ describe('Song editor and sync', () => {
     await typeText('song-notes', 'Brushes');
     receiveRemoteEdit(app, {}, { deleted: true });
     await pressControls('song-save');
-    expect(getSavedSongs(app)).toMatchObject([{ name: 'Night Ferry', notes: 'Brushes' }]);
+    expect(getSavedSongs(app)).toMatchObject([{ name: 'Night Market', notes: 'Brushes' }]);
   });
 
   it('restores a replaced version', async () => {
@@ -196,6 +196,6 @@ describe('Song editor and sync', () => {
     receiveRemoteEdit(app, { name: 'Day Ferry', bpm: 180 });
     await pressControls('song-expand', 'row-open-editor', 'song-group-versions');
     await pressControls('song-version-restore', 'song-save');
-    expect(getSavedSongs(app)[0]).toMatchObject({ name: 'Night Ferry', bpm: 96 });
+    expect(getSavedSongs(app)[0]).toMatchObject({ name: 'Night Market', bpm: 96 });
   });
 });

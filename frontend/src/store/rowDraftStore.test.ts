@@ -36,7 +36,9 @@ async function editExternally(edit) {
 beforeEach(async () => {
   storage = createFakeStorage();
   library = await loadLibrary(storage);
-  const songs = [{ name: 'Night Ferry', bpm: 96 }, { name: 'Slow Orbit' }].map(createSongContent);
+  const songs = [{ name: 'Night Market', bpm: 96 }, { name: 'Stone Garden' }].map(
+    createSongContent,
+  );
   library.getState().addSetlists([{ name: 'Friday', songs }]);
   [song] = getSavedSongs();
   rowDraft = createRowDraftStore({ library });
@@ -70,7 +72,7 @@ describe('a draft with changes', () => {
 
   it('is not replaced by opening another row', () => {
     rowDraft.getState().openDraft(getSavedSongs()[1]);
-    expect(getValues()).toMatchObject({ name: 'Night Ferry', bpmText: '140' });
+    expect(getValues()).toMatchObject({ name: 'Night Market', bpmText: '140' });
   });
 
   it('is kept when a field is invalid', () => {
@@ -86,7 +88,7 @@ describe('a draft with changes', () => {
 
   it('is not changed by an external edit', async () => {
     await editExternally((other) => other.updateSong(song.setlistId, song.id, { name: 'Ferry' }));
-    expect(getValues()).toMatchObject({ name: 'Night Ferry', bpmText: '140' });
+    expect(getValues()).toMatchObject({ name: 'Night Market', bpmText: '140' });
   });
 
   it('does not overwrite an external edit to another field', async () => {
@@ -101,6 +103,6 @@ describe('a draft with changes', () => {
   ])('restores an externally deleted %s on save', async (_, deleteRecord) => {
     await editExternally(deleteRecord);
     rowDraft.getState().saveDraft();
-    expect(getSavedSongs()).toMatchObject([{ id: song.id, bpm: 140 }, { name: 'Slow Orbit' }]);
+    expect(getSavedSongs()).toMatchObject([{ id: song.id, bpm: 140 }, { name: 'Stone Garden' }]);
   });
 });

@@ -14,7 +14,7 @@ function createNode(properties = {}) {
   return { connect: jest.fn(), disconnect: jest.fn(), ...properties };
 }
 
-/** Installs the library's global factories, and returns the context that they hand out. */
+/** Installs the library's global factories, and returns the context that they provide. */
 export function installNativeContext() {
   const context = {
     sampleRate: 48000,

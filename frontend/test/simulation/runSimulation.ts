@@ -15,7 +15,7 @@ const STEP_COUNT = 80;
 /** One round uploads, one returns names that the server had erased, and one downloads them. */
 const FINAL_ROUND_COUNT = 3;
 
-async function createWorld(seed) {
+async function createSimulation(seed) {
   const random = createRandom(seed);
   const clock = createFakeClock();
   const backend = createMemoryBackend({ clock, pageSize: random.pickItem([3, 10, 250]) });
@@ -98,12 +98,12 @@ async function assertConvergence({ devices, createDevice }, email) {
   }
 }
 
-async function assertOutcome(world) {
-  const { devices, history, uploadersBySetlistId } = world;
+async function assertOutcome(simulation) {
+  const { devices, history, uploadersBySetlistId } = simulation;
   // Incremental syncs come first, because the full exchange of a sign-in would hide their errors.
-  await clearFaults(world);
+  await clearFaults(simulation);
   await syncAllDevices(devices);
-  for (const email of EMAILS) await assertConvergence(world, email);
+  for (const email of EMAILS) await assertConvergence(simulation, email);
 
   // With each account signed in everywhere in turn, every edit must reach every device.
   for (const email of EMAILS) {
@@ -122,14 +122,14 @@ async function assertOutcome(world) {
 
 /** Throws an error that lists the steps if the run for `seed` ends wrongly. Needs fake timers. */
 export async function runSimulation(seed) {
-  const world = await createWorld(seed);
+  const simulation = await createSimulation(seed);
   const stepLog = [];
   try {
-    for (const device of world.devices) {
-      if (world.random.nextBoolean(0.85)) await signIn(device, EMAILS[0]);
+    for (const device of simulation.devices) {
+      if (simulation.random.nextBoolean(0.85)) await signIn(device, EMAILS[0]);
     }
-    while (stepLog.length < STEP_COUNT) stepLog.push(await applyRandomStep(world));
-    await assertOutcome(world);
+    while (stepLog.length < STEP_COUNT) stepLog.push(await applyRandomStep(simulation));
+    await assertOutcome(simulation);
   } catch (error) {
     throw new Error(`Seed ${seed}: ${error.message}\n${stepLog.join('\n')}`, { cause: error });
   } finally {

@@ -38,9 +38,9 @@ export async function signIn(device, email) {
 }
 
 const STEPS = {
-  editLibrary: (world, device) => applyRandomEdit(world, device.app),
-  enterForeground: (world, device) => device.syncChanges(),
-  deliverReplies: (world, device) => device.connection.deliverReplies(),
+  editLibrary: (simulation, device) => applyRandomEdit(simulation, device.app),
+  enterForeground: (simulation, device) => device.syncChanges(),
+  deliverReplies: (simulation, device) => device.connection.deliverReplies(),
   advanceSeconds({ clock, random }) {
     const durationMs = random.nextInteger(20_000);
     clock.advance(durationMs);
@@ -49,8 +49,8 @@ const STEPS = {
   changeNetwork: ({ random }, { network }) => (network.mode = random.pickWeighted(NETWORK_WEIGHTS)),
   scheduleCrash: ({ random }, { app }) =>
     (app.services.storage.faults.remainingWriteCount = random.nextInteger(4)),
-  relaunch: (world, device) => device.launch(),
-  toggleStorageFailure(world, { app }) {
+  relaunch: (simulation, device) => device.launch(),
+  toggleStorageFailure(simulation, { app }) {
     const { faults } = app.services.storage;
     return (faults.failsWrites = !faults.failsWrites);
   },
@@ -59,21 +59,21 @@ const STEPS = {
     clock.advance(40 * DAY_MS);
     await server.deleteExpiredData();
   },
-  signOut: (world, { app }) => app.account.signOut(),
+  signOut: (simulation, { app }) => app.account.signOut(),
   async switchAccount({ random }, device) {
     const email = random.pickItem(EMAILS);
     await signIn(device, email);
     return email;
   },
-  deleteAccount: (world, { app }) => app.account.deleteAccount().catch(ignoreBackendError),
+  deleteAccount: (simulation, { app }) => app.account.deleteAccount().catch(ignoreBackendError),
 };
 
 /** Applies one random event to one device, and returns a line for the failure report. */
-export async function applyRandomStep(world) {
-  const { random, devices, history } = world;
+export async function applyRandomStep(simulation) {
+  const { random, devices, history } = simulation;
   const device = random.pickItem(devices);
   const stepName = random.pickWeighted(STEP_WEIGHTS);
-  const detail = await STEPS[stepName](world, device);
+  const detail = await STEPS[stepName](simulation, device);
   await flushPromises();
   for (const { app, hasCrashed, launch } of devices) {
     if (!app.storage.hasFailedWrite) history.markSaved(app);

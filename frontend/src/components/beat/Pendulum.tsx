@@ -29,7 +29,7 @@ export function Pendulum({
   const animatedStyle = useAnimatedStyle(() => {
     const current = position.get();
     return {
-      // A visible pendulum would give away the beat that the gap trainer hides.
+      // A visible pendulum would reveal the beat that the gap trainer hides.
       opacity: current?.isFlashHidden ? 0 : 1,
       transform: [{ translateX: getPendulumFraction(current) * travel }],
     };

@@ -9,7 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { BadgeRow } from './BadgeRow';
 
-function formatDuration(seconds: number): string {
+function formatMinutesAndSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
@@ -22,7 +22,7 @@ function getPracticeLabels(
     speedTrainer && t('stage.badges.speedTrainer', { ...speedTrainer }),
     gapTrainer && t('stage.badges.gapTrainer', { ...gapTrainer }),
     timerSeconds &&
-      t('stage.badges.timer', { time: formatDuration(remainingSeconds ?? timerSeconds) }),
+      t('stage.badges.timer', { time: formatMinutesAndSeconds(remainingSeconds ?? timerSeconds) }),
   ].filter((label) => typeof label === 'string');
 }
 

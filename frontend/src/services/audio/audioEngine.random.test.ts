@@ -18,19 +18,19 @@ vi.mock('@steady-set/core/sound/synthesis', async (importOriginal) => {
   };
 });
 
-const record = (fields) => fc.record(fields, { noNullPrototype: true });
-const integer = (min, max) => fc.integer({ min, max });
-const optional = (arbitrary, nil = null) => fc.option(arbitrary, { nil, freq: 2 });
+const generateRecord = (fields) => fc.record(fields, { noNullPrototype: true });
+const generateInteger = (min, max) => fc.integer({ min, max });
+const generateOptional = (arbitrary, nil = null) => fc.option(arbitrary, { nil, freq: 2 });
 const steps = fc.array(fc.boolean(), { minLength: 20, maxLength: 20 });
-const pattern = record({ kick: steps, snare: steps, hihat: steps });
-const bpm = integer(70, 300);
+const pattern = generateRecord({ kick: steps, snare: steps, hihat: steps });
+const bpm = generateInteger(70, 300);
 const signature = fc.constantFrom(...SIGNATURES);
 
-const section = record({
-  bars: integer(1, 3),
-  bpm: optional(bpm),
-  signature: optional(signature),
-  pattern: optional(pattern),
+const section = generateRecord({
+  bars: generateInteger(1, 3),
+  bpm: generateOptional(bpm),
+  signature: generateOptional(signature),
+  pattern: generateOptional(pattern),
   drums: fc.boolean(),
   vamp: fc.boolean(),
 });
@@ -38,46 +38,50 @@ const section = record({
 const song = signature.chain((songSignature) => {
   const { beatCount, groupings } = METERS[songSignature];
   const accent = fc.constantFrom('accent', 'normal', 'silent');
-  return record({
+  return generateRecord({
     signature: fc.constant(songSignature),
     bpm,
     pattern,
     tempoUnit: fc.constantFrom('beat', 'dottedQuarter'),
-    subdivision: integer(1, 4),
-    clickSound: integer(1, 5),
-    drumBars: optional(integer(1, 5), 0),
-    countInBars: integer(0, 2),
-    clickBars: optional(integer(2, 8), 0),
+    subdivision: generateInteger(1, 4),
+    clickSound: generateInteger(1, 5),
+    drumBars: generateOptional(generateInteger(1, 5), 0),
+    countInBars: generateInteger(0, 2),
+    clickBars: generateOptional(generateInteger(2, 8), 0),
     clickEnding: fc.constantFrom('stop', 'silent'),
-    accents: optional(fc.array(accent, { minLength: beatCount, maxLength: beatCount }), []),
+    accents: generateOptional(fc.array(accent, { minLength: beatCount, maxLength: beatCount }), []),
     grouping: fc.constantFrom([], ...groupings),
-    swing: optional(integer(50, 75), 50),
+    swing: generateOptional(generateInteger(50, 75), 50),
     swingUnit: fc.constantFrom('eighth', 'sixteenth'),
     sections: fc.array(section, { maxLength: 4 }),
     stopAfterSections: fc.boolean(),
   });
 });
 
-const practice = record({
-  speedTrainer: optional(
-    record({
+const practice = generateRecord({
+  speedTrainer: generateOptional(
+    generateRecord({
       startBpm: bpm,
       targetBpm: bpm,
-      stepBpm: integer(1, 60),
-      barsPerStep: integer(1, 3),
+      stepBpm: generateInteger(1, 60),
+      barsPerStep: generateInteger(1, 3),
     }),
   ),
-  gapTrainer: optional(
-    record({ audibleBars: integer(1, 3), silentBars: integer(1, 2), hidesFlash: fc.boolean() }),
+  gapTrainer: generateOptional(
+    generateRecord({
+      audibleBars: generateInteger(1, 3),
+      silentBars: generateInteger(1, 2),
+      hidesFlash: fc.boolean(),
+    }),
   ),
-  timerSeconds: optional(integer(4, 20)),
+  timerSeconds: generateOptional(generateInteger(4, 20)),
 });
 
-const medley = record({
+const medley = generateRecord({
   firstSong: song,
   secondSong: song,
   practice,
-  segueBarIndex: integer(1, 9),
+  segueBarIndex: generateInteger(1, 9),
   sampleRate: fc.constantFrom(44100, 48000),
 });
 
@@ -137,7 +141,7 @@ it('shows the bar, beat and step of each hit in random medleys', async () => {
 });
 
 it('is silent after Stop, whatever came before it', async () => {
-  const command = record({
+  const command = generateRecord({
     methodName: fc.constantFrom('update', 'queueSegue', 'restartBar', 'exitVamp'),
     request: fc.tuple(song, practice).map((parameters) => createRequest(...parameters)),
     delaySeconds: fc.constantFrom(0, 0.01, 0.13, 0.9, 2.3),

@@ -49,7 +49,7 @@ function createAndroidSession(onOutputLost: () => void): PlatformSession {
       outputMonitor?.stop();
       outputMonitor = null;
     },
-    checkOutputs: () => outputMonitor?.poll(),
+    checkOutputs: () => outputMonitor?.pollOutputs(),
   };
 }
 

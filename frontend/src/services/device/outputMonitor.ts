@@ -11,7 +11,7 @@ const IGNORED_CATEGORIES = [
 ];
 
 export interface OutputMonitor {
-  poll(): void;
+  pollOutputs(): void;
   stop(): void;
 }
 
@@ -37,13 +37,13 @@ export function startOutputMonitor(onOutputLost: () => void): OutputMonitor {
     if (hasLostOutput && !isStopped) onOutputLost();
   }
 
-  function poll(): void {
+  function pollOutputs(): void {
     logFailure('getDevicesInfo', compareOutputs());
   }
 
-  poll();
+  pollOutputs();
   return {
-    poll,
+    pollOutputs,
     stop() {
       isStopped = true;
     },

@@ -20,10 +20,10 @@ export function createFilesStore(
 
   return createStore<FilesState>((set, get) => {
     function queueImports(imports: readonly ImportedFile[], isPasted = false): void {
-      const queued = imports.map((file) => ({ ...file, isPasted, id: ++lastImportId }));
+      const queuedImports = imports.map((file) => ({ ...file, isPasted, id: ++lastImportId }));
       // A failure on screen holds nothing to keep, so a new file replaces it.
-      const kept = get().pendingImports.filter(({ result }) => result.kind !== 'failure');
-      set({ pendingImports: [...kept, ...queued] });
+      const keptImports = get().pendingImports.filter(({ result }) => result.kind !== 'failure');
+      set({ pendingImports: [...keptImports, ...queuedImports] });
     }
 
     async function readFiles(inputFiles: readonly InputFile[]): Promise<void> {
@@ -62,10 +62,10 @@ export function createFilesStore(
       watchIncomingFiles: (onRead) =>
         files.subscribeToIncomingFiles((file) => void readFiles([file]).then(onRead)),
       readCurrentAsList() {
-        const [current, ...waiting] = get().pendingImports;
+        const [current, ...waitingImports] = get().pendingImports;
         if (current?.result.kind !== 'failure') return;
         const result = readListText(current.result.text ?? '', current.fileName);
-        set({ pendingImports: [{ ...current, result }, ...waiting] });
+        set({ pendingImports: [{ ...current, result }, ...waitingImports] });
       },
       closeCurrentImport: () => set({ pendingImports: get().pendingImports.slice(1) }),
       clearImports: () => set({ pendingImports: [] }),

@@ -72,7 +72,7 @@ export function createLibraryStore(
       publishDocuments(changed, changeOrigin);
     }
 
-    /** Writes back only what storage lacks. Otherwise two tabs would answer each other for ever. */
+    /** Writes back only what storage lacks. Otherwise two tabs would write in an endless loop. */
     function receiveStoredDocuments(storedDocuments: readonly SetlistDocument[]): void {
       const received = new Map<string, SetlistDocument>();
       for (const stored of storedDocuments) {

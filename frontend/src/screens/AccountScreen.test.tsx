@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryBackend } from '../../../dev/memoryBackend';
 import { createFakeAccountServices } from '../../test/fakes/account';
 import { createFakeClock } from '../../test/fakes/clock';
 import { createFakeServices } from '../../test/fakes/services';
+import { pressControl, typeText } from '../../test/input';
 import { renderApp } from '../../test/renderApp';
 
 const EMAIL = 'drummer@example.com';
@@ -19,25 +20,21 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-async function pressButton(testID) {
-  await act(async () => void fireEvent.press(screen.getByTestId(testID)));
-}
-
 async function renderAccount(account = createFakeAccountServices(backend)) {
   const app = await renderApp({ services: createFakeServices({ account }), setlists: SETLISTS });
-  await pressButton('open-settings');
-  await pressButton('open-account');
+  await pressControl('open-settings');
+  await pressControl('open-account');
   return app;
 }
 
 async function submitEmail(email = EMAIL) {
-  await act(async () => fireEvent.changeText(screen.getByTestId('account-email'), email));
-  await pressButton('account-send-code');
+  await typeText('account-email', email);
+  await pressControl('account-send-code');
 }
 
 async function submitCode(code = backend.outbox.getLastCode(EMAIL)) {
-  await act(async () => fireEvent.changeText(screen.getByTestId('account-code'), code));
-  await pressButton('account-verify');
+  await typeText('account-code', code);
+  await pressControl('account-verify');
 }
 
 test('a build without a server address says so', async () => {
@@ -137,7 +134,7 @@ describe('signed in', () => {
   ])('a sync that fails with %s says so', async (code, expected) => {
     backend.setFailure(code);
 
-    await pressButton('account-sync-now');
+    await pressControl('account-sync-now');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
@@ -145,29 +142,29 @@ describe('signed in', () => {
   test('Sync now is busy while the request is pending', async () => {
     backend.setFailure('timeout');
 
-    await pressButton('account-sync-now');
+    await pressControl('account-sync-now');
 
     expect(screen.getByTestId('account-sync-now')).toBeBusy();
   });
 
   test('Sign out clears the email and keeps local setlists', async () => {
-    await pressButton('account-sign-out');
+    await pressControl('account-sign-out');
 
     expect(screen.getByTestId('account-email')).toHaveDisplayValue('');
     expect(app.stores.library.getState().setlists).toMatchObject(SETLISTS);
   });
 
   test('Delete account can be cancelled', async () => {
-    await pressButton('account-delete');
-    await pressButton('dialog-cancel');
+    await pressControl('account-delete');
+    await pressControl('dialog-cancel');
 
     const { token } = await app.services.account.credentials.load();
     await expect(backend.checkToken(token)).resolves.toBeUndefined();
   });
 
   test('a confirmed deletion signs out and keeps local setlists', async () => {
-    await pressButton('account-delete');
-    await pressButton('dialog-confirm');
+    await pressControl('account-delete');
+    await pressControl('dialog-confirm');
 
     expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
     expect(app.stores.library.getState().setlists).toMatchObject(SETLISTS);
@@ -179,8 +176,8 @@ describe('signed in', () => {
   ])('a deletion that fails with %s says %j', async (code, expected) => {
     backend.setFailure(code);
 
-    await pressButton('account-delete');
-    await pressButton('dialog-confirm');
+    await pressControl('account-delete');
+    await pressControl('dialog-confirm');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/fakes/services';
+import { pressControl } from '../../test/input';
 import { renderApp } from '../../test/renderApp';
 
 const mockFailingComponents = new Set();
@@ -27,8 +28,6 @@ jest.mock('../components/setlist/RowDraftPrompt', () =>
 // FlatList renders further rows on a timer, which would fire outside act().
 jest.useFakeTimers();
 
-const pressButton = (testID) => fireEventAsync.press(screen.getByTestId(testID));
-
 function throwListenerError() {
   throw new Error('The listener failed');
 }
@@ -43,21 +42,21 @@ describe('when Focus throws while the click plays', () => {
   async function failFocus() {
     mockFailingComponents.add('FocusScreen');
     const { stores } = await renderApp();
-    await pressButton('stage-play');
-    await pressButton('open-focus');
+    await pressControl('stage-play');
+    await pressControl('open-focus');
     return stores;
   }
 
   it('the error screen stops the click', async () => {
     const { playback } = await failFocus();
     expect(playback.getState().source).toBe('stage');
-    await pressButton('error-play');
+    await pressControl('error-play');
     expect(playback.getState().source).toBeNull();
   });
 
   it('Back returns to Stage', async () => {
     await failFocus();
-    await pressButton('error-leave');
+    await pressControl('error-leave');
     expect(screen.getByTestId('stage-play')).toHaveAccessibleName('Stop');
   });
 });
@@ -65,12 +64,12 @@ describe('when Focus throws while the click plays', () => {
 test('when Stage throws, another song can be loaded from Setlists', async () => {
   await renderApp({ setlists: [{ name: 'Gig', songs: [{ name: 'Waltz' }] }] });
   mockFailingComponents.add('StageScreen');
-  await pressButton('stage-find-song');
+  await pressControl('stage-find-song');
 
-  await pressButton('error-leave');
+  await pressControl('error-leave');
   mockFailingComponents.clear();
-  await pressButton('setlist-row');
-  await pressButton('song-row');
+  await pressControl('setlist-row');
+  await pressControl('song-row');
 
   expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Waltz');
 });
@@ -78,7 +77,7 @@ test('when Stage throws, another song can be loaded from Setlists', async () => 
 describe('when a component outside the screens throws while the click plays', () => {
   async function failPrompt() {
     const { stores } = await renderApp();
-    await pressButton('stage-play');
+    await pressControl('stage-play');
     mockFailingComponents.add('RowDraftPrompt');
     await act(async () => stores.rowDraft.setState({ pendingAction: () => {} }));
     return stores;
@@ -87,14 +86,14 @@ describe('when a component outside the screens throws while the click plays', ()
   it('the error screen stops the click', async () => {
     const { playback } = await failPrompt();
     expect(playback.getState().source).toBe('stage');
-    await pressButton('error-play');
+    await pressControl('error-play');
     expect(playback.getState().source).toBeNull();
   });
 
   it('Try again returns to Stage', async () => {
     await failPrompt();
     mockFailingComponents.clear();
-    await pressButton('error-retry');
+    await pressControl('error-retry');
     expect(screen.getByTestId('stage-play')).toHaveAccessibleName('Stop');
   });
 });

@@ -1,17 +1,14 @@
 import { PRACTICE_OFF } from '@steady-set/core/rhythm/practice';
 import { DEFAULT_SECTION } from '@steady-set/core/setlist/section';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { touchControl } from '../../test/input';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
 const SECTIONS = [
   { ...DEFAULT_SECTION, name: 'Intro', vamp: true, bpm: 210, signature: '7/8' },
   { ...DEFAULT_SECTION, name: 'Verse' },
 ];
-
-function pressControl(testId) {
-  return userEvent.press(screen.getByTestId(testId));
-}
 
 async function renderFocus(openerFields = {}, window = undefined) {
   const songs = [
@@ -20,13 +17,13 @@ async function renderFocus(openerFields = {}, window = undefined) {
     { name: 'Closer' },
   ];
   const app = await renderApp({ setlists: [{ name: 'Friday', songs }], window });
-  await pressControl('open-focus');
+  await touchControl('open-focus');
   return app;
 }
 
 async function renderPlayingIntro(sectionFields) {
   const app = await renderFocus({ sections: SECTIONS });
-  await pressControl('focus-play');
+  await touchControl('focus-play');
   const section = { index: 0, barNumber: 3, barCount: 8, ...sectionFields };
   const barStatus = { barNumber: 3, bpm: 210, signature: '7/8', tempoUnit: 'beat', section };
   act(() => app.stores.playback.setState({ barStatus }));
@@ -38,8 +35,8 @@ test.each([
   ['a tablet', TABLET_WINDOW],
 ])('a tap advances and stops playback on %s', async (_name, window) => {
   const { services } = await renderFocus({}, window);
-  await pressControl('focus-play');
-  await pressControl('focus-song');
+  await touchControl('focus-play');
+  await touchControl('focus-song');
   expect(screen.getByTestId('focus-song-name')).toHaveTextContent('Waltz');
   expect(screen.getByTestId('focus-next-song')).toHaveTextContent('Closer');
   expect(services.audioEngine.request).toBeNull();
@@ -47,8 +44,8 @@ test.each([
 
 test('the last song shows "End of set" and disables Next', async () => {
   await renderFocus();
-  await pressControl('focus-next');
-  await pressControl('focus-next');
+  await touchControl('focus-next');
+  await touchControl('focus-next');
   expect(screen.getByTestId('focus-next-song')).toHaveTextContent('End of set');
   expect(screen.getByTestId('focus-next')).toBeDisabled();
 });
@@ -61,14 +58,14 @@ test('a song without a tempo shows no number', async () => {
 test('opening Focus switches practice off', async () => {
   const { stores } = await renderApp();
   act(() => stores.stage.getState().setPractice({ ...PRACTICE_OFF, timerSeconds: 60 }));
-  await pressControl('open-focus');
+  await touchControl('open-focus');
   expect(stores.stage.getState().practice).toEqual(PRACTICE_OFF);
 });
 
 test('a segue shows that it is waiting', async () => {
   await renderFocus({ segue: true });
-  await pressControl('focus-play');
-  await pressControl('focus-next');
+  await touchControl('focus-play');
+  await touchControl('focus-next');
   expect(screen.getByTestId('focus-next')).toBeBusy();
   expect(screen.getByText('Starts on the next bar')).toBeOnTheScreen();
 });
@@ -87,7 +84,7 @@ test('the last bar of a section names the next one', async () => {
 
 test('a tap exits a vamp and stays on the song', async () => {
   const { services } = await renderPlayingIntro({ isVamping: true });
-  await pressControl('focus-song');
+  await touchControl('focus-song');
   expect(services.audioEngine).toMatchObject({
     exitVampCount: 1,
     request: { song: { name: 'Opener' } },
@@ -97,33 +94,33 @@ test('a tap exits a vamp and stays on the song', async () => {
 describe('while locked', () => {
   test('taps, Mute and Close do nothing', async () => {
     const { services } = await renderFocus();
-    await pressControl('focus-lock');
+    await touchControl('focus-lock');
     for (const testId of ['focus-lock', 'focus-song', 'focus-mute', 'focus-close'])
-      await pressControl(testId);
+      await touchControl(testId);
     expect(screen.getByTestId('focus-song-name')).toHaveTextContent('Opener');
     expect(services.audioEngine.isMuted).toBe(false);
   });
 
   test('the transport and pedals work', async () => {
     const { services } = await renderFocus();
-    await pressControl('focus-lock');
-    await pressControl('focus-next');
+    await touchControl('focus-lock');
+    await touchControl('focus-next');
     act(() => services.device.keys.press('ArrowRight'));
-    await pressControl('focus-back');
-    await pressControl('focus-play');
+    await touchControl('focus-back');
+    await touchControl('focus-play');
     expect(services.audioEngine.request.song.name).toBe('Waltz');
   });
 
   test('Next exits a vamp', async () => {
     const { services } = await renderPlayingIntro({ isVamping: true });
-    await pressControl('focus-lock');
-    await pressControl('focus-next');
+    await touchControl('focus-lock');
+    await touchControl('focus-next');
     expect(services.audioEngine.exitVampCount).toBe(1);
   });
 
   test('a long press unlocks', async () => {
     await renderFocus();
-    await pressControl('focus-lock');
+    await touchControl('focus-lock');
     fireEvent(screen.getByTestId('focus-lock'), 'longPress');
     expect(screen.getByTestId('focus-lock')).not.toBeChecked();
   });

@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { pressControl, typeText } from '../../test/input';
 import { renderApp } from '../../test/renderApp';
 
 // FlatList renders further rows on a timer, which would fire outside act().
@@ -26,15 +27,13 @@ const SETLISTS = [
   },
 ];
 
-const pressButton = (testID) => fireEventAsync.press(screen.getByTestId(testID));
-const typeText = (testID, text) => fireEventAsync.changeText(screen.getByTestId(testID), text);
 const expandRow = (name) => fireEventAsync.press(screen.getByLabelText(`Edit: ${name}`));
 const getRowNames = () => screen.getAllByTestId('song-row-name').map(({ props }) => props.children);
 
 /** Returns a function that reads the saved songs of the opened setlist. */
 async function openDetail() {
   const { stores } = await renderApp({ setlists: SETLISTS });
-  await pressButton('open-setlists');
+  await pressControl('open-setlists');
   await fireEventAsync.press(screen.getAllByTestId('setlist-row')[0]);
   return () => stores.library.getState().setlists[0].songs;
 }
@@ -91,7 +90,7 @@ describe('song rows', () => {
 
   it('link to the missing tempos', async () => {
     await openDetail();
-    await pressButton('setlist-missing-tempos');
+    await pressControl('setlist-missing-tempos');
     expect(screen.getByTestId('missing-tempos-screen')).toBeVisible();
   });
 });
@@ -113,7 +112,7 @@ describe('an expanded row', () => {
 
   it('saves a clamped tempo without a blur', async () => {
     await typeText('row-bpm', '350');
-    await pressButton('row-save');
+    await pressControl('row-save');
     expect(getSongs()[0].bpm).toBe(300);
   });
 
@@ -125,32 +124,32 @@ describe('an expanded row', () => {
 
   it('stays open with "Name required" when the prompt saves an empty name', async () => {
     await typeText('row-name', ' ');
-    await pressButton('header-back');
-    await pressButton('unsaved-save');
+    await pressControl('header-back');
+    await pressControl('unsaved-save');
     expect(screen.getByText('Name required')).toBeVisible();
     expect(getSongs()[0].name).toBe('Night Market');
   });
 
   it('resizes a pattern with hits only after confirmation', async () => {
-    await pressButton('row-signature-3/4');
+    await pressControl('row-signature-3/4');
     expect(screen.getByTestId('row-save')).toBeDisabled();
-    await pressButton('dialog-confirm');
-    await pressButton('row-save');
+    await pressControl('dialog-confirm');
+    await pressControl('row-save');
     expect(getSongs()[0]).toMatchObject({ signature: '3/4', pattern: { stepsPerBar: 12 } });
   });
 
   it('inserts a duplicate below the song, with the edits that the prompt saved', async () => {
     await typeText('row-bpm', '100');
-    await pressButton('row-options');
-    await pressButton('row-duplicate');
-    await pressButton('unsaved-save');
+    await pressControl('row-options');
+    await pressControl('row-duplicate');
+    await pressControl('unsaved-save');
     expect(getSongs()[1]).toMatchObject({ name: 'Night Market (2)', bpm: 100, pattern: PATTERN });
   });
 
   it('deletes the song after confirmation', async () => {
-    await pressButton('row-options');
-    await pressButton('row-delete');
-    await pressButton('dialog-confirm');
+    await pressControl('row-options');
+    await pressControl('row-delete');
+    await pressControl('dialog-confirm');
     expect(getRowNames()).toEqual(['Stone Garden', 'Cedar Lane']);
   });
 
@@ -159,7 +158,7 @@ describe('an expanded row', () => {
     await fireEventAsync(screen.getByTestId('setlist-detail-screen'), 'nativeDismissCancelled', {
       nativeEvent: { dismissCount: 1 },
     });
-    await pressButton('unsaved-save');
+    await pressControl('unsaved-save');
     expect(screen.getByTestId('setlists-screen')).toBeVisible();
     expect(getSongs()[0].bpm).toBe(100);
   });
@@ -182,7 +181,7 @@ it("prompts on Android's back button, and Discard keeps the saved tempo", async 
 
   // Android calls the newest listener first, until one returns true.
   await act(async () => addBackListener.mock.calls.findLast(([, listener]) => listener()));
-  await pressButton('unsaved-discard');
+  await pressControl('unsaved-discard');
 
   expect(screen.getByTestId('setlists-screen')).toBeVisible();
   expect(getSongs()[0].bpm).toBe(96);
@@ -190,11 +189,11 @@ it("prompts on Android's back button, and Discard keeps the saved tempo", async 
 
 it('copies several songs from other setlists, in the order of selection', async () => {
   const getSongs = await openDetail();
-  await pressButton('copy-songs');
+  await pressControl('copy-songs');
   for (const query of ['tram', 'PERCHE']) {
     await typeText('song-search', query);
-    await pressButton('song-search-result');
+    await pressControl('song-search-result');
   }
-  await pressButton('copy-songs-confirm');
+  await pressControl('copy-songs-confirm');
   expect(getSongs().slice(3)).toMatchObject([SETLISTS[1].songs[1], SETLISTS[1].songs[0]]);
 });

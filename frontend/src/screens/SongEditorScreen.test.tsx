@@ -4,18 +4,11 @@ import { applySongPatch } from '@steady-set/core/setlist/song';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { pressControls, typeText } from '../../test/input';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
 // The song list under the editor updates on timers, which would otherwise fire outside act().
 jest.useFakeTimers();
-
-async function pressControls(...testIDs) {
-  for (const testID of testIDs) await act(async () => fireEvent.press(screen.getByTestId(testID)));
-}
-
-async function typeText(testID, text) {
-  await act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
-}
 
 async function openSetlist(song = {}, options = {}) {
   const songs = [{ name: 'Night Market', bpm: 96, ...song }];

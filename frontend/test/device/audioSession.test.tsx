@@ -3,12 +3,8 @@ import { Platform } from 'react-native';
 
 import en from '../../assets/locales/en';
 import { nativeState } from '../fakes/nativeModules';
-import {
-  pressControl,
-  renderOnDevice,
-  renderPlayingOnDevice,
-  sendNativeEvent,
-} from './renderOnDevice';
+import { pressControl } from '../input';
+import { renderOnDevice, renderPlayingOnDevice, sendNativeEvent } from './renderOnDevice';
 
 // From SystemNotificationManager.mm and AudioFocusListener.kt in react-native-audio-api. A call and
 // a permanent loss of audio focus both emit INTERRUPTION_BEGAN.

@@ -1,5 +1,6 @@
 import { nativeState } from '../fakes/nativeModules';
-import { pressControl, renderOnDevice } from './renderOnDevice';
+import { pressControl } from '../input';
+import { renderOnDevice } from './renderOnDevice';
 
 test.each([
   ['stage-tap', 'light'],

@@ -2,7 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 
 import { emitNativeEvent, nativeState } from '../fakes/nativeModules';
-import { pressControl, renderOnDevice } from './renderOnDevice';
+import { pressControl } from '../input';
+import { renderOnDevice } from './renderOnDevice';
 
 // UIKeyboardHIDUsage values on iOS, and KeyEvent.KEYCODE_* values on Android.
 const KEY_CODES = Platform.select({

@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { nativeState } from '../fakes/nativeModules';
-import { pressControl, renderOnDevice, renderPlayingOnDevice } from './renderOnDevice';
+import { pressControl } from '../input';
+import { renderOnDevice, renderPlayingOnDevice } from './renderOnDevice';
 
 const isScreenKeptOn = () => nativeState.keepAwakeTags.size > 0;
 

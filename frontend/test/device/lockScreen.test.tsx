@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { nativeState } from '../fakes/nativeModules';
-import {
-  pressControl,
-  renderOnDevice,
-  renderPlayingOnDevice,
-  sendNativeEvent,
-} from './renderOnDevice';
+import { pressControl } from '../input';
+import { renderOnDevice, renderPlayingOnDevice, sendNativeEvent } from './renderOnDevice';
 
 async function renderLockedPhone() {
   const app = await renderPlayingOnDevice();

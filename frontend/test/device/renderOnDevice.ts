@@ -1,10 +1,10 @@
 // This import comes first: the native modules must exist before their libraries load.
-import { emitNativeEvent } from '../fakes/nativeModules';
-
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { createDeviceServices } from '../../src/services/device/deviceServices';
+import { emitNativeEvent } from '../fakes/nativeModules';
 import { createFakeServices } from '../fakes/services';
+import { pressControl } from '../input';
 import { renderApp } from '../renderApp';
 
 const SETLIST = {
@@ -20,10 +20,6 @@ const SETLIST = {
 export function renderOnDevice() {
   const services = createFakeServices({ device: createDeviceServices() });
   return renderApp({ services, setlists: [SETLIST] });
-}
-
-export function pressControl(testId) {
-  return act(async () => fireEvent.press(screen.getByTestId(testId), { timeStamp: 0 }));
 }
 
 export async function renderPlayingOnDevice() {

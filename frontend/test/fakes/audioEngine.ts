@@ -1,6 +1,8 @@
+import { createEmitter } from './emitter';
+
 /** Records what the app asks of the engine. Tests send engine events with `emit`. */
 export function createFakeAudioEngine() {
-  const listeners = new Set();
+  const emitter = createEmitter();
   const engine = {
     /** The request that is playing; `null` while stopped. */
     request: null,
@@ -43,17 +45,14 @@ export function createFakeAudioEngine() {
     setChannelRouting(routing) {
       engine.channelRouting = routing;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     emit(event) {
       if (event.type === 'segueStarted') {
         engine.request = engine.segueRequest;
         engine.segueRequest = null;
       }
-      listeners.forEach((listener) => listener(event));
+      emitter.emit(event);
     },
   };
   return engine;

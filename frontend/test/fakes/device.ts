@@ -1,13 +1,4 @@
-function createEmitter() {
-  const listeners = new Set();
-  return {
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    emit: (event) => listeners.forEach((listener) => listener(event)),
-  };
-}
+import { createEmitter } from './emitter';
 
 function createFakeAudioSession() {
   const session = {

@@ -1,3 +1,5 @@
+import { createEmitter } from './emitter';
+
 /** `content` is text or bytes. `readByteCount` counts the bytes that the app has read. */
 export function createInputFile(name, content) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -20,7 +22,7 @@ export function createInputFile(name, content) {
 
 /** Set `filesToPick`, `launchFile` or `clipboardText`; read what the app shared and printed. */
 export function createFakeFileService() {
-  const listeners = new Set();
+  const emitter = createEmitter();
   const service = {
     filesToPick: [],
     launchFile: null,
@@ -30,14 +32,13 @@ export function createFakeFileService() {
     printedPages: [],
 
     /** Simulates "Open with" while the app runs. */
-    openWithApp: (file) => listeners.forEach((listener) => listener(file)),
+    openWithApp: emitter.emit,
 
     pickFiles: async () => service.filesToPick,
     subscribeToIncomingFiles(listener) {
-      listeners.add(listener);
       if (service.launchFile) listener(service.launchFile);
       service.launchFile = null;
-      return () => listeners.delete(listener);
+      return emitter.subscribe(listener);
     },
     async shareFile(file) {
       service.sharedFiles.push(file);

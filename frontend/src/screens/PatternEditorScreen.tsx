@@ -106,7 +106,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="text-center"
           >
-            {joinSummary([getTempoText(song).text, song.signature, loadedSong && loadedSong.name])}
+            {joinSummary([getTempoText(song).text, song.signature, loadedSong?.name])}
           </Text>
           <PlayButton
             testID="pattern-play"

@@ -51,8 +51,8 @@ export async function closeAccount(page) {
   await page.getByTestId('settings-screen').getByTestId('header-back').click();
 }
 
-/** Starts and ends on Account, after the first sync. */
-export async function signIn(page, { database, mailbox }, email) {
+/** Starts and ends on Account. */
+export async function submitSignIn(page, { database, mailbox }, email) {
   // Spares a second device the 30 s resend interval.
   await database.query(`update sign_in_codes set resend_at = 'epoch'`);
   await page.getByTestId('account-email').fill(email);
@@ -60,5 +60,10 @@ export async function signIn(page, { database, mailbox }, email) {
   await page.getByTestId('account-code').waitFor();
   await page.getByTestId('account-code').fill(mailbox.getLastCode(email));
   await page.getByTestId('account-verify').click();
+}
+
+/** Starts and ends on Account, after the first sync. */
+export async function signIn(page, syncServer, email) {
+  await submitSignIn(page, syncServer, email);
   await waitForSync(page);
 }

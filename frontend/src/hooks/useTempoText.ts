@@ -1,5 +1,6 @@
 import { METERS } from '@steady-set/core/rhythm/signature';
 import type { SongContent } from '@steady-set/core/setlist/song';
+import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,24 +25,24 @@ function getCountedNote({ signature, tempoUnit }: Tempo): CountedNote {
   return METERS[signature].denominator === 8 ? 'eighth' : 'quarter';
 }
 
+/** List rows call this directly: each `useTranslation` adds to the time that a row takes to mount. */
+export function formatTempo(song: Tempo, t: TFunction): TempoText {
+  const note = getCountedNote(song);
+  const unit = t(`stage.tempoUnits.${note}`);
+  if (song.tempoNotSet) {
+    const text = t('common.tempoNotSet');
+    return { note, number: '–', unit, text, accessibilityLabel: text };
+  }
+  return {
+    note,
+    number: String(song.bpm),
+    unit,
+    text: `${song.bpm} ${unit}`,
+    accessibilityLabel: t(`stage.spokenTempos.${note}`, { bpm: song.bpm }),
+  };
+}
+
 export function useTempoText(): (song: Tempo) => TempoText {
   const { t } = useTranslation();
-  return useCallback(
-    (song) => {
-      const note = getCountedNote(song);
-      const unit = t(`stage.tempoUnits.${note}`);
-      if (song.tempoNotSet) {
-        const text = t('common.tempoNotSet');
-        return { note, number: '–', unit, text, accessibilityLabel: text };
-      }
-      return {
-        note,
-        number: String(song.bpm),
-        unit,
-        text: `${song.bpm} ${unit}`,
-        accessibilityLabel: t(`stage.spokenTempos.${note}`, { bpm: song.bpm }),
-      };
-    },
-    [t],
-  );
+  return useCallback((song) => formatTempo(song, t), [t]);
 }

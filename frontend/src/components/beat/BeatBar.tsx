@@ -2,11 +2,12 @@ import { clampToRange } from '@steady-set/core/clamp';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import { getSectionContent } from '@steady-set/core/timeline/sectionContent';
 import type { Position } from '@steady-set/core/timeline/types';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { usePlaybackPosition } from '../../hooks/usePlaybackPosition';
 import { usePlaybackStore } from '../../hooks/useStores';
 import type { PlaybackSource } from '../../store/playback/types';
@@ -55,7 +56,7 @@ const PendulumTrack = memo(function PendulumTrack({
 /** Static shapes in views that animate only their transform and opacity. */
 export function BeatBar({ song, source, height }: BeatBarProps): ReactElement {
   const { t } = useTranslation();
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useMeasuredWidth();
   const position = usePlaybackPosition(source);
   const sectionIndex = usePlaybackStore((state) =>
     state.source === source ? state.barStatus?.section?.index : undefined,
@@ -70,7 +71,7 @@ export function BeatBar({ song, source, height }: BeatBarProps): ReactElement {
       aria-label={t('beat.label', { signature: content.signature })}
       className="flex-col-reverse items-center justify-between overflow-hidden rounded-card bg-card"
       style={{ height, paddingVertical: height * PADDING_RATIO }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       <PendulumTrack position={position} width={width} height={height} />
       <BeatDots

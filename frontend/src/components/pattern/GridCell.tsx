@@ -1,6 +1,5 @@
 import type { DrumVoice } from '@steady-set/core/rhythm/pattern';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Touchable } from '../ui/Touchable';
 
@@ -10,6 +9,7 @@ interface GridCellProps {
   isHit: boolean;
   /** Alternate groups have different fills. */
   isInEvenGroup: boolean;
+  getLabel: (voice: DrumVoice, step: number) => string;
   onToggle: (voice: DrumVoice, stepIndex: number) => void;
 }
 
@@ -18,16 +18,16 @@ export const GridCell = memo(function GridCell({
   stepIndex,
   isHit,
   isInEvenGroup,
+  getLabel,
   onToggle,
 }: GridCellProps): ReactElement {
-  const { t } = useTranslation();
   const step = stepIndex + 1;
   const emptyFill = isInEvenGroup ? 'bg-raised' : 'bg-card';
   return (
     <Touchable
       testID={`pattern-${voice}-${step}`}
       role="checkbox"
-      aria-label={t('pattern.cell', { voice: t(`pattern.voices.${voice}`), step })}
+      aria-label={getLabel(voice, step)}
       aria-checked={isHit}
       onPress={() => onToggle(voice, stepIndex)}
       className={`h-touch rounded-lg ${isHit ? 'bg-accent' : emptyFill}`}

@@ -7,7 +7,7 @@ import {
   type GroupedMeter,
   type StepRange,
 } from '@steady-set/core/rhythm/stepGroups';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
@@ -27,7 +27,7 @@ interface GridPlayheadProps extends StepRange {
   playheadStep: DerivedValue<number>;
 }
 
-function GridPlayhead({
+const GridPlayhead = memo(function GridPlayhead({
   startStep,
   stepCount,
   columnWidth,
@@ -61,9 +61,9 @@ function GridPlayhead({
       ))}
     </Animated.View>
   );
-}
+});
 
-function VoiceLabels(): ReactElement {
+const VoiceLabels = memo(function VoiceLabels(): ReactElement {
   const { t } = useTranslation();
   return (
     <View aria-hidden className="justify-end" style={{ width: VOICE_LABEL_WIDTH, gap: CELL_GAP }}>
@@ -80,7 +80,7 @@ function VoiceLabels(): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 interface GridRowProps extends GridPlayheadProps, GroupedMeter {
   pattern: Pattern;
@@ -89,8 +89,16 @@ interface GridRowProps extends GridPlayheadProps, GroupedMeter {
 
 /** One line of the grid: the count above three voices, for a range of steps. */
 export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement {
-  const { pattern, signature, columnWidth, onToggle } = props;
+  const { pattern, signature, startStep, stepCount, columnWidth, playheadStep, onToggle } = props;
+  const { t } = useTranslation();
   const groups = getStepGroups(props);
+  // useTranslation is slow to mount, so the cells share this one.
+  const getCellLabel = useCallback(
+    (voice: DrumVoice, step: number) =>
+      t('pattern.cell', { voice: t(`pattern.voices.${voice}`), step }),
+    [t],
+  );
+
   return (
     <View testID="pattern-row" className="flex-row">
       <VoiceLabels />
@@ -119,13 +127,19 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
                 stepIndex={stepIndex}
                 isHit={pattern[voice][stepIndex] === true}
                 isInEvenGroup={groupIndex % 2 === 0}
+                getLabel={getCellLabel}
                 onToggle={onToggle}
               />
             ))}
           </View>
         );
       })}
-      <GridPlayhead {...props} />
+      <GridPlayhead
+        startStep={startStep}
+        stepCount={stepCount}
+        columnWidth={columnWidth}
+        playheadStep={playheadStep}
+      />
     </View>
   );
 });

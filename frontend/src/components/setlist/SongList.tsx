@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Setlist, Song } from '@steady-set/core/setlist/records';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 
@@ -38,6 +38,21 @@ function includeDraftSong(songs: readonly Song[], draftSong: Song | null): Song[
   return rows;
 }
 
+type ShiftedSongRowProps = ComponentProps<typeof SongRow> & { shift: number; isHidden: boolean };
+
+/** Memoized with its animated view, so that a drag renders only the rows that it shifts. */
+const ShiftedSongRow = memo(function ShiftedSongRow({
+  shift,
+  isHidden,
+  ...rowProps
+}: ShiftedSongRowProps): ReactElement {
+  return (
+    <ShiftedRow index={rowProps.index} shift={shift} isHidden={isHidden}>
+      <SongRow {...rowProps} />
+    </ShiftedRow>
+  );
+});
+
 function SongRows({
   setlist,
   onSelectSong,
@@ -74,32 +89,31 @@ function SongRows({
   const windowSize = IDLE_WINDOW_SIZE + 2 * Math.floor(dragDistance / Math.max(viewportHeight, 1));
 
   function renderRow({ item, index }: ListRenderItemInfo<Song>): ReactElement {
-    return (
-      <ShiftedRow
-        index={index}
-        shift={drag ? getShiftDirection(index, drag.fromIndex, drag.toIndex) * rowHeight : 0}
-        isHidden={index === drag?.fromIndex}
-      >
-        {index === expandedIndex ? (
-          <ExpandedSongRow
-            songs={songs}
-            index={index}
-            isOnCard={isOnCard}
-            onHeightChange={setExpandedHeight}
-            onFocusField={setFieldOffset}
-          />
-        ) : (
-          <SongRow
-            testID={rowTestID}
-            song={item}
-            index={index}
-            isLast={index === songs.length - 1}
-            height={rowHeight}
-            dragController={dragController}
-            onSelect={onSelectSong}
-          />
-        )}
+    const shiftProps = {
+      index,
+      shift: drag ? getShiftDirection(index, drag.fromIndex, drag.toIndex) * rowHeight : 0,
+      isHidden: index === drag?.fromIndex,
+    };
+    return index === expandedIndex ? (
+      <ShiftedRow {...shiftProps}>
+        <ExpandedSongRow
+          songs={songs}
+          index={index}
+          isOnCard={isOnCard}
+          onHeightChange={setExpandedHeight}
+          onFocusField={setFieldOffset}
+        />
       </ShiftedRow>
+    ) : (
+      <ShiftedSongRow
+        {...shiftProps}
+        testID={rowTestID}
+        song={item}
+        isLast={index === songs.length - 1}
+        height={rowHeight}
+        dragController={dragController}
+        onSelect={onSelectSong}
+      />
     );
   }
 

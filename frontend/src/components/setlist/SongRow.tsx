@@ -8,7 +8,7 @@ import { useLibraryStore, useStores } from '../../hooks/useStores';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 import { DragHandle } from './DragHandle';
-import { SongSummary, useSongLabel } from './SongSummary';
+import { getSongLabel, SongSummary } from './SongSummary';
 import { useMoveActions } from './useMoveActions';
 import type { DragController } from './useSongDrag';
 
@@ -36,7 +36,7 @@ export const SongRow = memo(function SongRow({
   const isActive = useLibraryStore((state) => state.activeSongId === song.id);
   const moveActions = useMoveActions(song, index, isLast).filter((action) => !action.disabled);
   const notesPreview = getNotesPreview(song.notes);
-  const label = useSongLabel(song, notesPreview);
+  const label = getSongLabel(song, notesPreview, t);
 
   return (
     <View className="flex-row pl-4 pr-1" style={{ height }}>

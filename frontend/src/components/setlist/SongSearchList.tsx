@@ -17,7 +17,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Input } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
-import { SongSummary, useSongLabel, useSongRowHeight } from './SongSummary';
+import { getSongLabel, SongSummary, useSongRowHeight } from './SongSummary';
 
 const SUMMARY_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch';
 
@@ -40,8 +40,9 @@ const ResultRow = memo(function ResultRow({
   onPressSong,
   renderActions,
 }: ResultRowProps): ReactElement {
+  const { t } = useTranslation();
   const isCheckbox = isSelected !== undefined;
-  const label = useSongLabel(song, setlistName);
+  const label = getSongLabel(song, setlistName, t);
   const summary = <SongSummary song={song} detail={setlistName} />;
   return (
     <View className="flex-row items-center gap-2" style={{ height }}>

@@ -1,11 +1,12 @@
 import { clampToRange } from '@steady-set/core/clamp';
 import type { SongContent } from '@steady-set/core/setlist/song';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FONT_SIZES, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
-import { useTempoText } from '../../hooks/useTempoText';
+import { formatTempo } from '../../hooks/useTempoText';
 import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
 
@@ -20,10 +21,8 @@ export function useSongRowHeight(): number {
 }
 
 /** What a screen reader says for a `SongSummary`. */
-export function useSongLabel(song: SongContent, detail: string): string {
-  const { t } = useTranslation();
-  const getTempoText = useTempoText();
-  const tempo = getTempoText(song).accessibilityLabel;
+export function getSongLabel(song: SongContent, detail: string, t: TFunction): string {
+  const tempo = formatTempo(song, t).accessibilityLabel;
   const segue = song.segue ? t('setlists.segue') : '';
   return [song.name, tempo, song.signature, segue, detail].filter(Boolean).join(', ');
 }
@@ -38,8 +37,7 @@ interface SongSummaryProps {
 /** The name, signature and tempo of a song, for a horizontal row. */
 export function SongSummary({ song, detail, isActive = false }: SongSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const getTempoText = useTempoText();
-  const tempo = getTempoText(song);
+  const tempo = formatTempo(song, t);
   const hasUnit = tempo.note !== 'quarter' && !song.tempoNotSet;
   return (
     <>

@@ -1,6 +1,6 @@
 import { createSectionLoopSong } from '@steady-set/core/setlist/previewSongs';
 import type { SongContent } from '@steady-set/core/setlist/song';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,10 @@ interface PreviewBarProps {
   sectionIndex: number | null;
 }
 
-export function PreviewBar({ song, sectionIndex }: PreviewBarProps): ReactElement {
+export const PreviewBar = memo(function PreviewBar({
+  song,
+  sectionIndex,
+}: PreviewBarProps): ReactElement {
   const { t } = useTranslation();
   const previewSong = useMemo(
     () => (sectionIndex === null ? song : createSectionLoopSong(song, sectionIndex)),
@@ -47,4 +50,4 @@ export function PreviewBar({ song, sectionIndex }: PreviewBarProps): ReactElemen
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Icon, type IconName } from '../ui/Icon';
 import { InstantTouchable } from '../ui/InstantTouchable';
@@ -15,7 +15,7 @@ interface ToolButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
 }
 
 /** A secondary action: an unfilled icon above a caption. */
-export function ToolButton({
+export const ToolButton = memo(function ToolButton({
   icon,
   caption,
   isActive = false,
@@ -46,4 +46,4 @@ export function ToolButton({
       {content}
     </Touchable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { COLORS, type ColorName } from '../../constants/tokens';
 
@@ -12,6 +12,10 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains the icon carries the accessible name. */
-export function Icon({ name, size = 24, color = 'primary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'primary',
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
-}
+});

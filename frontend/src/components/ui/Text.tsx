@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -42,7 +42,8 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({
+/** Memoized, since most labels keep their text and classes when their parent renders. */
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'primary',
   className = '',
@@ -58,4 +59,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { FONT_SIZES } from '../../constants/tokens';
 
+/** The wordmark's font file is a subset: it has only the space and the capitals A to Z. */
 export function Wordmark({ fontSize = FONT_SIZES.heading }: { fontSize?: number }): ReactElement {
   return (
     <Text

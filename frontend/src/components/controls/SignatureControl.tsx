@@ -1,6 +1,6 @@
 import { hasHits } from '@steady-set/core/rhythm/pattern';
 import { getStepsPerBar, SIGNATURES, type Signature } from '@steady-set/core/rhythm/signature';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -9,12 +9,25 @@ import type { SongControlProps } from './types';
 
 const OPTIONS = SIGNATURES.map((signature) => ({ value: signature, label: signature }));
 
+type SignatureControlProps = SongControlProps<'signature' | 'pattern'>;
+
+/** The pattern changes on each Next and cell toggle, but only its length and emptiness matter. */
+function arePropsEqual(previous: SignatureControlProps, next: SignatureControlProps): boolean {
+  return (
+    previous.onChange === next.onChange &&
+    previous.testIDPrefix === next.testIDPrefix &&
+    previous.song.signature === next.song.signature &&
+    previous.song.pattern.stepsPerBar === next.song.pattern.stepsPerBar &&
+    hasHits(previous.song.pattern) === hasHits(next.song.pattern)
+  );
+}
+
 /** Asks for confirmation before a change that resizes a pattern with hits. */
-export function SignatureControl({
+export const SignatureControl = memo(function SignatureControl({
   song,
   onChange,
   testIDPrefix,
-}: SongControlProps<'signature' | 'pattern'>): ReactElement {
+}: SignatureControlProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [pendingSignature, setPendingSignature] = useState(song.signature);
@@ -54,4 +67,4 @@ export function SignatureControl({
       />
     </>
   );
-}
+}, arePropsEqual);

@@ -1,7 +1,7 @@
 import { cycleAccent, getEffectiveAccents, type BeatAccent } from '@steady-set/core/rhythm/accents';
 import { METERS } from '@steady-set/core/rhythm/signature';
 import { joinSummary } from '@steady-set/core/text/summary';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,7 +22,10 @@ const ACCENT_STYLES: Record<BeatAccent, { icon: IconName; tone: Tone; classes: s
 
 const NO_GROUPING = 'none';
 
-export function AccentsGroup({ song, onChange }: SongFieldsProps): ReactElement {
+export const AccentsGroup = memo(function AccentsGroup({
+  song,
+  onChange,
+}: SongFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { groupings } = METERS[song.signature];
   const groupingText = song.grouping.join('+');
@@ -79,4 +82,4 @@ export function AccentsGroup({ song, onChange }: SongFieldsProps): ReactElement 
       </Field>
     </CollapsibleGroup>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { findGroove } from '@steady-set/core/rhythm/grooves';
 import { hasHits } from '@steady-set/core/rhythm/pattern';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../hooks/useLayout';
@@ -8,7 +8,9 @@ import { PatternPanel } from '../pattern/PatternPanel';
 import { CollapsibleGroup } from '../ui/CollapsibleGroup';
 import type { SongFieldsProps } from './types';
 
-export function PatternGroup(props: SongFieldsProps & { hasPlayhead: boolean }): ReactElement {
+export const PatternGroup = memo(function PatternGroup(
+  props: SongFieldsProps & { hasPlayhead: boolean },
+): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
 
@@ -29,4 +31,4 @@ export function PatternGroup(props: SongFieldsProps & { hasPlayhead: boolean }):
       <PatternPanel {...props} source="preview" />
     </CollapsibleGroup>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { DEFAULT_SECTION, MAX_SECTION_COUNT } from '@steady-set/core/setlist/section';
 import { moveSection, updateSection } from '@steady-set/core/setlist/sectionEdits';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ interface SectionsGroupProps extends SongFieldsProps {
   onExpand: (index: number | null) => void;
 }
 
-export function SectionsGroup({
+export const SectionsGroup = memo(function SectionsGroup({
   song,
   onChange,
   expandedIndex,
@@ -98,4 +98,4 @@ export function SectionsGroup({
       />
     </CollapsibleGroup>
   );
-}
+});

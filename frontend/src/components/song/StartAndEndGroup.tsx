@@ -4,7 +4,7 @@ import {
   COUNT_IN_BARS_RANGE,
 } from '@steady-set/core/setlist/song';
 import { joinSummary } from '@steady-set/core/text/summary';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CollapsibleGroup } from '../ui/CollapsibleGroup';
@@ -18,7 +18,10 @@ const COUNT_IN_OPTIONS = Array.from({ length: COUNT_IN_BARS_RANGE.max + 1 }, (_,
   label: String(value),
 }));
 
-export function StartAndEndGroup({ song, onChange }: SongFieldsProps): ReactElement {
+export const StartAndEndGroup = memo(function StartAndEndGroup({
+  song,
+  onChange,
+}: SongFieldsProps): ReactElement {
   const { t } = useTranslation();
   const summary = joinSummary([
     song.countInBars > 0 && t('song.ends.countInSummary', { count: song.countInBars }),
@@ -69,4 +72,4 @@ export function StartAndEndGroup({ song, onChange }: SongFieldsProps): ReactElem
       />
     </CollapsibleGroup>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { METERS } from '@steady-set/core/rhythm/signature';
 import { getSwingUnit, SWING_RANGE, SWING_UNITS } from '@steady-set/core/rhythm/swing';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,10 @@ import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
 import type { SongFieldsProps } from './types';
 
-export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
+export const SwingGroup = memo(function SwingGroup({
+  song,
+  onChange,
+}: SongFieldsProps): ReactElement {
   const { t } = useTranslation();
   const swingMark = t(`pattern.swingMarks.${getSwingUnit(song)}`, { swing: song.swing });
   // Only x/4 has a choice of unit, and a section can be in x/4 when its song is not.
@@ -50,4 +53,4 @@ export function SwingGroup({ song, onChange }: SongFieldsProps): ReactElement {
       )}
     </CollapsibleGroup>
   );
-}
+});

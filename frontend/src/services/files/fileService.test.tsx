@@ -51,10 +51,10 @@ describe('Open with', () => {
     expect(files).toMatchObject([{ name: 'Fête.json' }]);
   });
 
-  it('does not report the launch file to a later subscriber', async () => {
-    const launchUrl = 'content://mail/7';
-    const { service } = await subscribe({ launchUrl });
-    expect((await subscribe({ launchUrl, service })).files).toEqual([]);
+  it('reports the file that relaunches the app in the same process', async () => {
+    const { service } = await subscribe();
+    const { files } = await subscribe({ launchUrl: 'content://mail/gig.csv', service });
+    expect(files).toMatchObject([{ name: 'gig.csv' }]);
   });
 
   it('reports files while the app runs, and ignores other links', async () => {

@@ -75,21 +75,18 @@ async function printHtml(html: string): Promise<void> {
   }
 }
 
-export function createFileService(): FileService {
-  let hasReadLaunchUrl = false;
-
-  function subscribeToIncomingFiles(listener: (file: InputFile) => void): () => void {
-    function handleUrl(url: string | null): void {
-      if (url && /^(file|content):/.test(url))
-        listener(createInputFile(url, getFileNameFromUri(url)));
-    }
-    // Linking returns the launch URL for as long as the app runs.
-    if (!hasReadLaunchUrl) void Linking.getInitialURL().then(handleUrl);
-    hasReadLaunchUrl = true;
-    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-    return () => subscription.remove();
+function subscribeToIncomingFiles(listener: (file: InputFile) => void): () => void {
+  function handleUrl(url: string | null): void {
+    if (url && /^(file|content):/.test(url))
+      listener(createInputFile(url, getFileNameFromUri(url)));
   }
+  // Android can start a new activity, with a new launch URL, in a process that is still running.
+  void Linking.getInitialURL().then(handleUrl);
+  const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+  return () => subscription.remove();
+}
 
+export function createFileService(): FileService {
   return {
     pickFiles,
     subscribeToIncomingFiles,

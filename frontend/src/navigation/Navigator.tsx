@@ -72,7 +72,12 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
       onReady={onReady}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'fade' }}
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade',
+          // On iOS 26 a swipe anywhere goes back by default, which competes with the sliders.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         <Stack.Screen name="Stage" component={StageScreen} />

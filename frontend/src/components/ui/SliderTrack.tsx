@@ -4,6 +4,7 @@ import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
 import { COLORS, TOUCH_TARGETS } from '../../constants/tokens';
+import { AndroidSliderArea } from './AndroidSliderArea';
 
 export interface SliderTrackProps {
   label: string;
@@ -50,8 +51,14 @@ export function SliderTrack({
     style: { height: TOUCH_TARGETS.touch },
   };
 
+  function reportFraction(fraction: number): void {
+    const stepCount = Math.round((fraction * (range.max - range.min)) / step);
+    const steppedValue = clampToRange(range.min + stepCount * step, range);
+    if (Math.abs(steppedValue - value) >= step / 2) reportValue(steppedValue);
+  }
+
   if (Platform.OS !== 'web') {
-    return (
+    const slider = (
       <NativeSlider
         {...sliderProps}
         testID={testID}
@@ -60,6 +67,8 @@ export function SliderTrack({
         accessibilityValue={{ text: valueText }}
       />
     );
+    if (Platform.OS === 'ios') return slider;
+    return <AndroidSliderArea onDrag={reportFraction}>{slider}</AndroidSliderArea>;
   }
 
   // The library's web slider has no accessible value and no keys, so a wrapper supplies both.

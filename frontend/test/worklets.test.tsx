@@ -4,7 +4,9 @@ import { runInNewContext } from 'node:vm';
 
 import { createTimeline } from '@steady-set/core/timeline/timeline';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as Reanimated from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { renderApp, TABLET_WINDOW } from './renderApp';
 
@@ -20,9 +22,12 @@ jest.mock('react-native-reanimated', () => {
   };
 });
 
+// These are worklets on a phone, and jest replaces them or what they capture.
+const LIBRARY_WORKLETS = [scheduleOnRN, Reanimated.withTiming];
+
 function copyToUiRuntime(value, name) {
   if (Reanimated.isSharedValue(value)) return { get: () => value.get(), set() {} };
-  if (typeof value !== 'function') return value;
+  if (typeof value !== 'function' || LIBRARY_WORKLETS.includes(value)) return value;
   if (!value.__workletHash) {
     return () => {
       throw new Error(`${name} is called on the UI thread but is not a worklet`);
@@ -36,8 +41,8 @@ function copyToUiRuntime(value, name) {
   return worklet.bind({ __closure: Object.fromEntries(closureEntries) });
 }
 
-/** On a tablet, Stage and Pattern editor together mount every animated component. */
-async function playOnEveryAnimatedComponent() {
+/** On a tablet, Stage and Pattern editor mount the beat bar, song rows and both playheads. */
+async function playInPatternEditor() {
   const setlists = [{ name: 'Friday', songs: [{ name: 'Opener', swing: 60 }] }];
   const { audioEngine } = (await renderApp({ setlists, window: TABLET_WINDOW })).services;
   await fireEventAsync.press(screen.getByTestId('stage-play'));
@@ -52,7 +57,7 @@ test.each(['useAnimatedStyle', 'useDerivedValue', 'useFrameCallback'])(
   'every worklet passed to %s runs in a separate runtime',
   async (hookName) => {
     Reanimated[hookName].mockClear();
-    await playOnEveryAnimatedComponent();
+    await playInPatternEditor();
     const worklets = Reanimated[hookName].mock.calls
       .map(([worklet]) => worklet)
       .filter((worklet) => !worklet.__initData?.location.includes('node_modules'));
@@ -64,3 +69,16 @@ test.each(['useAnimatedStyle', 'useDerivedValue', 'useFrameCallback'])(
     }
   },
 );
+
+test("the drag handle's callbacks run in a separate runtime", async () => {
+  const setlists = [{ name: 'Friday', songs: [{ name: 'Opener' }] }];
+  const { library } = (await renderApp({ setlists, window: TABLET_WINDOW })).stores;
+  const { handlers } = getByGestureTestId(`song-drag-${library.getState().activeSongId}`);
+  const callbacks = Object.entries(handlers).filter(([name]) => name.startsWith('on'));
+
+  expect(callbacks).not.toHaveLength(0);
+  for (const [name, callback] of callbacks) {
+    const event = { absoluteY: 100, changedTouches: [{ absoluteY: 100 }] };
+    expect(() => copyToUiRuntime(callback, name)(event, true)).not.toThrow();
+  }
+});

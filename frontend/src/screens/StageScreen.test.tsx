@@ -1,5 +1,6 @@
 import { createEmptyPattern, toggleStep } from '@steady-set/core/rhythm/pattern';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -186,3 +187,14 @@ test('saving as a new song requires a name', async () => {
   await pressControl('dialog-confirm');
   expect(await screen.findByText('Name required')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button asks about an edited row on a tablet', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderStage({}, TABLET_WINDOW);
+    await userEvent.press(screen.getByLabelText('Edit: Opener'));
+    await userEvent.type(screen.getByTestId('row-name'), ' 2');
+    await act(async () => addBackListener.mock.calls.findLast(([, listener]) => listener()));
+    expect(screen.getByTestId('unsaved-save')).toBeOnTheScreen();
+  });
+}

@@ -1,12 +1,13 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Song } from '@steady-set/core/setlist/records';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { usePlaybackStore, useStageStore, useStores } from '../../hooks/useStores';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -81,16 +82,7 @@ function SheetContent(): ReactElement {
     [selectSong, closeSheet],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeSheet();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [closeSheet]),
-  );
+  useAndroidBack(closeSheet);
 
   return (
     <View className="flex-1" style={{ paddingBottom: insets.bottom }}>

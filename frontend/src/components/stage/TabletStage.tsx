@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
-import { useStageStore } from '../../hooks/useStores';
+import { useRowDraftStore, useStageStore } from '../../hooks/useStores';
 import { PatternGrid } from '../pattern/PatternGrid';
 import { CurrentSong } from './CurrentSong';
 import { OverflowScroll } from './OverflowScroll';
@@ -42,6 +43,10 @@ function SongHeading(): ReactElement {
 
 function SidePanel({ width }: { width: number }): ReactElement {
   const selectSong = useStageStore((state) => state.selectSong);
+  // Back closes an expanded row, with its Save / Discard prompt, before it leaves the app.
+  const closeRow = useRowDraftStore((state) => (state.draft ? state.closeDraft : null));
+  useAndroidBack(closeRow);
+
   return (
     <View className="mb-3 border-r border-divider" style={{ width }}>
       <SetlistHeading>

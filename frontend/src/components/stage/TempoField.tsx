@@ -64,6 +64,7 @@ export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
         readOnly={tempo.isOverridden}
         allowFontScaling={false}
         disableFullscreenUI
+        inputAccessoryViewButtonLabel={t('common.done')}
         keyboardAppearance="dark"
         selectionColor={COLORS.accent}
         className="absolute self-center rounded-input p-0 font-display"

@@ -52,13 +52,13 @@ async function completeSongEditor(walk, song) {
 
 export const SONG_STEPS = {
   selectSong: {
-    weight: 5,
+    weight: 8,
     isEnabled: hasSongRows,
     async run(walk) {
       const { model, driver } = walk;
       const { setlist, index, song } = pickRow(walk);
       await driver.press(driver.locate('song-row-name').nth(index));
-      model.selectSong(setlist, song);
+      if (!(model.isPlaying && song === model.loadedSong)) model.selectSong(setlist, song);
       model.screens.length = 1;
       model.isSheetOpen = false;
     },

@@ -168,3 +168,12 @@ describe('a relaunch', () => {
     expect((await app.relaunch()).stage.practice).toEqual(PRACTICE_OFF);
   });
 });
+
+test('selecting the song that is playing keeps it playing at its temporary tempo', async () => {
+  const app = await launchWithSetlist();
+  app.stage.togglePlayback();
+  app.stage.nudgeBpm(4);
+  app.stage.selectSong(app.getSong('Opener'));
+  expect(app.playback.source).toBe('stage');
+  expect(app.engine.request.song.bpm).toBe(100);
+});

@@ -125,7 +125,10 @@ export function createStageStore(
         if (isPlaying()) playback.getState().stop();
         else startPlayback();
       },
-      selectSong: (song) => stopAndLoadSong(song, NO_CALLS),
+      selectSong(song) {
+        const isSongPlaying = isPlaying() && song.id === get().loadedSong?.id;
+        if (!isSongPlaying) stopAndLoadSong(song, NO_CALLS);
+      },
       goToPreviousSong() {
         const { previousSong, calls } = get();
         if (playback.getState().isSegueQueued) playback.getState().cancelSegue();

@@ -41,7 +41,7 @@ export interface StageState {
   /** `timestampMs` is the time of the touch or key event. */
   tapTempo: (timestampMs: number) => void;
   togglePlayback: () => void;
-  /** Makes a song active, stops playback and drops temporary changes. */
+  /** Makes a song active, stops playback and drops temporary changes, unless it is playing. */
   selectSong: (song: Song) => void;
   /** While a segue song plays, the next song starts on the bar line instead. */
   goToNextSong: () => void;

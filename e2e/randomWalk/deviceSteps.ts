@@ -58,7 +58,7 @@ export const DEVICE_STEPS = {
   },
 
   cancelReloadWithUnstoredEdits: {
-    weight: 6,
+    weight: 3,
     isEnabled: hasUnstoredEdits,
     run: ({ page, driver }) =>
       driver.perform('reload and cancel', () =>

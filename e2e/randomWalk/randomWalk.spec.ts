@@ -8,6 +8,7 @@ import { expect, test } from '../support/test';
 import { checkState, readStoredLibrary } from './checks';
 import { DEVICE_STEPS } from './deviceSteps';
 import { createDriver } from './driver';
+import { MEDLEY_STEPS } from './medleySteps';
 import { createModel } from './model';
 import { createNetwork } from './network';
 import { SETLIST_STEPS } from './setlistSteps';
@@ -25,7 +26,7 @@ const FINAL_SILENCE_SECONDS = 4;
 const EMAIL = 'drummer@example.com';
 
 /** Each step is `{ weight, isEnabled(walk), run(walk) }`. `run` acts and updates the model. */
-const STEPS = { ...STAGE_STEPS, ...SONG_STEPS, ...SETLIST_STEPS, ...DEVICE_STEPS };
+const STEPS = { ...STAGE_STEPS, ...SONG_STEPS, ...SETLIST_STEPS, ...MEDLEY_STEPS, ...DEVICE_STEPS };
 
 async function openSignedInApp(page, network) {
   // Dialogs would otherwise spend most of the walk fading.

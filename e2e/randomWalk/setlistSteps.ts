@@ -10,7 +10,7 @@ const hasSetlistRows = (walk) => isOnSetlists(walk) && walk.model.setlists.lengt
 const canAddSetlist = (walk) =>
   isOnSetlists(walk) && walk.model.setlists.length < MAX_SETLIST_COUNT;
 
-async function selectMenuAction({ page, driver }, setlist, testId) {
+export async function selectMenuAction({ page, driver }, setlist, testId) {
   await driver.press(driver.locate('setlist-options').and(page.getByLabel(setlist.name)));
   await driver.press(testId);
 }
@@ -61,7 +61,7 @@ export const SETLIST_STEPS = {
   },
 
   openSetlist: {
-    weight: 5,
+    weight: 8,
     isEnabled: hasSetlistRows,
     async run({ model, driver, random }) {
       const setlist = random.pickItem(model.setlists);

@@ -38,7 +38,7 @@ export const STAGE_STEPS = {
   },
 
   goToNextSong: {
-    weight: 5,
+    weight: 10,
     isEnabled: (walk) => hasTransport(walk) && walk.model.getAdjacentSong(1),
     async run(walk) {
       await pressButtonOrPedal(walk, 'next', 'PageDown');
@@ -128,7 +128,7 @@ export const STAGE_STEPS = {
   },
 
   saveAsNewSong: {
-    weight: 1,
+    weight: 3,
     isEnabled: (walk) =>
       isOnStage(walk) &&
       (walk.isTablet || walk.model.isSheetOpen) &&

@@ -28,7 +28,7 @@ const TAG_KINDS = Object.keys(TAG_NAMES) as TagKind[];
 const DIRECTIVE = /\{\s*(?:meta[:\s]\s*)?([a-z_]+)(?:[:\s]([^{}]*))?\}/gi;
 const LABELLED_VALUE = /^([^:[{]{3,20}):\s*(\S.*)$/;
 /** Separates the tags of "Key: G, Tempo: 72" or "Key - G | Tempo - 72". */
-const TAG_SEPARATOR = /(?<!original)[\s,;|]+(?=(?:key|capo|tempo|bpm|time)(?::| - ))/i;
+const TAG_SEPARATOR = /(?<!original|[\s,;|])[\s,;|]+(?=(?:key|capo|tempo|bpm|time)(?::| - ))/i;
 
 function findTagKind(label: string): TagKind | undefined {
   const name = foldText(label).trim();

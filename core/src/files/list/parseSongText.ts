@@ -41,7 +41,7 @@ const PUNCTUATED_NUMBER = new RegExp(
   String.raw`(?:[,;:=/] +|(?<!\d)(?:[,;:=]| (?:[-=]>|→) ))(${TEMPO_SOURCE})\s*(?=[,;\t]|$|\s[-–—/(])`,
   'g',
 );
-const ARROW = String.raw`\s*(?:[-–—=]+>|[→⇒➔➜➡⟶]\uFE0F?)|\s>+`;
+const ARROW = String.raw`\s?(?:[-–—=]{1,8}>|[→⇒➔➜➡⟶]\uFE0F?)|\s>+`;
 const SEGUE_WORD = '(?:segue|attacca(?:ta)?|enlaza(?:da|r)?|encha[iî]n(?:er?|é))';
 const TRAILING_SEGUE = new RegExp(
   String.raw`(?:(?:${ARROW})(?: ${SEGUE_WORD})?|\s[-–—(] ?${SEGUE_WORD}\)?)$`,

@@ -77,7 +77,7 @@ export function CalibrationScreen(): ReactElement {
   return (
     <Screen testID="calibration-screen">
       <Header title={t('settings.calibration.title')} />
-      <ScrollContent isWide>
+      <ScrollContent>
         <Columns left={measureStep} right={checkStep} />
       </ScrollContent>
     </Screen>

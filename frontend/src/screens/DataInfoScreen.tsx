@@ -19,7 +19,7 @@ export function DataInfoScreen({ navigation }: ScreenProps<'DataInfo'>): ReactEl
   return (
     <Screen testID="data-info-screen">
       <Header title={t('settings.data.title')} />
-      <ScrollContent isWide>
+      <ScrollContent>
         <Columns
           gapClassName="gap-3"
           left={

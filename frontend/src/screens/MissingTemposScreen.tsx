@@ -8,7 +8,6 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
-import { useLayout } from '../hooks/useLayout';
 import { useLibraryStore } from '../hooks/useStores';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -17,7 +16,6 @@ export function MissingTemposScreen({
   route,
 }: ScreenProps<'MissingTempos'>): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
   const setlist = useLibraryStore((state) => findSetlist(state.setlists, route.params.setlistId));
   const [visitedIds, setVisitedIds] = useState<ReadonlySet<string>>(new Set());
   const songsWithoutTempo = setlist?.songs.filter((song) => song.tempoNotSet) ?? [];
@@ -33,7 +31,7 @@ export function MissingTemposScreen({
   return (
     <Screen testID="missing-tempos-screen">
       <Header title={t('files.tempos.title')} />
-      <ScrollContent isWide={isLandscape}>
+      <ScrollContent>
         {song ? (
           <TempoEntry
             key={song.id}

@@ -68,7 +68,7 @@ export function PedalsScreen(): ReactElement {
   return (
     <Screen testID="pedals-screen">
       <Header title={t('settings.pedals.title')} />
-      <ScrollContent isWide>
+      <ScrollContent>
         <StorageNotice />
         <Text variant="small" tone="secondary">
           {t('settings.pedals.instructions')}

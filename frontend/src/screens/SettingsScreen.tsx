@@ -16,7 +16,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen testID="settings-screen">
       <Header title={t('settings.title')} />
-      <ScrollContent isWide>
+      <ScrollContent>
         <StorageNotice />
         <Columns
           left={

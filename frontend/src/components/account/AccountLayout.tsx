@@ -18,7 +18,7 @@ export function AccountLayout({ children }: { children: ReactNode }): ReactEleme
   const spacingClasses = isTablet ? 'grow justify-center gap-12 pb-40' : 'gap-6 pt-2';
 
   return (
-    <ScrollContent isWide>
+    <ScrollContent>
       <View className={`items-center ${directionClasses} ${spacingClasses}`}>
         <View className={`items-center gap-2 ${columnClasses}`}>
           <View className="py-3">

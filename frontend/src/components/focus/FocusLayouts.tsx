@@ -14,6 +14,8 @@ import { FocusTransport } from './FocusTransport';
 
 /** The header, the status row, the transport and two lines of notes. */
 const PORTRAIT_RESERVED_HEIGHT = 300;
+/** The header and the status row. */
+const LANDSCAPE_RESERVED_HEIGHT = 100;
 
 type FocusLayoutProps = Omit<ComponentProps<typeof FocusHeader>, 'children'>;
 
@@ -60,7 +62,10 @@ export function LandscapeFocus(props: FocusLayoutProps): ReactElement {
   const { isTablet } = useLayout();
   const { width, height } = useSafeSize();
   const scale = Math.min(width / 760, height / 400);
-  const nameBox = { width: width / 2 - 2 * GUTTER, height: height * 0.29 };
+  const nameBox = {
+    width: width / 2 - 2 * GUTTER,
+    height: (height - LANDSCAPE_RESERVED_HEIGHT) * 0.33,
+  };
   const beatBar = (
     <AdvanceArea isLocked={isLocked} className={isTablet ? 'px-4' : ''}>
       <StageBeatBar height={Math.round(height * 0.18)} />

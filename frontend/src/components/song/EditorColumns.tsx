@@ -8,30 +8,36 @@ interface EditorColumnsProps {
   fields: ReactNode;
   groups: ReactNode;
   deleteButton: ReactNode;
+  previewBar: ReactNode;
 }
 
 /** Two columns scroll separately, so the tempo stays in view beside a long list of sections. */
-export function EditorColumns({ fields, groups, deleteButton }: EditorColumnsProps): ReactElement {
+export function EditorColumns({
+  fields,
+  groups,
+  deleteButton,
+  previewBar,
+}: EditorColumnsProps): ReactElement {
   const { hasTwoColumns } = useLayout();
-  if (!hasTwoColumns) {
-    return (
-      <ScrollContent>
-        {fields}
-        {groups}
-        {deleteButton}
-      </ScrollContent>
-    );
-  }
+
+  // The groups and the preview keep their position in the tree, and so their state, on rotation.
   return (
     <View className="w-full max-w-[1200px] flex-1 flex-row self-center">
-      <View className="max-w-[412px] flex-1">
+      {hasTwoColumns && (
+        <View className="max-w-[412px] flex-1 border-r border-divider">
+          <ScrollContent>
+            {fields}
+            {deleteButton}
+          </ScrollContent>
+        </View>
+      )}
+      <View className="flex-1">
         <ScrollContent>
-          {fields}
-          {deleteButton}
+          {!hasTwoColumns && fields}
+          {groups}
+          {!hasTwoColumns && deleteButton}
         </ScrollContent>
-      </View>
-      <View className="flex-1 border-l border-divider">
-        <ScrollContent isWide>{groups}</ScrollContent>
+        {previewBar}
       </View>
     </View>
   );

@@ -136,8 +136,8 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
         deleteButton={
           initialSong && <DeleteSongButton song={initialSong} onDeleted={closeEditor} />
         }
+        previewBar={<PreviewBar song={draft} sectionIndex={sectionIndex} />}
       />
-      <PreviewBar song={draft} sectionIndex={sectionIndex} />
       <UnsavedChangesDialog {...leaveDialogProps} />
     </>
   );

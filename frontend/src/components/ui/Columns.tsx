@@ -10,12 +10,13 @@ interface ColumnsProps {
   gapClassName?: string;
 }
 
-/** Side by side in a wide window, and stacked in a narrow one. */
+/** Side by side in landscape. In portrait, two columns would fill only half a tablet. */
 export function Columns({ left, right, gapClassName = 'gap-8' }: ColumnsProps): ReactElement {
-  const { hasTwoColumns } = useLayout();
-  const columnClasses = `${gapClassName} ${hasTwoColumns ? 'flex-1' : ''}`;
+  const { hasTwoColumns, isLandscape } = useLayout();
+  const isSideBySide = hasTwoColumns && isLandscape;
+  const columnClasses = `${gapClassName} ${isSideBySide ? 'flex-1' : ''}`;
   return (
-    <View className={`${gapClassName} ${hasTwoColumns ? 'flex-row' : ''}`}>
+    <View className={`${gapClassName} ${isSideBySide ? 'flex-row' : ''}`}>
       <View className={columnClasses}>{left}</View>
       <View className={columnClasses}>{right}</View>
     </View>

@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { KEYBOARD_CLEARANCE } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 
 interface ScrollContentProps {
-  /** Set it for a two-column tablet layout. */
+  /** By default the column is wide only in landscape. */
   isWide?: boolean;
   children: ReactNode;
 }
 
 /** A screen's scrolling body: a centred column that keeps the focused field in view. */
 export function ScrollContent({ isWide = false, children }: ScrollContentProps): ReactElement {
+  const { isLandscape } = useLayout();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -19,7 +21,7 @@ export function ScrollContent({ isWide = false, children }: ScrollContentProps):
       contentContainerStyle={{ flexGrow: 1 }}
     >
       <View
-        className={`w-full grow gap-4 self-center px-4 pb-6 pt-2 ${isWide ? 'max-w-[1040px]' : 'max-w-[640px]'}`}
+        className={`w-full grow gap-4 self-center px-4 pb-6 pt-2 ${isWide || isLandscape ? 'max-w-[1040px]' : 'max-w-[640px]'}`}
       >
         {children}
       </View>

@@ -59,7 +59,7 @@ export function PasteListScreen({ navigation }: ScreenProps<'PasteList'>): React
       />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={`w-full max-w-[820px] flex-1 gap-3 self-center px-4 py-2 ${isButtonBesideField ? 'flex-row' : ''}`}
+          className={`w-full max-w-[760px] flex-1 gap-3 self-center px-4 py-2 ${isButtonBesideField ? 'flex-row' : ''}`}
         >
           <Field label={t('files.paste.label')} error={error} className="flex-1">
             <Input
@@ -73,7 +73,7 @@ export function PasteListScreen({ navigation }: ScreenProps<'PasteList'>): React
               className="flex-1"
             />
           </Field>
-          <View className={isButtonBesideField ? 'w-56 pt-5' : ''}>
+          <View className={isButtonBesideField ? 'w-60 pt-5' : 'w-full max-w-[420px] self-center'}>
             {isEmpty ? (
               <Button
                 testID="paste-clipboard"

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { FONT_SIZES, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { FONT_SIZES, MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { formatTempo } from '../../hooks/useTempoText';
 import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
@@ -56,7 +56,7 @@ export function SongSummary({ song, detail, isActive = false }: SongSummaryProps
         <Text
           testID="song-row-bpm"
           variant="heading"
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
           tone={isActive ? 'accent' : 'primary'}
         >
           {tempo.number}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { FONT_SIZES } from '../../constants/tokens';
 import { usePlaybackStore } from '../../hooks/useStores';
 import { StopNotice } from '../controls/StopNotice';
-import { StorageNotice } from '../storage/StorageNotice';
+import { StorageNotice, useHasStorageNotice } from '../storage/StorageNotice';
 import { OptionBadges } from './OptionBadges';
 import { SectionLine } from './SectionLine';
 import { ToolButton } from './ToolButton';
@@ -33,18 +33,27 @@ export function StatusRow({
   const stopReason = usePlaybackStore((state) => state.stopReason);
   const toggleMute = usePlaybackStore((state) => state.toggleMute);
   const restartBar = usePlaybackStore((state) => state.restartBar);
+  const hasStorageNotice = useHasStorageNotice();
   const style = { height: fontSize * 3 };
 
   if (stopReason) {
     return (
-      <View className="z-10" style={style}>
+      <View style={style}>
         <StopNotice testIDPrefix={testIDPrefix} isCompact isLocked={isLocked} />
       </View>
     );
   }
 
+  if (hasStorageNotice && !isPlaying && !isLocked) {
+    return (
+      <View style={style}>
+        <StorageNotice isCompact />
+      </View>
+    );
+  }
+
   return (
-    <View className="z-10 flex-row items-center gap-1" style={style}>
+    <View className="flex-row items-center gap-1" style={style}>
       <ToolButton
         testID={`${testIDPrefix}-mute`}
         role="switch"
@@ -77,7 +86,6 @@ export function StatusRow({
         disabled={isLocked || !isPlaying}
         onActivate={restartBar}
       />
-      {!isPlaying && !isLocked && <StorageNotice isCompact className="absolute inset-x-0 top-0" />}
     </View>
   );
 }

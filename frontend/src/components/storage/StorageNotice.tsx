@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useStorageStore } from '../../hooks/useStores';
 import { SETLIST_KEY_PREFIX } from '../../store/library/libraryStore';
+import type { StorageState } from '../../store/storage/types';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 
@@ -12,15 +13,20 @@ interface StorageNoticeProps {
   isCompact?: boolean;
   /** Applied only while there is a notice, so that margins take no space otherwise. */
   className?: string;
-  /** Rendered when there is nothing to report. */
-  fallback?: ReactElement;
 }
 
-/** Reports a failed save, or else unreadable data.  */
+function listUndismissedKeys({ unreadableKeys, dismissedKeys }: StorageState): string[] {
+  return unreadableKeys.filter((key) => !dismissedKeys.includes(key));
+}
+
+export function useHasStorageNotice(): boolean {
+  return useStorageStore((state) => state.hasFailedWrite || listUndismissedKeys(state).length > 0);
+}
+
+/** Reports a failed save, or else unreadable data. Renders nothing when there is neither. */
 export function StorageNotice({
   isCompact = false,
   className,
-  fallback,
 }: StorageNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const storage = useStorageStore((state) => state);
@@ -48,8 +54,8 @@ export function StorageNotice({
     );
   }
 
-  const keys = storage.unreadableKeys.filter((key) => !storage.dismissedKeys.includes(key));
-  if (keys.length === 0) return fallback ?? null;
+  const keys = listUndismissedKeys(storage);
+  if (keys.length === 0) return null;
 
   // The prefix alone means that the keys could not be listed, so the count is unknown.
   const count = keys.filter(

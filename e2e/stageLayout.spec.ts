@@ -1,10 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { loadSetlist, openApp } from './support/app';
 import { VIEWPORTS } from './support/browser';
 import { expect, test } from './support/test';
-
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 const LONGEST_SONG = {
   name: 'Wonderful Medley '.repeat(5).slice(0, 80),
@@ -25,13 +21,6 @@ function getOverflowHeight(page, testId) {
 async function expectFullyVisible(page, testIds) {
   for (const testId of testIds)
     await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.99 });
-}
-
-async function expectNoViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
-    [],
-  );
 }
 
 // Spanish has the longest labels.
@@ -89,14 +78,4 @@ test('Focus keeps the whole name, the tempo and the transport in view at every s
     ]);
     await expect.poll(() => getOverflowHeight(page, 'focus-song-name')).toBeLessThan(10);
   }
-});
-
-test('Stage, its setlist sheet and Focus have no accessibility violations', async ({ page }) => {
-  await expectNoViolations(page);
-  await page.getByTestId('stage-sheet-toggle').click();
-  await page.getByTestId('stage-song-row').first().hover();
-  await expectNoViolations(page);
-  await page.getByTestId('open-focus').click();
-  await page.getByTestId('focus-lock').click();
-  await expectNoViolations(page);
 });

@@ -9,6 +9,20 @@ const DEVELOPMENT_IMPORTS = {
   message: 'Shipped code must not import development or test code.',
 };
 
+const PLATFORM_IMPORTS = { regex: '^(node:|react|expo)', message: 'core is pure TypeScript.' };
+
+const SERVICE_IMPORTS = {
+  regex: 'axios|async-storage|react-native-audio-api|/services/(?!(.*/)?types$)',
+  message: 'Screens and components reach services through stores and hooks.',
+};
+
+// A directory in core/src can import only those that precede it.
+// prettier-ignore
+const CORE_TOPICS = [
+  'text', 'settings', 'rhythm', 'notation', 'setlist', 'sound',
+  'timeline', 'stage', 'sync', 'library', 'files',
+];
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ...patterns] }] };
 }
@@ -45,7 +59,7 @@ export default defineConfig(
     files: ['core/src/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
-      ...restrictImports({ regex: '^(node:|react|expo)', message: 'core is pure TypeScript.' }),
+      ...restrictImports(PLATFORM_IMPORTS),
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take the time as a parameter.' },
@@ -53,12 +67,33 @@ export default defineConfig(
       ],
     },
   },
+  CORE_TOPICS.map((topic, index) => ({
+    files: [`core/src/${topic}/**/*.ts`],
+    ignores: TEST_FILES,
+    rules: restrictImports(PLATFORM_IMPORTS, {
+      regex: `^(\\.\\./)+(${CORE_TOPICS.slice(index).join('|')})/`,
+      message: `${topic} can import only the directories that precede it in CORE_TOPICS.`,
+    }),
+  })),
   {
     files: ['frontend/src/{screens,components}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
+    rules: restrictImports(SERVICE_IMPORTS),
+  },
+  {
+    files: ['frontend/src/components/ui/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: restrictImports(SERVICE_IMPORTS, {
+      regex: '^\\.\\./\\w',
+      message: 'Generic components must not import the components of a feature.',
+    }),
+  },
+  {
+    files: ['frontend/src/hooks/*.{ts,tsx}'],
+    ignores: TEST_FILES,
     rules: restrictImports({
-      regex: 'axios|async-storage|react-native-audio-api|/services/(?!(.*/)?types$)',
-      message: 'Screens and components reach services through stores and hooks.',
+      regex: '/(screens|components)/',
+      message: 'Hooks must not import screens or components.',
     }),
   },
   {

@@ -85,7 +85,7 @@ export function isHeaderlessTable(
   if (origin === 'spreadsheet') return hasValueColumn || !isMostlyProse;
   if (isTypedList(rows, kinds)) return false;
 
-  // The list reader handles "Stay, Go, Stay, 140" without splitting the name.
+  // The list reader handles "Salt, Sand, Sea, 140" without splitting the name.
   const hasTypedCommas = delimiter === ',' && splitRows[0]!.rawCells[1]!.startsWith(' ');
   const isUnambiguous = delimiter === '\t' || (delimiter !== ',' && rows.length > 1);
   if (origin === 'list') return isUnambiguous || (hasValueColumn && !hasTypedCommas);

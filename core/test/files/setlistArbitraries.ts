@@ -1,9 +1,20 @@
 import fc from 'fast-check';
 
+import { BEAT_ACCENTS } from '../../src/rhythm/accents';
 import { METERS, SIGNATURES, SUBDIVISIONS } from '../../src/rhythm/signature';
+import { SWING_RANGE, SWING_UNITS } from '../../src/rhythm/swing';
 import { BPM_RANGE, TEMPO_UNITS } from '../../src/rhythm/tempo';
 import { SECTION_BARS_RANGE } from '../../src/setlist/section';
-import * as songs from '../../src/setlist/song';
+import {
+  CLICK_BARS_RANGE,
+  CLICK_ENDINGS,
+  CLICK_SOUNDS,
+  COUNT_IN_BARS_RANGE,
+  createSongContent,
+  DRUM_BARS_RANGE,
+  MAX_NOTES_LENGTH,
+  MAX_SONG_NAME_LENGTH,
+} from '../../src/setlist/song';
 import { sanitizeMultilineText, sanitizeSingleLineText } from '../../src/text/sanitize';
 
 /** Fragments that mean something to a reader, a spreadsheet or a browser. */
@@ -49,26 +60,26 @@ export function createFieldArbitraries(signature) {
   const { beatCount, groupings } = METERS[signature];
   const accentCount = { minLength: beatCount, maxLength: beatCount };
   return {
-    name: createNameArbitrary(songs.MAX_SONG_NAME_LENGTH),
+    name: createNameArbitrary(MAX_SONG_NAME_LENGTH),
     bpm: fc.integer(BPM_RANGE),
     signature: fc.constant(signature),
     subdivision: fc.constantFrom(...SUBDIVISIONS),
-    clickSound: fc.constantFrom(...songs.CLICK_SOUNDS),
+    clickSound: fc.constantFrom(...CLICK_SOUNDS),
     pattern: patternArbitrary,
-    drumBars: fc.integer(songs.DRUM_BARS_RANGE),
+    drumBars: fc.integer(DRUM_BARS_RANGE),
     clickVolume: volumeArbitrary,
     drumVolume: volumeArbitrary,
-    notes: syntaxTextArbitrary.map((text) => sanitizeMultilineText(text, songs.MAX_NOTES_LENGTH)),
+    notes: syntaxTextArbitrary.map((text) => sanitizeMultilineText(text, MAX_NOTES_LENGTH)),
     tempoNotSet: fc.boolean(),
     tempoUnit: fc.constantFrom(...TEMPO_UNITS),
     segue: fc.boolean(),
-    countInBars: fc.integer(songs.COUNT_IN_BARS_RANGE),
-    clickBars: fc.integer(songs.CLICK_BARS_RANGE),
-    clickEnding: fc.constantFrom(...songs.CLICK_ENDINGS),
-    accents: fc.array(fc.constantFrom(...songs.BEAT_ACCENTS), accentCount),
+    countInBars: fc.integer(COUNT_IN_BARS_RANGE),
+    clickBars: fc.integer(CLICK_BARS_RANGE),
+    clickEnding: fc.constantFrom(...CLICK_ENDINGS),
+    accents: fc.array(fc.constantFrom(...BEAT_ACCENTS), accentCount),
     grouping: fc.constantFrom([], ...groupings),
-    swing: fc.integer(songs.SWING_RANGE),
-    swingUnit: fc.constantFrom(...songs.SWING_UNITS),
+    swing: fc.integer(SWING_RANGE),
+    swingUnit: fc.constantFrom(...SWING_UNITS),
     sections: fc.array(sectionArbitrary, { maxLength: 3 }),
     stopAfterSections: fc.boolean(),
   };
@@ -77,7 +88,7 @@ export function createFieldArbitraries(signature) {
 const songArbitrary = fc
   .constantFrom(...SIGNATURES)
   .chain((signature) => fc.record(createFieldArbitraries(signature)))
-  .map((fields) => songs.createSongContent(fields));
+  .map((fields) => createSongContent(fields));
 
 export const setlistArbitrary = fc.record(
   { name: createNameArbitrary(60), songs: fc.array(songArbitrary, { minLength: 1, maxLength: 5 }) },

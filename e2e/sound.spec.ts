@@ -101,7 +101,7 @@ test('click left and drums right do not bleed', async ({ page }) => {
   expect(findTimingErrors(drumTimes, createGridTimes(4, 0.4, 0.2))).toEqual([]);
 });
 
-test('going from 20 to 120 BPM is heard within one new beat', async ({ page }) => {
+test('a change from 20 to 120 BPM does not wait for the slow beat', async ({ page }) => {
   await openRecordedStage(page);
   await typeBpm(page, 20);
   await togglePlayback(page);
@@ -143,7 +143,7 @@ test('no click is missed during a JavaScript stall', async ({ page }) => {
   expectSteadyClick(left, 0.0625);
 });
 
-test('count-in and auto-stop fall right during a JavaScript stall', async ({ page }) => {
+test('count-in and auto-stop are on time during a JavaScript stall', async ({ page }) => {
   await openRecordedStage(page, [{ bpm: 200, signature: '3/4', countInBars: 1, clickBars: 2 }]);
   await togglePlayback(page);
 

@@ -1,4 +1,4 @@
-// Logs hold no email, code or token, so the serializers list what may be written.
+// The serializers are allowlists, which keeps emails, codes and tokens out of the logs.
 import type { FastifyError, FastifyLoggerOptions, FastifyRequest } from 'fastify';
 
 export const LOG_SERIALIZERS: FastifyLoggerOptions['serializers'] = {

@@ -15,7 +15,7 @@ interface PostgresBackendOptions {
   authSecret: string;
 }
 
-/** Keeps no state of its own, so any number of copies can serve one database. */
+/** Stateless, so several server processes can share a database. */
 export function createPostgresBackend({
   database,
   mailer,

@@ -30,7 +30,7 @@ test('parallel requests for one address send one email', async () => {
   expect(server.mailbox.messages).toMatchObject([{ recipients: [EMAIL] }]);
 });
 
-test('known and unknown addresses get the same answers', async () => {
+test('replies do not reveal whether an account exists', async () => {
   await signIn(server);
   server.clock.advance(30_000);
   const collectAnswers = async (email) => [

@@ -89,7 +89,7 @@ for (const seed of SEEDS) {
   test.describe(`seed ${seed} on a ${isTablet ? 'tablet' : 'phone'}`, () => {
     test.use({ viewport: isTablet ? VIEWPORTS.tablet : VIEWPORTS.phone, hasTouch: !isTablet });
 
-    test(`${ACTION_COUNT} random actions cause no crash, stuck sound or lost save`, async ({
+    test(`${ACTION_COUNT} random actions keep screen, sound and storage consistent`, async ({
       page,
       secondPage,
       webUrl,

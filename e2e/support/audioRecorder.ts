@@ -104,7 +104,7 @@ export async function readRecording(page) {
     return findOnsets(samples, sampleRate);
   });
 
-  /** Returns the `performance.now()` at which the browser says that `time` reached the output. */
+  /** Converts an audio clock `time` to the page's clock, output latency included. */
   function getHeardTimestampMs(time) {
     const sample =
       clockSamples.find(({ contextTime }) => contextTime >= time) ?? clockSamples.at(-1);

@@ -105,7 +105,7 @@ describeBackends((server) => {
     });
   });
 
-  test('a new code ends the old one', async () => {
+  test('requesting a code invalidates the previous code', async () => {
     const oldCode = await requestCode(server);
     server.clock.advance(30_000);
     await requestCode(server);

@@ -56,7 +56,7 @@ const SONG_FIELDS = {
   /** True while `bpm` holds the default because an imported list had no tempo. */
   tempoNotSet: defineField(z.boolean(), false),
   tempoUnit: defineField(createEnumField(TEMPO_UNITS, 'beat'), 'beat'),
-  /** Next starts the following song on the next bar line, without stopping. */
+  /** Next switches songs at the end of the bar and keeps playing. */
   segue: defineField(z.boolean(), false),
   countInBars: defineField(createIntegerField(COUNT_IN_BARS_RANGE), 0),
   /** `clickEnding` applies after this many bars; 0 means never. */

@@ -46,7 +46,7 @@ function Flash({ position, side, width, height, isDownbeat }: FlashProps): React
   );
 }
 
-/** One end of the beat bar. It flashes white and wider on beat 1, and coral on other beats. */
+/** One end of the beat bar. The downbeat has its own, wider flash. */
 export function BeatEdge(props: BeatEdgeProps): ReactElement {
   const { side, width, height } = props;
   return (

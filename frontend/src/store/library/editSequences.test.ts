@@ -65,7 +65,7 @@ function assertProperty(...parameters) {
   return fc.assert(fc.asyncProperty(...parameters), { seed: 1, numRuns: 150 });
 }
 
-test('any edits keep the order, positions 0 to n - 1 and the right active song', () =>
+test('after any edits, the order, positions and active song match the model', () =>
   assertProperty(editsArbitrary, async (edits) => {
     const device = await launchWithSetlists();
     const model = { names: [...INITIAL_NAMES], activeName: 'A' };

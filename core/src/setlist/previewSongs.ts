@@ -1,5 +1,5 @@
 import { createEmptyPattern } from '../rhythm/pattern';
-import { getSectionContent } from '../timeline/sectionContent';
+import { getSectionContent } from './sectionContent';
 import { applySongPatch, type SongContent } from './song';
 
 /** The song's bar repeating without end, so that its pattern stays audible while it is edited. */

@@ -1,10 +1,10 @@
 import { getStepsPerBar, METERS } from '../rhythm/signature';
 import { getSwing } from '../rhythm/swing';
 import { clampBpm } from '../rhythm/tempo';
+import { getSectionContent } from '../setlist/sectionContent';
 import type { SongContent } from '../setlist/song';
 import { applyTransitions, getSectionEndBarIndex } from './cursor';
 import { TOLERANCE_SECONDS } from './position';
-import { getSectionContent } from './sectionContent';
 import { getGapStep, getSpeedStep } from './trainers';
 import type { Cursor, Segment } from './types';
 

@@ -1,6 +1,6 @@
 import { clampToRange } from '@steady-set/core/clamp';
+import { getSectionContent } from '@steady-set/core/setlist/sectionContent';
 import type { SongContent } from '@steady-set/core/setlist/song';
-import { getSectionContent } from '@steady-set/core/timeline/sectionContent';
 import type { Position } from '@steady-set/core/timeline/types';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

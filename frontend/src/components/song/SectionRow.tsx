@@ -1,5 +1,5 @@
+import { getSectionContent } from '@steady-set/core/setlist/sectionContent';
 import { joinSummary } from '@steady-set/core/text/summary';
-import { getSectionContent } from '@steady-set/core/timeline/sectionContent';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { applySongPatch, type SongContent } from '../setlist/song';
+import { applySongPatch, type SongContent } from './song';
 
 /** Returns `song` with the tempo, signature and pattern of one section, if it has that section. */
 export function getSectionContent(song: SongContent, sectionIndex: number): SongContent {

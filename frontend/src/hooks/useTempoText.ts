@@ -1,12 +1,10 @@
-import { METERS } from '@steady-set/core/rhythm/signature';
+import { getCountedNote, type CountedNote } from '@steady-set/core/rhythm/tempo';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 type Tempo = Pick<SongContent, 'bpm' | 'signature' | 'tempoUnit' | 'tempoNotSet'>;
-
-export type CountedNote = 'quarter' | 'eighth' | 'dottedQuarter';
 
 interface TempoText {
   note: CountedNote;
@@ -18,11 +16,6 @@ interface TempoText {
   text: string;
   /** `text` with the note's name in place of its symbol. */
   accessibilityLabel: string;
-}
-
-function getCountedNote({ signature, tempoUnit }: Tempo): CountedNote {
-  if (tempoUnit === 'dottedQuarter') return tempoUnit;
-  return METERS[signature].denominator === 8 ? 'eighth' : 'quarter';
 }
 
 /** List rows call this directly: each `useTranslation` adds to the time that a row takes to mount. */

@@ -1,3 +1,4 @@
+import { findSong } from '@steady-set/core/setlist/lookup';
 import type { Song } from '@steady-set/core/setlist/records';
 import {
   createRowPatch,
@@ -44,16 +45,9 @@ export function hasDraftChanges(draft: RowDraft | null): boolean {
   return patch === null || Object.keys(patch).length > 0;
 }
 
-export function findSavedSong(
-  { setlists }: LibraryState,
-  { id, setlistId }: Song,
-): Song | undefined {
-  return setlists.find((setlist) => setlist.id === setlistId)?.songs.find((song) => song.id === id);
-}
-
 /** If sync deleted `song` or its setlist during the edit, saving restores it. */
 function savePatch(library: LibraryState, song: Song, patch: Partial<SongContent>): EditResult {
-  if (!findSavedSong(library, song)) {
+  if (!findSong(library.setlists, song)) {
     const item = library
       .listDeletedItems()
       .find(({ id }) => id === song.id || id === song.setlistId);
@@ -104,8 +98,8 @@ export function createRowDraftStore({ library }: { library: LibraryStore }): Row
     const { draft } = store.getState();
     if (!draft || state.setlists === previousState.setlists || state.changeOrigin !== 'user')
       return;
-    const song = findSavedSong(state, draft.song);
-    if (song && song !== findSavedSong(previousState, draft.song))
+    const song = findSong(state.setlists, draft.song);
+    if (song && song !== findSong(previousState.setlists, draft.song))
       store.setState({ draft: { ...draft, song } });
   });
 

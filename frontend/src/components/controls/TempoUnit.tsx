@@ -1,10 +1,10 @@
+import type { CountedNote } from '@steady-set/core/rhythm/tempo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { COLORS } from '../../constants/tokens';
-import type { CountedNote } from '../../hooks/useTempoText';
 import { Text } from '../ui/Text';
 
 const NOTE_HEIGHT_RATIO = 1.55;

@@ -1,4 +1,5 @@
 import { createCopyName } from '@steady-set/core/setlist/copyName';
+import { findSong } from '@steady-set/core/setlist/lookup';
 import type { Song } from '@steady-set/core/setlist/records';
 import { MAX_SONG_NAME_LENGTH, pickSongContent } from '@steady-set/core/setlist/song';
 import { useState, type ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useStores } from '../../hooks/useStores';
-import { findSavedSong } from '../../store/rowDraftStore';
 import { ActionSheet } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
 import { DeleteDialog } from './DeleteDialog';
@@ -29,7 +29,7 @@ export function SongMenu({ song, songs, index }: SongMenuProps): ReactElement {
 
   function duplicateSong(): void {
     // The Save / Discard prompt may have just saved a newer version.
-    const savedSong = findSavedSong(library.getState(), song) ?? song;
+    const savedSong = findSong(library.getState().setlists, song) ?? song;
     const name = createCopyName(savedSong.name, songs, MAX_SONG_NAME_LENGTH);
     checkEdit(
       library

@@ -1,14 +1,6 @@
 import type { Song } from '@steady-set/core/setlist/records';
 import { searchSongs, type SongMatch } from '@steady-set/core/setlist/search';
-import {
-  memo,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -22,9 +14,7 @@ import { getSongLabel, SongSummary, useSongRowHeight } from './SongSummary';
 const SUMMARY_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch';
 
 interface ResultActions {
-  onPressSong?: (song: Song) => void;
-  /** Buttons at the end of each row. */
-  renderActions?: (song: Song) => ReactNode;
+  onPressSong: (song: Song) => void;
 }
 
 interface ResultRowProps extends SongMatch, ResultActions {
@@ -38,7 +28,6 @@ const ResultRow = memo(function ResultRow({
   height,
   isSelected,
   onPressSong,
-  renderActions,
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const isCheckbox = isSelected !== undefined;
@@ -46,29 +35,22 @@ const ResultRow = memo(function ResultRow({
   const summary = <SongSummary song={song} detail={setlistName} />;
   return (
     <View className="flex-row items-center gap-2" style={{ height }}>
-      {onPressSong ? (
-        <Touchable
-          testID="song-search-result"
-          role={isCheckbox ? 'checkbox' : 'button'}
-          aria-label={label}
-          aria-checked={isSelected}
-          onPress={() => onPressSong(song)}
-          className={SUMMARY_CLASSES}
-        >
-          {isCheckbox && (
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              color={isSelected ? 'accent' : 'secondary'}
-            />
-          )}
-          {summary}
-        </Touchable>
-      ) : (
-        <View testID="song-search-result" accessible className={SUMMARY_CLASSES}>
-          {summary}
-        </View>
-      )}
-      {renderActions?.(song)}
+      <Touchable
+        testID="song-search-result"
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={() => onPressSong(song)}
+        className={SUMMARY_CLASSES}
+      >
+        {isCheckbox && (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isSelected ? 'accent' : 'secondary'}
+          />
+        )}
+        {summary}
+      </Touchable>
     </View>
   );
 });

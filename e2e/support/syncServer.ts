@@ -53,7 +53,7 @@ export async function closeAccount(page) {
 
 /** Starts and ends on Account. */
 export async function submitSignIn(page, { database, mailbox }, email) {
-  // Spares a second device the 30 s resend interval.
+  // Skips the 30 s resend interval for a second device.
   await database.query(`update sign_in_codes set resend_at = 'epoch'`);
   await page.getByTestId('account-email').fill(email);
   await page.getByTestId('account-send-code').click();

@@ -24,7 +24,8 @@ interface Calibration {
 /** Measures the output's delay from taps along with the click, and saves it as the visual delay. */
 export function useCalibration(): Calibration {
   const { playback, settings } = useStores();
-  const { isPlaying, toggle } = usePreviewPlayback(CALIBRATION_SONG);
+  const preview = usePreviewPlayback(CALIBRATION_SONG);
+  const { isPlaying } = preview;
   const [offsetsMs, setOffsetsMs] = useState<number[]>([]);
   const [result, setResult] = useState<'saved' | 'uneven' | null>(null);
 
@@ -33,7 +34,7 @@ export function useCalibration(): Calibration {
       setOffsetsMs([]);
       setResult(null);
     }
-    toggle();
+    preview.togglePlayback();
   }
 
   function recordTap(timestampMs: number): void {

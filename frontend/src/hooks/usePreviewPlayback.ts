@@ -7,7 +7,7 @@ import { usePlaybackStore, useStores } from './useStores';
 
 interface PreviewPlayback {
   isPlaying: boolean;
-  toggle: () => void;
+  togglePlayback: () => void;
 }
 
 /** Plays a draft and follows its edits. It stops when the screen loses focus or unmounts. */
@@ -29,11 +29,11 @@ export function usePreviewPlayback(song: SongContent): PreviewPlayback {
     }, [playback]),
   );
 
-  function toggle(): void {
+  function togglePlayback(): void {
     const { source, play, stop } = playback.getState();
     if (source === 'preview') stop();
     else play('preview', { song, practice: PRACTICE_OFF });
   }
 
-  return { isPlaying, toggle };
+  return { isPlaying, togglePlayback };
 }

@@ -111,7 +111,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
           <PlayButton
             testID="pattern-play"
             isPlaying={isStagePlaying || preview.isPlaying}
-            onToggle={isStagePlaying ? stopPlayback : preview.toggle}
+            onToggle={isStagePlaying ? stopPlayback : preview.togglePlayback}
           />
         </View>
       </View>

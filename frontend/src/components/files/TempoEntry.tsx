@@ -90,7 +90,7 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
             icon={preview.isPlaying ? 'stop' : 'play'}
             label={preview.isPlaying ? t('common.stop') : t('common.play')}
             disabled={bpm === null && !preview.isPlaying}
-            onPress={preview.toggle}
+            onPress={preview.togglePlayback}
             className="rounded-full bg-raised"
           />
         </View>

@@ -26,7 +26,7 @@ export const PreviewBar = memo(function PreviewBar({
     () => (sectionIndex === null ? song : createSectionLoopSong(song, sectionIndex)),
     [song, sectionIndex],
   );
-  const { isPlaying, toggle } = usePreviewPlayback(previewSong);
+  const { isPlaying, togglePlayback } = usePreviewPlayback(previewSong);
 
   return (
     <View className="gap-2 border-t border-divider px-4 py-2">
@@ -46,7 +46,7 @@ export const PreviewBar = memo(function PreviewBar({
             </Text>
           )}
         </View>
-        <PlayButton testID="song-play" isPlaying={isPlaying} onToggle={toggle} />
+        <PlayButton testID="song-play" isPlaying={isPlaying} onToggle={togglePlayback} />
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { touchControl } from '../../test/input';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 
 const WINDOWS = [
@@ -21,14 +22,10 @@ function renderStage(openerFields = {}, window = undefined) {
   return renderApp({ setlists: [{ name: 'Friday', songs }], window });
 }
 
-function pressControl(testId) {
-  return userEvent.press(screen.getByTestId(testId));
-}
-
 test.each(WINDOWS)('Next then Play plays the second song on %s', async (_name, window) => {
   const { services } = await renderStage({}, window);
-  await pressControl('stage-next');
-  await pressControl('stage-play');
+  await touchControl('stage-next');
+  await touchControl('stage-play');
   expect(screen.getByTestId('stage-song-name')).toHaveTextContent('Perché');
   expect(services.audioEngine.request.song.bpm).toBe(150);
 });
@@ -41,9 +38,9 @@ test('a tablet shows the setlist and the pattern grid alongside', async () => {
 
 test("the phone's sheet can stop the click", async () => {
   const { stores } = await renderStage();
-  await pressControl('stage-play');
-  await pressControl('stage-sheet-toggle');
-  await pressControl('stage-sheet-play');
+  await touchControl('stage-play');
+  await touchControl('stage-sheet-toggle');
+  await touchControl('stage-sheet-play');
   expect(stores.playback.getState().source).toBeNull();
 });
 
@@ -52,23 +49,23 @@ test.each([
   ['stays open behind the Song editor', 'add-song', 'song-cancel', 2],
 ])("the phone's sheet %s", async (_, openTestID, closeTestID, expectedRowCount) => {
   await renderStage();
-  await pressControl('stage-sheet-toggle');
-  await pressControl(openTestID);
-  await pressControl(closeTestID);
+  await touchControl('stage-sheet-toggle');
+  await touchControl(openTestID);
+  await touchControl(closeTestID);
   expect(screen.queryAllByTestId('stage-song-row')).toHaveLength(expectedRowCount);
 });
 
 test("a row in the phone's sheet loads its song", async () => {
   const { stores } = await renderStage();
-  await pressControl('stage-sheet-toggle');
+  await touchControl('stage-sheet-toggle');
   await userEvent.press(screen.getAllByTestId('stage-song-row')[1]);
   expect(stores.stage.getState().workingSong.name).toBe('Perché');
 });
 
 test('without a setlist, the sheet leads to Setlists', async () => {
   await renderApp();
-  await pressControl('stage-sheet-toggle');
-  await pressControl('stage-choose-setlist');
+  await touchControl('stage-sheet-toggle');
+  await touchControl('stage-choose-setlist');
   expect(await screen.findByTestId('setlists-screen')).toBeOnTheScreen();
 });
 
@@ -102,77 +99,77 @@ test('a screen reader can turn the dial', async () => {
 
 test('a signature that resizes a pattern with hits applies only after confirmation', async () => {
   await renderStage({ pattern: toggleStep(createEmptyPattern('4/4'), 'kick', 0) });
-  await pressControl('stage-signature-3/4');
+  await touchControl('stage-signature-3/4');
   expect(screen.getByTestId('stage-signature-4/4')).toBeChecked();
-  await pressControl('dialog-confirm');
+  await touchControl('dialog-confirm');
   expect(screen.getByTestId('stage-signature-3/4')).toBeChecked();
 });
 
 test('the sound picker changes the click while it plays', async () => {
   const { services } = await renderApp();
-  await pressControl('stage-play');
-  await pressControl('stage-sound');
-  await pressControl('stage-sound-3');
+  await touchControl('stage-play');
+  await touchControl('stage-sound');
+  await touchControl('stage-sound-3');
   expect(services.audioEngine.request.song.clickSound).toBe(3);
 });
 
 test('"tempo not set" shows until the tempo is changed', async () => {
   await renderStage({ tempoNotSet: true });
   expect(screen.getByText('tempo not set')).toBeOnTheScreen();
-  await pressControl('stage-bpm-increase');
+  await touchControl('stage-bpm-increase');
   expect(screen.queryByText('tempo not set')).not.toBeOnTheScreen();
 });
 
 test('badges show only while their options are in force', async () => {
   await renderStage({ segue: true, countInBars: 2 });
   expect(screen.getByTestId('stage-badges')).toHaveTextContent('SegueCount-in 2');
-  await pressControl('stage-next');
+  await touchControl('stage-next');
   expect(screen.queryByTestId('stage-badges')).not.toBeOnTheScreen();
 });
 
 test('Mute silences playback without stopping it', async () => {
   const { services } = await renderApp();
-  await pressControl('stage-play');
-  await pressControl('stage-mute');
+  await touchControl('stage-play');
+  await touchControl('stage-mute');
   expect(services.audioEngine).toMatchObject({ isMuted: true, request: { song: { bpm: 120 } } });
 });
 
 test('Restart restarts the bar once per press', async () => {
   const { services } = await renderApp();
-  await pressControl('stage-play');
-  await pressControl('stage-restart');
+  await touchControl('stage-play');
+  await touchControl('stage-restart');
   expect(services.audioEngine.restartBarCount).toBe(1);
 });
 
 test('a disconnected output is reported until the next Play', async () => {
   const { services } = await renderApp();
-  await pressControl('stage-play');
+  await touchControl('stage-play');
   act(() => services.device.audioSession.emit('outputLost'));
   expect(screen.getByTestId('stage-stop-notice')).toHaveTextContent(/disconnected/);
-  await pressControl('stage-play');
+  await touchControl('stage-play');
   expect(screen.queryByTestId('stage-stop-notice')).not.toBeOnTheScreen();
 });
 
 test('audio that cannot start is reported', async () => {
   const { services } = await renderApp();
   services.device.audioSession.isRefusing = true;
-  await pressControl('stage-play');
+  await touchControl('stage-play');
   expect(await screen.findByTestId('stage-stop-notice')).toHaveTextContent(/couldn’t start/);
 });
 
 test('a failed save is reported', async () => {
   const { services } = await renderApp();
   services.storage.faults.failsWrites = true;
-  await pressControl('stage-bpm-increase');
+  await touchControl('stage-bpm-increase');
   expect(await screen.findByTestId('storage-save-failed')).toBeOnTheScreen();
   services.storage.faults.failsWrites = false;
-  await pressControl('storage-retry');
+  await touchControl('storage-retry');
 });
 
 test('a song found without its accent can be called next', async () => {
   const { stores } = await renderStage();
-  await pressControl('stage-find-song');
-  await pressControl('call-timing-next');
+  await touchControl('stage-find-song');
+  await touchControl('call-timing-next');
   fireEvent.changeText(screen.getByTestId('song-search'), 'PERCHE');
   await userEvent.press(within(screen.getByTestId('call-sheet')).getByText('Perché'));
   expect(stores.stage.getState()).toMatchObject({
@@ -183,8 +180,8 @@ test('a song found without its accent can be called next', async () => {
 
 test('saving as a new song requires a name', async () => {
   await renderApp({ window: TABLET_WINDOW });
-  await pressControl('stage-save-as-song');
-  await pressControl('dialog-confirm');
+  await touchControl('stage-save-as-song');
+  await touchControl('dialog-confirm');
   expect(await screen.findByText('Name required')).toBeOnTheScreen();
 });
 

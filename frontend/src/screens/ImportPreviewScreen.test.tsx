@@ -5,6 +5,9 @@ import { createFakeServices } from '../../test/fakes/services';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp';
 import { createApp } from '../App';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const SHEET = createInputFile('Pub.csv', 'Song,Artist,BPM,Meter\nKite,Owls,350,4/4\nJig,East,,6/8');
 const SETLISTS = [{ name: 'Friday', songs: [{ name: 'Amber' }] }];
 

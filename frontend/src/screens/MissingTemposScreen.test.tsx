@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../test/renderApp';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const SONGS = [
   { name: 'Kite', tempoNotSet: true },
   { name: 'Amber', bpm: 90 },

@@ -190,7 +190,7 @@ it("prompts on Android's back button, and Discard keeps the saved tempo", async 
 it('copies several songs from other setlists, in the order of selection', async () => {
   const getSongs = await openDetail();
   await pressControl('copy-songs');
-  for (const query of ['tram', 'PERCHE']) {
+  for (const query of ['weekend', 'PERCHE']) {
     await typeText('song-search', query);
     await pressControl('song-search-result');
   }

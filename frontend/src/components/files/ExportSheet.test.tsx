@@ -3,6 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/services';
 import { renderApp } from '../../../test/renderApp';
 
+// FlatList renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 async function selectExport(format, services = createFakeServices()) {
   await renderApp({ services, setlists: [{ name: 'Pub', songs: [{ name: 'Kite', bpm: 96 }] }] });
   fireEvent.press(screen.getByTestId('open-setlists'));

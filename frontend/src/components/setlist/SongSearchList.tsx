@@ -11,13 +11,8 @@ import { Input } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
 import { getSongLabel, SongSummary, useSongRowHeight } from './SongSummary';
 
-const SUMMARY_CLASSES = 'flex-1 flex-row items-center gap-3 self-stretch';
-
-interface ResultActions {
+interface ResultRowProps extends SongMatch {
   onPressSong: (song: Song) => void;
-}
-
-interface ResultRowProps extends SongMatch, ResultActions {
   height: number;
   isSelected: boolean | undefined;
 }
@@ -32,7 +27,6 @@ const ResultRow = memo(function ResultRow({
   const { t } = useTranslation();
   const isCheckbox = isSelected !== undefined;
   const label = getSongLabel(song, setlistName, t);
-  const summary = <SongSummary song={song} detail={setlistName} />;
   return (
     <View className="flex-row items-center gap-2" style={{ height }}>
       <Touchable
@@ -41,7 +35,7 @@ const ResultRow = memo(function ResultRow({
         aria-label={label}
         aria-checked={isSelected}
         onPress={() => onPressSong(song)}
-        className={SUMMARY_CLASSES}
+        className="flex-1 flex-row items-center gap-3 self-stretch"
       >
         {isCheckbox && (
           <Icon
@@ -49,13 +43,14 @@ const ResultRow = memo(function ResultRow({
             color={isSelected ? 'accent' : 'secondary'}
           />
         )}
-        {summary}
+        <SongSummary song={song} detail={setlistName} />
       </Touchable>
     </View>
   );
 });
 
-interface SongSearchListProps extends ResultActions {
+interface SongSearchListProps {
+  onPressSong: (song: Song) => void;
   /** Turns the rows into checkboxes. */
   selectedSongIds?: readonly string[];
   autoFocus?: boolean;
@@ -68,7 +63,7 @@ export function SongSearchList({
   selectedSongIds,
   autoFocus,
   onSubmitSong,
-  ...actions
+  onPressSong,
 }: SongSearchListProps): ReactElement {
   const { t } = useTranslation();
   const setlists = useLibraryStore((state) => state.setlists);
@@ -127,7 +122,7 @@ export function SongSearchList({
         renderItem={({ item }) => (
           <ResultRow
             {...item}
-            {...actions}
+            onPressSong={onPressSong}
             height={rowHeight}
             isSelected={selectedSongIds?.includes(item.song.id)}
           />

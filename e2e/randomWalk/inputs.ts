@@ -1,6 +1,7 @@
 // Inputs that several steps share.
 
-const SIGNATURES = ['2/4', '3/4', '4/4', '5/4', '6/8', '7/8'];
+const STEP_COUNTS = { '2/4': 8, '3/4': 12, '4/4': 16, '5/4': 20, '6/8': 12, '7/8': 14 };
+const SIGNATURES = Object.keys(STEP_COUNTS);
 const NOTES = ['', 'Brushes', 'Count four\nStop on the "and"', '=1+1 <b>🥁</b>'];
 
 /** Few enough that every row is in view on a phone in portrait. */
@@ -19,7 +20,8 @@ export function isOnScreen(...screenNames) {
 export async function changeSignature({ driver, random }, testIdPrefix, song) {
   const signature = random.pickItem(SIGNATURES.filter((other) => other !== song.signature));
   await driver.press(`${testIdPrefix}-signature-${signature}`);
-  if (song.hasKick) await driver.press('dialog-confirm');
+  const isPatternResized = STEP_COUNTS[signature] !== STEP_COUNTS[song.signature];
+  if (song.hasKick && isPatternResized) await driver.press('dialog-confirm');
   return signature;
 }
 

@@ -76,9 +76,10 @@ test('a version that sync replaced', async ({ page, checkState }) => {
   await signIn(page);
   await pressControls(page, 'header-back', 'open-setlists', 'setlist-row');
   await pressControls(page, 'song-expand', 'row-open-editor', 'song-signature-3/4');
-  const openWith = ['song-group-versions'];
-  await checkState('song-version-restore', { openWith });
-  await checkState('dialog-confirm', { openWith: [...openWith, 'song-version-restore'] });
+  await pressControls(page, 'song-group-versions');
+  await checkState('song-version-restore');
+  await pressControls(page, 'song-version-restore');
+  await checkState('dialog-confirm');
 });
 
 test.describe(() => {

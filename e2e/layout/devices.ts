@@ -23,5 +23,10 @@ export async function createDeviceEmulator(page) {
       (top) => document.querySelector('[role=main]')?.style.paddingTop === `${top}px`,
       insets.top,
     );
+    // A resize event comes with the next frame, and React renders after it.
+    await page.evaluate(async () => {
+      for (let frameCount = 0; frameCount < 2; frameCount++)
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    });
   };
 }

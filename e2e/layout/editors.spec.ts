@@ -34,19 +34,15 @@ test('the Song editor with a new song', async ({ page, checkState }) => {
 
 test('the Song editor with its groups unfolded', async ({ page, checkState }) => {
   await openSongEditor(page, { ...UNBROKEN_SONG, tempoNotSet: true });
-  await checkState('song-segue', {
-    openWith: [
-      'song-group-ends',
-      'song-group-swing',
-      'song-group-accents',
-      'song-group-tempo-unit',
-    ],
-  });
+  for (const groupName of ['ends', 'swing', 'accents', 'tempo-unit'])
+    await pressControls(page, `song-group-${groupName}`);
+  await checkState('song-segue');
 });
 
 test('the Song editor with a section unfolded', async ({ page, checkState }) => {
   await openSongEditor(page, LONGEST_SONG);
-  const openWith = ['song-group-sections', 'section-row'];
-  await checkState('section-name', { openWith });
-  await checkState('dialog-confirm', { openWith: [...openWith, 'section-remove'] });
+  await pressControls(page, 'song-group-sections', 'section-row');
+  await checkState('section-name');
+  await pressControls(page, 'section-remove');
+  await checkState('dialog-confirm');
 });

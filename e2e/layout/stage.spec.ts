@@ -91,6 +91,7 @@ test('called songs', async ({ page, checkState }) => {
   await checkState('stage-position');
   await pressControls(page, 'open-focus', 'focus-find-song', 'call-timing-next');
   await page.getByTestId('song-search-result').nth(4).click();
+  await page.getByTestId('call-sheet').waitFor({ state: 'detached' });
   await checkState('call-cancel-next', { openWith: ['focus-find-song'] });
   await page.getByTestId('song-search').fill('0000');
   await checkState('call-sheet');

@@ -70,6 +70,7 @@ export const test = base.extend({
         if (await marker.isHidden()) await pressControls(page, ...openWith);
         await marker.waitFor();
         await checkDevice(page, deviceName, languages);
+        await expect(marker, `The state closed during the checks on ${deviceName}`).toBeVisible();
       }
     });
   },

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryBackend } from '../../../dev/memoryBackend';
 import { createFakeAccountServices } from '../../test/fakes/account';
@@ -142,7 +142,8 @@ describe('signed in', () => {
   test('Sync now is busy while the request is pending', async () => {
     backend.setFailure('timeout');
 
-    await pressControl('account-sync-now');
+    // pressControl would wait for the pending request.
+    await act(async () => void fireEvent.press(screen.getByTestId('account-sync-now')));
 
     expect(screen.getByTestId('account-sync-now')).toBeBusy();
   });

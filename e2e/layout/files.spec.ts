@@ -74,6 +74,7 @@ test.describe(() => {
   test('the error screen', async ({ page, checkState }) => {
     const backupPath = await createBackup(page);
     await page.evaluate(() => {
+      // eslint-disable-next-line no-extend-native -- The preview then throws while it renders.
       Date.prototype.toLocaleDateString = () => {
         throw new Error('Date formatting failed');
       };

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { Pattern } from '../rhythm/pattern';
 import { getStepsPerBar } from '../rhythm/signature';
+import type { Song } from '../setlist/records';
 import { DEFAULT_SECTION } from '../setlist/section';
 import {
   DEFAULT_SONG_CONTENT,
@@ -62,6 +63,16 @@ export function encodeSongContent(song: SongContent): StoredFields {
     stored.sections = song.sections.map((section) => encodeFields(section, DEFAULT_SECTION));
   encodedContents.set(song, stored);
   return stored;
+}
+
+/** The copy shares the encoded content of `song`, so a reorder encodes no song again. */
+export function copyWithPosition(
+  song: Song,
+  fields: Pick<Song, 'position' | 'positionUpdatedAt'>,
+): Song {
+  const copy = { ...song, ...fields };
+  encodedContents.set(copy, encodeSongContent(song));
+  return copy;
 }
 
 const storedSectionsSchema = z.array(

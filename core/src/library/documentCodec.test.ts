@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 
 import { SIGNATURES } from '../rhythm/signature';
 import { createSongContent, songPatchSchema } from '../setlist/song';
+import { encodeSongContent } from './contentCodec';
 import { createEmptyDocument } from './document';
 import { decodeDocument, encodeDocument } from './documentCodec';
-import { addSongs, deleteSong, renameSetlist } from './edits';
+import { addSongs, deleteSong, moveSong, renameSetlist } from './edits';
 
 const NOW = Date.parse('2027-03-01T20:00:00Z');
 
@@ -62,4 +63,11 @@ test.each([
 ])('decoding refuses %s', (_description, original, replacement) => {
   const text = encodeDocument(createDocument([{ name: 'Intro', bpm: 90 }]));
   expect(() => decodeDocument(text.replace(original, replacement))).toThrow();
+});
+
+test('a moved song reuses its encoded content', () => {
+  const document = createDocument([{ name: 'Opener' }, { name: 'Encore' }]);
+  const [song] = document.songs;
+  const [, movedSong] = moveSong(document, song, 1, NOW).songs;
+  expect(encodeSongContent(movedSong)).toBe(encodeSongContent(song));
 });

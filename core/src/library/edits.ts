@@ -12,6 +12,7 @@ import {
 } from '../setlist/song';
 import { createNextTimestamp, MIN_TIMESTAMP } from '../sync/timestamp';
 import { sanitizeSingleLineText } from '../text/sanitize';
+import { copyWithPosition } from './contentCodec';
 import { getAllSongs, putUnsentRecord, putUnsentSongs, type SetlistDocument } from './document';
 
 interface NewSong {
@@ -36,7 +37,9 @@ function reorderSongs(
 ): SetlistDocument {
   const previous = getLatestTimestamp(order.map((song) => song.positionUpdatedAt));
   const positionUpdatedAt = createNextTimestamp(now, previous);
-  const songs = order.map((song, position) => ({ ...song, position, positionUpdatedAt }));
+  const songs = order.map((song, position) =>
+    copyWithPosition(song, { position, positionUpdatedAt }),
+  );
   return putUnsentSongs(document, songs);
 }
 

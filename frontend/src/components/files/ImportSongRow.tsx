@@ -14,7 +14,7 @@ import { View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
-import { useTempoText } from '../../hooks/useTempoText';
+import { formatTempo } from '../../hooks/useTempoText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Input } from '../ui/TextField';
@@ -32,13 +32,12 @@ interface ImportSongRowProps {
 function SongFields({ row, index, edit, tempoUnit, onEdit }: ImportSongRowProps): ReactElement {
   const { t } = useTranslation();
   const getErrorText = useFieldErrorText();
-  const getTempoText = useTempoText();
   const { name, bpmText } = getRowValues(row, edit);
   const errorText = getErrorText(findRowError(row, edit));
   const song = row.needsTempoUnit ? { ...row.song, tempoUnit } : row.song;
   const details = [
     song.signature,
-    bpmText && getTempoSymbol(song) && getTempoText(song).unit,
+    bpmText && getTempoSymbol(song) && formatTempo(song, t).unit,
     song.segue && `${t('files.fields.segue')} ${SEGUE_SYMBOL}`,
     song.notes.split('\n')[0],
   ];

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Setlist, Song } from '@steady-set/core/setlist/records';
+import { SONG_FIELD_NAMES } from '@steady-set/core/setlist/song';
 import { memo, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { useRowDraftStore, useStores } from '../../hooks/useStores';
 import { EmptyState } from '../ui/EmptyState';
@@ -40,6 +42,18 @@ function includeDraftSong(songs: readonly Song[], draftSong: Song | null): Song[
 
 type ShiftedSongRowProps = ComponentProps<typeof SongRow> & { shift: number; isHidden: boolean };
 
+/** A reorder copies every song of the setlist, so songs are compared by their content. */
+function areRowPropsEqual(
+  { song: previousSong, ...previousProps }: ShiftedSongRowProps,
+  { song, ...props }: ShiftedSongRowProps,
+): boolean {
+  return (
+    shallow(previousProps, props) &&
+    previousSong.id === song.id &&
+    SONG_FIELD_NAMES.every((name) => previousSong[name] === song[name])
+  );
+}
+
 /** Memoized with its animated view, so that a drag renders only the rows that it shifts. */
 const ShiftedSongRow = memo(function ShiftedSongRow({
   shift,
@@ -51,7 +65,7 @@ const ShiftedSongRow = memo(function ShiftedSongRow({
       <SongRow {...rowProps} />
     </ShiftedRow>
   );
-});
+}, areRowPropsEqual);
 
 function SongRows({
   setlist,

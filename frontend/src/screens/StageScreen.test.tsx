@@ -36,6 +36,16 @@ test('a tablet shows the setlist and the pattern grid alongside', async () => {
   expect(screen.getByTestId('pattern-grid')).toBeOnTheScreen();
 });
 
+test("a cell of the tablet's grid adds a hit to the working pattern", async () => {
+  await renderStage({}, TABLET_WINDOW);
+  await pressControl('pattern-kick-1');
+  await pressControl('pattern-snare-5');
+  const hitCells = within(screen.getByTestId('pattern-grid')).getAllByRole('checkbox', {
+    checked: true,
+  });
+  expect(hitCells.map((cell) => cell.props.testID)).toEqual(['pattern-kick-1', 'pattern-snare-5']);
+});
+
 test("the phone's sheet can stop the click", async () => {
   const { stores } = await renderStage();
   await touchControl('stage-play');

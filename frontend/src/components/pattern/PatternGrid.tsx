@@ -1,7 +1,7 @@
 import { getGridRows } from '@steady-set/core/notation/gridRows';
-import { toggleStep, type DrumVoice, type Pattern } from '@steady-set/core/rhythm/pattern';
+import type { DrumVoice } from '@steady-set/core/rhythm/pattern';
 import type { SongContent } from '@steady-set/core/setlist/song';
-import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,16 +14,16 @@ const MIN_COLUMN_WIDTH = 30 + CELL_GAP;
 
 interface PatternGridProps {
   song: SongContent;
-  onChange: (pattern: Pattern) => void;
+  onToggle: (voice: DrumVoice, stepIndex: number) => void;
   /** The playback that the playhead follows. */
   source: PlaybackSource;
   /** False while `source` plays something other than `song`. */
   hasPlayhead?: boolean;
 }
 
-export function PatternGrid({
+export const PatternGrid = memo(function PatternGrid({
   song,
-  onChange,
+  onToggle,
   source,
   hasPlayhead = true,
 }: PatternGridProps): ReactElement {
@@ -32,13 +32,12 @@ export function PatternGrid({
   const playheadStep = usePlayheadStep(song, source, hasPlayhead);
 
   // With a stable callback, a tap renders one cell and a tempo change renders none.
-  const latestPropsRef = useRef({ song, onChange });
+  const onToggleRef = useRef(onToggle);
   useLayoutEffect(() => {
-    latestPropsRef.current = { song, onChange };
+    onToggleRef.current = onToggle;
   });
   const toggleCell = useCallback((voice: DrumVoice, stepIndex: number): void => {
-    const props = latestPropsRef.current;
-    props.onChange(toggleStep(props.song.pattern, voice, stepIndex));
+    onToggleRef.current(voice, stepIndex);
   }, []);
 
   const columnsWidth = width - VOICE_LABEL_WIDTH;
@@ -67,4 +66,4 @@ export function PatternGrid({
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { createEmptyPattern, hasHits } from '@steady-set/core/rhythm/pattern';
+import { createEmptyPattern, hasHits, toggleStep } from '@steady-set/core/rhythm/pattern';
 import type { SongContent } from '@steady-set/core/setlist/song';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,9 @@ export function PatternPanel({
           song={song}
           source={source}
           hasPlayhead={hasPlayhead}
-          onChange={(pattern) => applyEdit({ pattern })}
+          onToggle={(voice, stepIndex) =>
+            applyEdit({ pattern: toggleStep(song.pattern, voice, stepIndex) })
+          }
         />
       )}
       {(view === 'notation' || showsStaffWithGrid) && (

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { toggleStep, type DrumVoice } from '@steady-set/core/rhythm/pattern';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
-import { useRowDraftStore, useStageStore } from '../../hooks/useStores';
+import { useRowDraftStore, useStageStore, useStores } from '../../hooks/useStores';
 import { PatternGrid } from '../pattern/PatternGrid';
 import { CurrentSong } from './CurrentSong';
 import { OverflowScroll } from './OverflowScroll';
@@ -19,15 +20,19 @@ import { TempoPanel } from './TempoPanel';
 import { useSafeSize } from './useSafeSize';
 
 function WorkingPatternGrid(): ReactElement {
-  const song = useStageStore((state) => state.workingSong);
-  const changeWorkingSong = useStageStore((state) => state.changeWorkingSong);
+  const { stage } = useStores();
+  // Deferred, so that Next paints the song's name and tempo before it renders the grid.
+  const song = useDeferredValue(useStageStore((state) => state.workingSong));
+  const toggleCell = useCallback(
+    (voice: DrumVoice, stepIndex: number) => {
+      const { workingSong, changeWorkingSong } = stage.getState();
+      changeWorkingSong({ pattern: toggleStep(workingSong.pattern, voice, stepIndex) });
+    },
+    [stage],
+  );
   return (
     <OverflowScroll testID="stage-pattern">
-      <PatternGrid
-        song={song}
-        source="stage"
-        onChange={(pattern) => changeWorkingSong({ pattern })}
-      />
+      <PatternGrid song={song} source="stage" onToggle={toggleCell} />
     </OverflowScroll>
   );
 }

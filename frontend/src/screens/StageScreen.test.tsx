@@ -38,8 +38,8 @@ test('a tablet shows the setlist and the pattern grid alongside', async () => {
 
 test("a cell of the tablet's grid adds a hit to the working pattern", async () => {
   await renderStage({}, TABLET_WINDOW);
-  await pressControl('pattern-kick-1');
-  await pressControl('pattern-snare-5');
+  await touchControl('pattern-kick-1');
+  await touchControl('pattern-snare-5');
   const hitCells = within(screen.getByTestId('pattern-grid')).getAllByRole('checkbox', {
     checked: true,
   });

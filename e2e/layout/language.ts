@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { USER_TEXTS } from './userData';
 
@@ -22,11 +22,10 @@ function listMonthNames(language) {
 }
 
 function readVocabulary(language) {
-  const directory = new URL(`../../frontend/assets/locales/${language}/`, import.meta.url);
-  const messages = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .flatMap((fileName) => listMessages(JSON.parse(readFileSync(new URL(fileName, directory)))))
-    .map((message) => message.replaceAll(/{{.*?}}/g, ' '));
+  const fileUrl = new URL(`../../frontend/assets/locales/${language}.json`, import.meta.url);
+  const messages = listMessages(JSON.parse(readFileSync(fileUrl))).map((message) =>
+    message.replaceAll(/{{.*?}}/g, ' '),
+  );
   const texts = [...messages, ...listMonthNames(language), LANGUAGE_NEUTRAL_TEXT];
   return new Set(texts.flatMap(listWords));
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import en from '../../assets/locales/en';
+import en from '../../assets/locales/en.json';
 import { renderApp } from '../../test/renderApp';
 
 const STEADY_OFFSETS_MS = Array.from({ length: 16 }, () => 180);

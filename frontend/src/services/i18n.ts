@@ -4,10 +4,10 @@ import 'intl-pluralrules';
 import type { Language } from '@steady-set/core/settings/language';
 import { createInstance, type i18n } from 'i18next';
 
-import en from '../../assets/locales/en';
-import es from '../../assets/locales/es';
-import fr from '../../assets/locales/fr';
-import it from '../../assets/locales/it';
+import en from '../../assets/locales/en.json';
+import es from '../../assets/locales/es.json';
+import fr from '../../assets/locales/fr.json';
+import it from '../../assets/locales/it.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

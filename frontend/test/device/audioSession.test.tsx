@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import en from '../../assets/locales/en';
+import en from '../../assets/locales/en.json';
 import { nativeState } from '../fakes/nativeModules';
 import { pressControl } from '../input';
 import { renderOnDevice, renderPlayingOnDevice, sendNativeEvent } from './renderOnDevice';

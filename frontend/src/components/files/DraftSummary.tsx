@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { useLayout } from '../../hooks/useLayout';
 import { Pill } from '../ui/Pill';
@@ -66,7 +67,12 @@ export function DraftSummary({
       )}
       <View className="min-h-touch flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text testID="import-song-count" role="heading" variant="button">
+          <Text
+            testID="import-song-count"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            role="heading"
+            variant="button"
+          >
             {t('common.songCount', { count: includedRows.length })}
           </Text>
           {missingTempoCount > 0 && (

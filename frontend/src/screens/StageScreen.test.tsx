@@ -164,7 +164,7 @@ test('audio that cannot start is reported', async () => {
   const { services } = await renderApp();
   services.device.audioSession.isRefusing = true;
   await touchControl('stage-play');
-  expect(await screen.findByTestId('stage-stop-notice')).toHaveTextContent(/couldn’t start/);
+  expect(await screen.findByTestId('stage-stop-notice')).toHaveTextContent(/couldn't start/);
 });
 
 test('a failed save is reported', async () => {

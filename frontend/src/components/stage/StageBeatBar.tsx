@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { useStageStore } from '../../hooks/useStores';
 import { BeatBar } from '../beat/BeatBar';
 
+const MemoizedBeatBar = memo(BeatBar);
+
 export function StageBeatBar({ height }: { height: number }): ReactElement {
-  const song = useStageStore((state) => state.workingSong);
-  return <BeatBar song={song} source="stage" height={height} />;
+  // Only the dots depend on `song`, so a new tempo or song name is painted before them.
+  const song = useDeferredValue(useStageStore((state) => state.workingSong));
+  return <MemoizedBeatBar song={song} source="stage" height={height} />;
 }

@@ -19,6 +19,23 @@ interface StatusRowProps {
   warning?: string;
 }
 
+function RestartButton({ testID, isLocked }: { testID: string; isLocked: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isPlaying = usePlaybackStore((state) => state.source === 'stage');
+  const restartBar = usePlaybackStore((state) => state.restartBar);
+  return (
+    <ToolButton
+      testID={testID}
+      aria-label={t('stage.restartLabel')}
+      icon="refresh-outline"
+      caption={t('stage.restart')}
+      activatesOnTouchDown
+      disabled={isLocked || !isPlaying}
+      onActivate={restartBar}
+    />
+  );
+}
+
 /** Mute, restart and the state of playback. Its height is fixed, so no notice moves a control. */
 export function StatusRow({
   testIDPrefix,
@@ -27,13 +44,16 @@ export function StatusRow({
   warning,
 }: StatusRowProps): ReactElement {
   const { t } = useTranslation();
-  const isPlaying = usePlaybackStore((state) => state.source === 'stage');
-  const section = usePlaybackStore((state) => (isPlaying ? state.barStatus?.section : null));
+  const section = usePlaybackStore((state) =>
+    state.source === 'stage' ? state.barStatus?.section : null,
+  );
   const isMuted = usePlaybackStore((state) => state.isMuted);
   const stopReason = usePlaybackStore((state) => state.stopReason);
   const toggleMute = usePlaybackStore((state) => state.toggleMute);
-  const restartBar = usePlaybackStore((state) => state.restartBar);
   const hasStorageNotice = useHasStorageNotice();
+  const showsStorageNotice = usePlaybackStore(
+    (state) => hasStorageNotice && !isLocked && state.source !== 'stage',
+  );
   const style = { height: fontSize * 3 };
 
   if (stopReason) {
@@ -44,7 +64,7 @@ export function StatusRow({
     );
   }
 
-  if (hasStorageNotice && !isPlaying && !isLocked) {
+  if (showsStorageNotice) {
     return (
       <View style={style}>
         <StorageNotice isCompact />
@@ -77,15 +97,7 @@ export function StatusRow({
           <OptionBadges testID={`${testIDPrefix}-badges`} warning={warning} />
         )}
       </View>
-      <ToolButton
-        testID={`${testIDPrefix}-restart`}
-        aria-label={t('stage.restartLabel')}
-        icon="refresh-outline"
-        caption={t('stage.restart')}
-        activatesOnTouchDown
-        disabled={isLocked || !isPlaying}
-        onActivate={restartBar}
-      />
+      <RestartButton testID={`${testIDPrefix}-restart`} isLocked={isLocked} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { useDevice, useStageStore } from '../../hooks/useStores';
-import { useTempoText } from '../../hooks/useTempoText';
+import { formatTempo } from '../../hooks/useTempoText';
 import { DialFace } from './DialFace';
 import { TempoField } from './TempoField';
 
@@ -38,12 +38,35 @@ function createTurnGesture({ radius, onTurn, onPressedChange }: TurnGestureOptio
     .onFinalize(() => onPressedChange(false));
 }
 
-export function TempoDial({ size }: { size: number }): ReactElement {
+function DialSlider({ size, isPressed }: { size: number; isPressed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = useDevice();
   const song = useStageStore((state) => state.workingSong);
   const nudgeBpm = useStageStore((state) => state.nudgeBpm);
-  const tempoText = useTempoText()(song);
+  const tempoText = formatTempo(song, t);
+  return (
+    <View
+      testID="stage-dial"
+      accessible
+      role="slider"
+      aria-label={t('stage.tempoDial')}
+      aria-valuemin={BPM_RANGE.min}
+      aria-valuemax={BPM_RANGE.max}
+      aria-valuenow={song.bpm}
+      aria-valuetext={tempoText.accessibilityLabel}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nudgeBpm(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+    >
+      <DialFace size={size} bpm={song.bpm} isPressed={isPressed} />
+    </View>
+  );
+}
+
+/** Does not subscribe to the tempo: each render of GestureDetector reconfigures its handler. */
+export function TempoDial({ size }: { size: number }): ReactElement {
+  const { haptics } = useDevice();
+  const nudgeBpm = useStageStore((state) => state.nudgeBpm);
   const [isPressed, setIsPressed] = useState(false);
 
   const turnGesture = useMemo(
@@ -62,21 +85,8 @@ export function TempoDial({ size }: { size: number }): ReactElement {
   return (
     <View style={{ width: size, height: size }}>
       <GestureDetector gesture={turnGesture}>
-        <View
-          testID="stage-dial"
-          accessible
-          role="slider"
-          aria-label={t('stage.tempoDial')}
-          aria-valuemin={BPM_RANGE.min}
-          aria-valuemax={BPM_RANGE.max}
-          aria-valuenow={song.bpm}
-          aria-valuetext={tempoText.accessibilityLabel}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nudgeBpm(nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
-        >
-          <DialFace size={size} bpm={song.bpm} isPressed={isPressed} />
+        <View collapsable={false}>
+          <DialSlider size={size} isPressed={isPressed} />
         </View>
       </GestureDetector>
       <TempoField dialSize={size} />

@@ -5,7 +5,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 
 import { COLORS, FONT_SIZES } from '../../constants/tokens';
 import { useIntegerInput } from '../../hooks/useIntegerInput';
-import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
+import { useStageStore, useStores } from '../../hooks/useStores';
 import { useTempoText } from '../../hooks/useTempoText';
 import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
@@ -45,10 +45,14 @@ export function TempoField({ dialSize }: { dialSize: number }): ReactElement {
   // On a phone, neither a press on Play nor Android's back button blurs a field. Without these
   // effects the field would show a typed tempo while the old one plays.
   const inputRef = useRef<TextInput>(null);
-  const isPlaying = usePlaybackStore((state) => state.source === 'stage');
-  useEffect(() => {
-    if (isPlaying) inputRef.current?.blur();
-  }, [isPlaying]);
+  const { playback } = useStores();
+  useEffect(
+    () =>
+      playback.subscribe(({ source }, previousState) => {
+        if (source === 'stage' && previousState.source !== 'stage') inputRef.current?.blur();
+      }),
+    [playback],
+  );
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
     return () => subscription.remove();

@@ -34,6 +34,12 @@ test('taps step through the set and stop at "End of set"', async ({ page }) => {
   await expect(page.getByTestId('focus-song-name')).toHaveText('Closer');
 });
 
+test('a tap midway between Mute and Restart advances', async ({ page }) => {
+  const { y, height } = await page.getByTestId('focus-mute').boundingBox();
+  await page.touchscreen.tap(page.viewportSize().width / 2, y + height / 2);
+  await expect(page.getByTestId('focus-song-name')).toHaveText('Waltz');
+});
+
 test('scrolling the notes does not advance', async ({ page, context }) => {
   const notes = page.getByTestId('focus-notes');
   const { y, height } = await notes.boundingBox();

@@ -6,7 +6,7 @@ import { GUTTER } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { StageBeatBar } from '../stage/StageBeatBar';
 import { StatusRow } from '../stage/StatusRow';
-import { useSafeSize } from '../stage/useSafeSize';
+import { useSafeSize } from '../../hooks/useSafeSize';
 import { AdvanceArea } from './AdvanceArea';
 import { FocusHeader } from './FocusHeader';
 import { NextSong, SongName, SongNotes, SongTempo } from './FocusSong';
@@ -23,7 +23,13 @@ function FocusStatus({ scale, isLocked }: { scale: number; isLocked: boolean }):
   const fontSize = Math.round(clampToRange(18 * scale, { min: 16, max: 30 }));
   return (
     <View className="z-10 px-4 py-1">
-      <StatusRow testIDPrefix="focus" fontSize={fontSize} isLocked={isLocked} />
+      <StatusRow
+        testIDPrefix="focus"
+        fontSize={fontSize}
+        isLocked={isLocked}
+        // The inset keeps a near miss of Mute or Restart from ending the song.
+        background={<AdvanceArea isLocked={isLocked} className="absolute inset-x-6 inset-y-0" />}
+      />
     </View>
   );
 }

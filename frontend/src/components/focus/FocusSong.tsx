@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { usePlaybackStore, useStageStore } from '../../hooks/useStores';
 import { useTempoText } from '../../hooks/useTempoText';
 import { TempoUnit } from '../controls/TempoUnit';
-import type { Size } from '../stage/useSafeSize';
+import type { Size } from '../../hooks/useSafeSize';
 import { useSoundingTempo } from '../stage/useSoundingTempo';
 import { Text } from '../ui/Text';
 import { AdvanceArea } from './AdvanceArea';

@@ -1,6 +1,6 @@
 import type { NumericRange } from '@steady-set/core/clamp';
 
-import type { Size } from '../stage/useSafeSize';
+import type { Size } from '../../hooks/useSafeSize';
 import { estimateTextWidth } from '../ui/estimateTextWidth';
 
 export const NAME_LINE_HEIGHT_RATIO = 1.04;

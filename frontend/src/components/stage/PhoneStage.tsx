@@ -10,7 +10,7 @@ import { getPhoneLandscapeMetrics, getPhonePortraitMetrics } from './stageMetric
 import { StageOptions } from './StageOptions';
 import { StageTransport } from './StageTransport';
 import { TempoPanel } from './TempoPanel';
-import { useSafeSize } from './useSafeSize';
+import { useSafeSize } from '../../hooks/useSafeSize';
 
 interface PhoneStageProps {
   onFindSong: () => void;

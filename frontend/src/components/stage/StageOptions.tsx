@@ -10,7 +10,7 @@ import { SoundControl } from '../controls/SoundControl';
 import { SubdivisionControl } from '../controls/SubdivisionControl';
 import type { SongControlProps } from '../controls/types';
 import { VolumeControls } from '../controls/VolumeControls';
-import { OverflowScroll } from './OverflowScroll';
+import { OverflowScroll } from '../ui/OverflowScroll';
 
 interface StageControlProps<Field extends keyof SongContent> {
   Control: ComponentType<SongControlProps<NoInfer<Field>>>;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +17,8 @@ interface StatusRowProps {
   isLocked?: boolean;
   /** Shown as the first badge. */
   warning?: string;
+  /** Rendered between the two buttons, behind the badges or the section line. */
+  background?: ReactNode;
 }
 
 function RestartButton({ testID, isLocked }: { testID: string; isLocked: boolean }): ReactElement {
@@ -42,6 +44,7 @@ export function StatusRow({
   fontSize = FONT_SIZES.body,
   isLocked = false,
   warning,
+  background,
 }: StatusRowProps): ReactElement {
   const { t } = useTranslation();
   const section = usePlaybackStore((state) =>
@@ -85,7 +88,8 @@ export function StatusRow({
         disabled={isLocked}
         onActivate={toggleMute}
       />
-      <View className="flex-1">
+      <View className="flex-1 justify-center self-stretch">
+        {background}
         {section ? (
           <SectionLine
             testID={`${testIDPrefix}-section`}

@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useRowDraftStore, useStageStore, useStores } from '../../hooks/useStores';
 import { PatternGrid } from '../pattern/PatternGrid';
 import { CurrentSong } from './CurrentSong';
-import { OverflowScroll } from './OverflowScroll';
+import { OverflowScroll } from '../ui/OverflowScroll';
 import { PositionBadge } from './PositionBadge';
 import { SaveToSongButton } from './SaveToSongButton';
 import { SetlistHeading, SetlistSongs } from './SetlistPanel';
@@ -17,7 +17,7 @@ import { getTabletMetrics } from './stageMetrics';
 import { StageOptions } from './StageOptions';
 import { StageTransport } from './StageTransport';
 import { TempoPanel } from './TempoPanel';
-import { useSafeSize } from './useSafeSize';
+import { useSafeSize } from '../../hooks/useSafeSize';
 
 function WorkingPatternGrid(): ReactElement {
   const { stage } = useStores();

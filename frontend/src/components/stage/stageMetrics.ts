@@ -1,7 +1,7 @@
 import { clampToRange } from '@steady-set/core/clamp';
 
 import { GUTTER } from '../../constants/tokens';
-import type { Size } from './useSafeSize';
+import type { Size } from '../../hooks/useSafeSize';
 
 export const SONG_BAR_HEIGHT = 72;
 

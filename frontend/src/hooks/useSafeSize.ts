@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from './useLayout';
 
 export interface Size {
   width: number;

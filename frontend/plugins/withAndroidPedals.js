@@ -1,9 +1,6 @@
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withAndroidStyles,
-  withPlugins,
-} = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
+
+const withAndroidThemeValue = require('./withAndroidThemeValue');
 
 // A pedal with arrow keys changes the `navigation` configuration when it connects or sleeps.
 // Android would then recreate the activity in the middle of a song.
@@ -18,14 +15,9 @@ function withNavigationConfigChange(config) {
 
 // expo-key-event focuses a full-screen view, so the default highlight would tint the whole screen.
 function withoutFocusHighlight(config) {
-  return withAndroidStyles(config, (modConfig) => {
-    modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
-      add: true,
-      parent: AndroidConfig.Styles.getAppThemeGroup(),
-      name: 'android:defaultFocusHighlightEnabled',
-      value: 'false',
-    });
-    return modConfig;
+  return withAndroidThemeValue(config, {
+    name: 'android:defaultFocusHighlightEnabled',
+    value: 'false',
   });
 }
 

@@ -1,7 +1,9 @@
 import type { ImportNotice, SongTable, TableRow } from '../importResult';
 import { MAX_ROW_COUNT } from '../limits';
 import { getFraction, getMode } from '../statistics';
-import { hasTitleHint, isSetHeading, isTotalLabel } from '../table/headings';
+import { isSetHeading, isTitleText, isTotalLabel } from '../table/headings';
+import { isSetApart } from '../table/lineGaps';
+import { isMessage } from '../table/messages';
 import { getColumnKind, getColumnValues } from './cellKinds';
 import { joinExtraCells, type ColumnShape } from './extraCells';
 import { findHeaderRow, MAX_TITLE_ROW_COUNT } from './headerRow';
@@ -13,13 +15,10 @@ import { stackHeaderBlocks, stackSetBlocks } from './stackBlocks';
 function countTitleRows(rows: readonly CsvRow[]): number {
   const count = rows.findIndex((row) => getFilledCells(row).length > 1);
   if (count <= 0 || count > MAX_TITLE_ROW_COUNT) return 0;
-  const bodyRows = rows.slice(count);
-  const hasGapAfter = (index: number): boolean =>
-    (rows[index + 1]?.lineNumber ?? 0) > rows[index]!.lineNumber + 1;
-  if (hasGapAfter(count - 1) && !hasGapAfter(count)) return count;
-  if (getFraction(bodyRows, (row) => getFilledCells(row).length > 2) > 0.8) return count;
-  const { cells } = rows[0]!;
-  return cells.length === 1 || hasTitleHint(cells.join(' ')) ? 1 : 0;
+  const hasFullRows = getFraction(rows.slice(count), (row) => getFilledCells(row).length > 2) > 0.8;
+  const hasGap = isSetApart(rows, count - 1);
+  if (!isTitleText(rows[0]!.cells.join(' '), [hasGap, hasFullRows])) return 0;
+  return hasGap ? count : 1;
 }
 
 function countColumns(header: CsvRow | undefined, rows: readonly CsvRow[]): number {
@@ -40,6 +39,17 @@ function isHeadingRow(row: CsvRow, header: CsvRow | undefined): boolean {
     (cell) => header?.cells.includes(cell) || /^\d+(:\d\d| ?min)/i.test(cell),
   );
   return hasNoSongValues && (isSetHeading(firstCell) || firstCell.startsWith('# '));
+}
+
+/** Returns the greetings and remarks that were pasted above or below the cells of a table. */
+function findMessageRows(rows: readonly CsvRow[]): Set<CsvRow> {
+  const hasCells = rows.map(({ cells }) => cells.length > 1);
+  if (!hasCells.includes(true)) return new Set();
+  const outerRows = [
+    ...rows.slice(0, hasCells.indexOf(true)),
+    ...rows.slice(hasCells.lastIndexOf(true) + 1),
+  ];
+  return new Set(outerRows.filter(({ cells }) => isMessage(cells[0]!, 'outside')));
 }
 
 function fitRow(row: CsvRow, shapes: readonly ColumnShape[], delimiter: string): TableRow {
@@ -77,10 +87,13 @@ export function readCsv(text: string, delimiter: string): SongTable | null {
   const allRows = parseRows(text, delimiter, MAX_ROW_COUNT + 1);
   if (allRows.length > MAX_ROW_COUNT) return null;
   const { preamble, header, body } = splitSections(allRows);
-  const titleRow = preamble.find((row) => !isSetHeading(row.cells.join(' ')));
+  const messageRows = findMessageRows(allRows);
+  const titleRow = preamble.find(
+    (row) => !messageRows.has(row) && !isSetHeading(row.cells.join(' ')),
+  );
   const title = titleRow ? getFilledCells(titleRow).join(' ').replace(/^#+ /, '') : '';
 
-  const songRows = body.filter((row) => !isHeadingRow(row, header));
+  const songRows = body.filter((row) => !messageRows.has(row) && !isHeadingRow(row, header));
   const columnCount = countColumns(header, songRows);
   const regularRows = songRows.filter(({ cells }) => cells.length <= columnCount);
   const columnValues = getColumnValues(regularRows, columnCount);
@@ -91,7 +104,9 @@ export function readCsv(text: string, delimiter: string): SongTable | null {
   }));
 
   const songRowSet = new Set(songRows);
-  const rows = [...preamble.filter((row) => row !== titleRow), ...body].map((row): TableRow => {
+  // Without a header the title can be a song, so it stays as a row that the user can include.
+  const skippedRows = header ? preamble.filter((row) => row !== titleRow) : preamble;
+  const rows = [...skippedRows, ...body].map((row): TableRow => {
     if (songRowSet.has(row)) return fitRow(row, shapes, delimiter);
     return { lineNumber: row.lineNumber, cells: row.cells, isSkipped: true, notices: [] };
   });

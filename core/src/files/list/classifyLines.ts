@@ -1,39 +1,26 @@
-import { MAX_SONG_NAME_LENGTH } from '../../setlist/song';
-import { getFraction, getMode } from '../statistics';
 import { getHeaderTopic, hasTitleWord, isKnownHeader } from '../table/headers';
-import { hasTitleHint, isSetHeading, isTotalLabel } from '../table/headings';
+import { isSetHeading, isTitleText, isTotalLabel } from '../table/headings';
+import { hasGapAfter, isSetApart } from '../table/lineGaps';
+import { isMessage, isSenderName } from '../table/messages';
 import { isPlausibleTempo } from '../table/tempoCell';
-import type { Line } from './parseLine';
-import type { SongText } from './parseSongText';
-
-export interface ParsedLine extends Line {
-  song: SongText;
-  /** The line held several songs, and this is one of them. */
-  isSplit: boolean;
-}
+import {
+  EDGE_LINE_COUNT,
+  getListStyle,
+  getPosition,
+  hasSongForm,
+  type ListStyle,
+  type ParsedLine,
+} from './listStyle';
 
 /** A `header` names the fields, as in "Song - BPM". A `detail` belongs to the song above it. */
 type LineRole = 'title' | 'header' | 'song' | 'detail' | 'skipped';
 
-interface ListStyle {
-  isMarked: boolean;
-  /** A style that most lines share marks songs, not headings. */
-  songStyle: Line['style'];
-  /** Names and tempos alternate, as when a table is copied from a web page. */
-  hasTempoLines: boolean;
-}
-
 const WEB_ADDRESS = /^(https?:\/\/|www\.|spotify:)\S+$/i;
-const MAIL_SIGNATURE = /^(sent from my|inviato da|enviado desde|envoy[eé] de(puis)? mon) /i;
-const GIG_DETAIL =
-  /^(venue|address|date|fee|dress code|locale|luogo|data|cach[eé]t?|lugar|fecha|lieu|adresse) ?: /i;
-const MIN_MESSAGE_WORD_COUNT = 4;
 const MAX_SET_MINUTES = 60;
 
-/** The number in "Set 1 (45)" or "Fee: 250" is not a tempo. */
-function hasTempo({ text, song }: ParsedLine): boolean {
-  const isSetLength = isSetHeading(song.name) && Number(song.tempo) <= MAX_SET_MINUTES;
-  return song.tempo !== '' && !isSetLength && !GIG_DETAIL.test(text);
+/** The number in "Set 1 (45)" is not a tempo. */
+function hasTempo({ song }: ParsedLine): boolean {
+  return song.tempo !== '' && !(Number(song.tempo) <= MAX_SET_MINUTES && isSetHeading(song.name));
 }
 
 function isHeader({ text, marker }: ParsedLine): boolean {
@@ -52,16 +39,11 @@ function isHeading({ text, marker, style }: ParsedLine, listStyle: ListStyle): b
   );
 }
 
-/** A greeting or a remark around the list, such as "See you all at seven!". */
-function isMessage({ text, marker, song }: ParsedLine, listStyle: ListStyle): boolean {
-  if (marker !== null) return false;
-  const isSentence = /[.!?]$/.test(text) && text.split(' ').length >= MIN_MESSAGE_WORD_COUNT;
-  const isTooLong = song.name.length > MAX_SONG_NAME_LENGTH;
-  return (
-    MAIL_SIGNATURE.test(text) ||
-    GIG_DETAIL.test(text) ||
-    (isSentence && (listStyle.isMarked || isTooLong))
-  );
+/** "DINNER" above a paragraph of songs. Shorter words in capitals are often titles, as "SOS" is. */
+function isCapitalizedHeading(lines: readonly ParsedLine[], index: number): boolean {
+  const [line, nextLine] = [lines[index]!, lines[index + 1]];
+  if (!nextLine || line.marker !== null || !/^[A-ZÀ-Ý ]{5,}$/.test(line.text)) return false;
+  return hasGapAfter(lines, index - 1) && hasSongForm(nextLine) && /[a-z]/.test(nextLine.song.name);
 }
 
 function isDetail(line: ParsedLine, songLine: ParsedLine, listStyle: ListStyle): boolean {
@@ -79,44 +61,40 @@ function isDetail(line: ParsedLine, songLine: ParsedLine, listStyle: ListStyle):
   );
 }
 
-function hasGapAfter(lines: readonly ParsedLine[], index: number): boolean {
-  return (lines[index + 1]?.lineNumber ?? 0) > lines[index]!.lineNumber + 1;
-}
-
 function isTitle(lines: readonly ParsedLine[], index: number, listStyle: ListStyle): boolean {
   const [line, nextLine] = [lines[index]!, lines[index + 1]];
   if (!nextLine || line.marker === 'number' || line.isSplit || line.song.tempo !== '') return false;
-  if (isSetHeading(line.text) || isKnownHeader(line.text) || isMessage(line, listStyle))
-    return false;
-  const isSetApart =
-    lines.length > index + 2 && hasGapAfter(lines, index) && !hasGapAfter(lines, index + 1);
+  if (isSetHeading(line.text) || isKnownHeader(line.text)) return false;
+  if (line.style === null && isMessage(line.text, 'outside')) return false;
   const precedesFirstSet =
     isSetHeading(nextLine.text) && /\b(1(?!\d)|i\b|one|first|pr[ie]m)/i.test(nextLine.text);
-  const differsFromSongs = line.marker === null ? listStyle.isMarked : nextLine.marker === 'number';
-  return (
-    isHeading(line, listStyle) ||
-    differsFromSongs ||
-    precedesFirstSet ||
-    isSetApart ||
-    hasTitleHint(line.text)
-  );
-}
-
-function getListStyle(allLines: readonly ParsedLine[]): ListStyle {
-  const lines = allLines.filter(({ text }) => !isSetHeading(text));
-  const commonStyle = getMode(lines.map(({ style }) => style)) ?? null;
-  return {
-    isMarked: lines.length > 2 && getFraction(lines, ({ marker }) => marker !== null) >= 0.5,
-    songStyle: getFraction(lines, ({ style }) => style === commonStyle) > 0.7 ? commonStyle : null,
-    hasTempoLines:
-      lines.length > 3 && getFraction(lines, ({ text }) => isPlausibleTempo(text)) > 0.3,
-  };
+  const layoutSignals = [
+    isSetApart(lines, index),
+    line.marker === null ? listStyle.isMarked : nextLine.marker === 'number',
+    listStyle.isNumberedFromOne,
+  ];
+  return isHeading(line, listStyle) || precedesFirstSet || isTitleText(line.text, layoutSignals);
 }
 
 export function classifyLines(lines: readonly ParsedLine[]): LineRole[] {
   const listStyle = getListStyle(lines);
   let songLine: ParsedLine | undefined;
   let hasTitle = false;
+  // Encores are often added without the numbers and tempos that the other songs have.
+  let isUnderSetHeading = false;
+
+  function isMessageAt(index: number): boolean {
+    if (lines[index]!.marker === 'number') return false;
+    const position = getPosition(lines, index, listStyle);
+    const isAddedSong = position === 'outside' && isUnderSetHeading;
+    return isMessage(lines[index]!.text, isAddedSong ? 'edge' : position);
+  }
+
+  function isSenderLine(line: ParsedLine, index: number): boolean {
+    if (!songLine || index < lines.length - EDGE_LINE_COUNT || hasSongForm(line)) return false;
+    const isLastText = lines.slice(index + 1).every(({ text }) => isMessage(text, 'outside'));
+    return isLastText && isMessageAt(index - 1) && isSenderName(line.text, lines[index - 1]!.text);
+  }
 
   function classifyLine(line: ParsedLine, index: number): LineRole {
     if (line.style === 'strikethrough' || WEB_ADDRESS.test(line.text)) return 'skipped';
@@ -124,15 +102,16 @@ export function classifyLines(lines: readonly ParsedLine[]): LineRole[] {
     if (!songLine && isTitle(lines, index, listStyle)) return hasTitle ? 'skipped' : 'title';
     if (!hasTempo(line) && isHeading(line, listStyle)) return 'skipped';
     if (songLine && isDetail(line, songLine, listStyle)) return 'detail';
-    return line.song.name === '' || (!hasTempo(line) && isMessage(line, listStyle))
-      ? 'skipped'
-      : 'song';
+    if (line.song.name === '' || isCapitalizedHeading(lines, index)) return 'skipped';
+    return isMessageAt(index) || isSenderLine(line, index) ? 'skipped' : 'song';
   }
 
   return lines.map((line, index) => {
+    if (hasSongForm(line) || hasGapAfter(lines, index - 1)) isUnderSetHeading = false;
     const role = classifyLine(line, index);
     if (role === 'song') songLine = line;
     hasTitle ||= role === 'title';
+    isUnderSetHeading ||= role === 'skipped' && isSetHeading(line.text);
     return role;
   });
 }

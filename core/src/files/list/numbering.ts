@@ -8,7 +8,8 @@ const CLOCK_TIME = /^\d\d?[:h]\d\d(?::\d\d)?\s+(?:[-–—]\s+)?(?=\S)/;
 const MAX_NUMBER_STEP = 3;
 
 function removePrefix(line: Line, prefix: RegExp): Line {
-  return { ...line, text: line.text.replace(prefix, ''), marker: 'number' };
+  const [numbering] = prefix.exec(line.text)!;
+  return { ...line, text: line.text.slice(numbering.length), marker: 'number', numbering };
 }
 
 function getBareNumber(line: Line): number | null {

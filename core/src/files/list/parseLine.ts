@@ -39,6 +39,8 @@ export interface Line {
   text: string;
   indent: number;
   marker: 'number' | 'bullet' | null;
+  /** The text of a `number` marker, such as "1. ". */
+  numbering?: string;
   /** `heading` is a Markdown heading or text between rules; the others wrap the whole text. */
   style: 'heading' | 'emphasis' | 'strikethrough' | null;
 }
@@ -73,7 +75,10 @@ export function parseLine(rawLine: string, lineNumber: number): Line {
 
   const line: Line = { lineNumber, text: struckText ?? text, indent, marker: null, style: null };
   if (numberedText !== markedText) line.marker = 'bullet';
-  if (unnumberedText !== numberedText) line.marker = 'number';
+  if (unnumberedText !== numberedText) {
+    line.marker = 'number';
+    line.numbering = numberedText.slice(0, -unnumberedText.length);
+  }
   if (/^([*_]).*\1:?$/.test(styledText) && line.marker === null) line.style = 'emphasis';
   if (isHeading) line.style = 'heading';
   if (struckText) line.style = 'strikethrough';

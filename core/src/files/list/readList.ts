@@ -7,7 +7,8 @@ import { createColumns } from '../table/columns';
 import { isPlausibleTempo } from '../table/tempoCell';
 import { hasTwoNames, resolveArtistOrder } from './artistOrder';
 import { resolveBareTempos, type ListedSong } from './bareTempos';
-import { classifyLines, type ParsedLine } from './classifyLines';
+import { classifyLines } from './classifyLines';
+import type { ParsedLine } from './listStyle';
 import { moveNameSuffixes } from './nameSuffixes';
 import { removeBareNumbering, removeBracketedNumbering } from './numbering';
 import { parseLine } from './parseLine';
@@ -89,7 +90,9 @@ export function readList(text: string): SongTable | null {
     const { lineNumber } = line;
     if (role === 'header') headerLine = line.text;
     if (role === 'title') title = line.text.replace(/\s*:$/, '');
-    else if (role === 'song') songs.push(createSong(line, rawLines[lineNumber - 1]!));
+    // A title without markup can be a song, so it stays as a row that the user can include.
+    if (role === 'title' && line.style !== null) return;
+    if (role === 'song') songs.push(createSong(line, rawLines[lineNumber - 1]!));
     else if (role === 'detail') mergeDetailLine(songs.at(-1)!, line);
     else skippedRows.push({ lineNumber, cells: [line.text], isSkipped: true, notices: [] });
   });

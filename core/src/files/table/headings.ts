@@ -30,12 +30,35 @@ const NAMED_SET = `(?:${SET_STYLE}) set|set(?: (?:${SET_STYLE}))?`;
 const SET_HEADING = new RegExp(String.raw`^(?:${NUMBERED_PART}|${NAMED_SET})(?:$| ?[:(–—-]| \d)`);
 const OTHER_HEADING = new RegExp(`^(?:${ENCORE}|${INTERMISSION}|${LIST_WORD})${TIME_SUFFIX}$`);
 const ENCORE_HEADING = new RegExp(`^(?:${ENCORE})(?: \\d)?$`);
-const TITLE_HINTS = [
-  new RegExp(String.raw`\b(?:${LIST_WORD})\b`),
-  /\b(?:gig|rehearsal)$|^(?:concert|concierto|bolo|ensayo|repetition) /,
-  / @ [a-z]|^(?:mon|tues|wednes|thurs|fri|satur|sun)day at /,
-  /\d{1,2}[./-]\d\d?[./-]\d\d/,
-];
+
+/** Regular expression source for the days of the week. */
+export const WEEKDAY_SOURCE = [
+  '(?:mon|tues|wednes|thurs|fri|satur|sun)day',
+  '(?:lune|marte|mercole|giove|vener)di|sabato|domenica',
+  'lunes|martes|miercoles|jueves|viernes|sabado|domingo',
+  '(?:lun|mar|mercre|jeu|vendre|same)di|dimanche',
+].join('|');
+const MONTH_PREFIX =
+  'jan|gen|ene|fe[bv]|ma[rygi]|a[pbv]r|ju[nli]|giu|lug|aug|ago|aou|se[pt]|o[ct]t|nov|d[ei]c';
+const TITLE_HINT = new RegExp(
+  [
+    String.raw`\b(?:${LIST_WORD})\b`,
+    String.raw`\b(?:gig|rehearsal)$|^(?:concert|concierto|bolo|ensayo|repetition) `,
+    String.raw` @ [a-z]|\b(?:${WEEKDAY_SOURCE}),? (?:at |(?:[0-2]?\d|3[01])(?!\d))`,
+    String.raw`\d[./-]\d\d?[./-]\d\d`,
+  ].join('|'),
+);
+/** A date, an occasion or a venue. Song titles have these words too. */
+const WEAK_TITLE_HINT = new RegExp(
+  String.raw`\b(?:${[
+    String.raw`^(?:${WEEKDAY_SOURCE})$|20[2-9]\d|\d\d?/\d\d?`,
+    String.raw`${NUMERAL} (?:de )?(?:${MONTH_PREFIX})\w*|(?:${MONTH_PREFIX})\w* ${NUMERAL}`,
+    'set$|songs|gig|tour|live at|practice|wedding|party$|festival',
+    'pub|bar|club|hall|inn|tavern|the .+ arms|theat(?:re|er)',
+    'brani|concerto|prove|matrimonio|festa|sagra|piazza|teatro|sala',
+    'temas|gira|boda|fiestas|morceaux|tournee|repete|mariage|fete|salle',
+  ].join('|')})\b`,
+);
 
 function normalizeHeading(text: string): string {
   return foldText(text.slice(0, MAX_PARSED_TEXT_LENGTH))
@@ -62,6 +85,14 @@ export function isTotalLabel(text: string): boolean {
 
 /** True when `text` has a word or a date that suggests the name of a setlist. */
 export function hasTitleHint(text: string): boolean {
-  const heading = normalizeHeading(text);
-  return TITLE_HINTS.some((pattern) => pattern.test(heading));
+  return TITLE_HINT.test(normalizeHeading(text));
+}
+
+/**
+ * True when a first line names the setlist. An opening song can also stand apart or lack what the
+ * other songs have, so one of `layoutSignals` is not enough.
+ */
+export function isTitleText(text: string, layoutSignals: readonly boolean[]): boolean {
+  const signals = [...layoutSignals, WEAK_TITLE_HINT.test(normalizeHeading(text))];
+  return signals.filter(Boolean).length >= 2 || hasTitleHint(text);
 }

@@ -217,6 +217,23 @@ describe('rows', () => {
     expect(getSongs(readFile(`Song,BPM,Notes\n${row}`))).toMatchObject([expected]);
   });
 
+  test.each([
+    ['semicolons', 'set;song;key\nA;Kite;D\nB;Red; White; Gold;Em'],
+    ['tabs', 'set\tsong\tkey\nA\tKite\tD\nB\tRed\t White\t Gold\tEm'],
+    ['a space after each comma', 'set, song, key\nA, Kite, D\nB, Red,  White,  Gold, Em'],
+    ['a column inserted', 'set,song,key,notes\nA,Kite,D,new\nB,Red, White,new, Gold,Em'],
+    ['columns moved', 'key,song,set\nD,Kite,A\n White,Red,B, Gold,Em'],
+  ])('a name that was split at its commas is restored from a copy with %s', (_, text) => {
+    expect(getNames(readFile(text))).toEqual(['Kite', 'Red, White, Gold']);
+  });
+
+  test.each([
+    ['Red, Gold,East, West,96', { name: 'Red, Gold', notes: 'East, West', bpm: 96 }],
+    ['Kite,East, West,96', { name: 'Kite', notes: 'East, West', bpm: 96 }],
+  ])('each comma before a space in %j stays in its own field', (row, expected) => {
+    expect(getSongs(readFile(`Song,Artist,BPM\n${row}`))).toMatchObject([expected]);
+  });
+
   test('an unclosed quote does not absorb the following rows', () => {
     const result = readFile('Song,BPM\n"Kite,96\nAmber,120');
     expect(getNames(result)).toEqual(['"Kite', 'Amber']);

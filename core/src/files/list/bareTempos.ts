@@ -15,7 +15,7 @@ export interface ListedSong extends SongText {
 
 /** "Kite 96", "Kite 96?" or "Kite 96 Em". */
 const TRAILING_NUMBER = new RegExp(
-  String.raw`^(.*?\S)[ -](${TEMPO_SOURCE}\??)(?:\.|-?ish| (${KEY_SOURCE}))?$`,
+  String.raw`^(.*?\S)[ -](${TEMPO_SOURCE}\??)(?:\.| (${KEY_SOURCE}))?$`,
 );
 /** "Kite 96 guitar starts" or "Kite 96 (brushes)". */
 const NUMBER_BEFORE_REMARK = new RegExp(
@@ -63,7 +63,7 @@ const readBeforeName: TempoReader = (song) => {
 const CONVENTIONS = [
   { readTempo: readAfterName, minSongCount: 2 },
   { readTempo: readFirstField, minSongCount: 3 },
-  { readTempo: readAfterDetails, minSongCount: 4 },
+  { readTempo: readAfterDetails, minSongCount: 3 },
   { readTempo: readBeforeName, minSongCount: 8 },
 ];
 

@@ -19,6 +19,7 @@ describe.each(Object.entries(LISTS))('around a list with %s', (_, list) => {
     ['Ciao ragazzi', 'Ci vediamo alle 18'],
     ['Ecco la scaletta:', 'PS: serve un leggio'],
     ['¡Hola a todos!', 'Nos vemos el sábado'],
+    ['Hola chicos', 'Saludos'],
     ['Salut les gars', 'À samedi !'],
   ])('%j and %j are neither songs nor the title', (greeting, signOff) => {
     const result = readLines(greeting, list, signOff);

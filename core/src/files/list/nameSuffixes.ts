@@ -8,6 +8,7 @@ const SUFFIXES = [
   new RegExp(` ${DURATION_SOURCE}$`),
   new RegExp(`(?: [ie]n)? ${KEY_SOURCE}$`),
   new RegExp(` ${YEAR}$`),
+  / by (?!.* by ).+$/,
 ];
 const MIN_SONG_COUNT = 3;
 
@@ -22,7 +23,7 @@ function moveSuffix<Song extends SongText>(songs: Song[], suffix: RegExp): Song[
   });
 }
 
-/** Moves a file extension, duration, key or year to the details when most names end with one. */
+/** Moves an extension, duration, key, year or artist to the details when most names end with one. */
 export function moveNameSuffixes<Song extends SongText>(songs: Song[]): Song[] {
   return SUFFIXES.reduce(moveSuffix, songs);
 }

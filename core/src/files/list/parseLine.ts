@@ -63,7 +63,7 @@ export function parseLine(rawLine: string, lineNumber: number): Line {
 
   const styledText = message.trim();
   const headingText = (/^#{1,6}\s+(.+)/.exec(styledText) ?? FRAMED_TEXT.exec(styledText))?.[1];
-  const isBold = /^(\*\*|__)\S.*\S\1$/.test(styledText);
+  const isBold = /^(\*{2,3}|__)[^\s*_].*[^\s*_]\1$/.test(styledText);
   const isHeading = headingText !== undefined && !isBold;
   const bodyText = isHeading ? headingText.trim() : styledText;
   const markedText = removeMarkdownSpans(bodyText.replace(EMPHASIS, '$1$3'));

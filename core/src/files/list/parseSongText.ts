@@ -28,8 +28,8 @@ const LEADING_BRACKETS = /^([([][^()[\]]*[)\]]) (.+)$/;
 const SEPARATOR_IN_BRACKETS = /[;|\t]|,\s|(?<!\d),|,(?!\d)|\s[-–—/]\s|(?<=\D)\/(?=\d)/;
 const SEPARATOR = new RegExp(
   [
-    // Between any fields: a tab, a spaced dash, a bar or a wide gap
-    String.raw`\t|\s[-–—|·•]+\s|[—|]|\s{3,}`,
+    // Between any fields: a tab, a spaced dash, a bar, a wide gap or " = " before a value
+    String.raw`\t|\s[-–—|·•]+\s|[—|]|\s{3,}|\s=\s(?=[\d?])`,
     // Before a number: "Kite -96", "Kite- 96", "Kite  96" or "Kite....96"
     String.raw`\s[-–](?=\d)|[-–]\s+(?=\d)|(?:\s\s|\.{3,}\s*|…+\s*)(?=\d{2,3}\b)`,
     // "Kite (Live) 96"

@@ -72,6 +72,8 @@ describe('one line', () => {
     'Kite : 96',
     'Kite, 96',
     'Kite | 96',
+    'Kite = 96ish',
+    'Kite (96-ish)',
     'Kite -> 96',
     'Kite / The Owls / Em / 96',
     'Kite at 96 bpm',
@@ -209,6 +211,7 @@ describe('conventions of the whole list', () => {
     '2nd set (45 min)',
     '🎸 SET II 🎸',
     '--- break ---',
+    '*** change guitars ***',
     '2° tempo',
     'BIS',
     'Segunda parte',
@@ -252,6 +255,21 @@ describe('conventions of the whole list', () => {
       ['Jig', false],
       ['Far Shore', false],
     ]);
+  });
+
+  test('a label before a one-line list is not part of the first name', () => {
+    const result = readListText('tonight: Kite, Amber, Jig, Far Shore');
+    expect(getNames(result)).toEqual(['Kite', 'Amber', 'Jig', 'Far Shore']);
+    expect(getNotices(result, 'skippedLine')).toMatchObject([{ original: 'tonight:' }]);
+  });
+
+  test('numbers after most remarks are tempos', () => {
+    const result = readLines(
+      'Kite (Gm) medium swing 140',
+      'Amber (C) bossa 150',
+      'Jig (D) slow 60',
+    );
+    expect(summarizeSongs(result).map(([, bpm]) => bpm)).toEqual([140, 150, 60]);
   });
 
   test('an "Artist - Title" list is corrected by reassigning one column', () => {

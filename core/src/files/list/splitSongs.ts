@@ -18,16 +18,16 @@ function splitAtArrows(text: string): string[] {
 
 /**
  * Returns the text of each song on a line: "Kite > Tide", "Encore: Kite", "Set 1: Kite, Tide", or
- * a whole list separated by commas when `isOnlyLine`.
+ * a whole list separated by commas when `isOnlyLine`. A label is returned too, as a heading.
  */
 export function splitSongs(text: string, isOnlyLine: boolean): string[] {
-  const [, label = '', content = ''] = /^([^:]+):\s+(\D.*)$/.exec(text) ?? [];
-  if (isSetHeading(label)) {
-    const parts = content.split(COMMA_BEFORE_TITLE).flatMap(splitAtArrows);
-    const hasSongs =
-      parts.length > 1 || isEncoreHeading(label) || parseSongText(content).tempo !== '';
-    return hasSongs ? parts : [text];
-  }
-  const parts = isOnlyLine ? text.split(COMMA_BEFORE_TITLE) : [];
-  return (parts.length >= MIN_COMMA_SEPARATED_SONG_COUNT ? parts : [text]).flatMap(splitAtArrows);
+  const [, label = '', content = text] = /^([^:,]+):\s+(\D.*)$/.exec(text) ?? [];
+  const isSet = label !== '' && isSetHeading(label);
+  if (!isSet && !isOnlyLine) return splitAtArrows(text);
+  const parts = content.split(COMMA_BEFORE_TITLE).flatMap(splitAtArrows);
+  const hasSongs = isSet
+    ? parts.length > 1 || isEncoreHeading(label) || parseSongText(content).tempo !== ''
+    : parts.length >= MIN_COMMA_SEPARATED_SONG_COUNT;
+  if (!hasSongs) return isSet ? [text] : splitAtArrows(text);
+  return label === '' ? parts : [`${label}:`, ...parts];
 }

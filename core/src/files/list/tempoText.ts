@@ -6,8 +6,8 @@ import { isRemarkAfterTempo } from './remarks';
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+(?![\d/]))?`;
 const APPROXIMATION = String.raw`(?:[~≈±]|\bca?\.|\bcirca|\bapp?rox\.?|\benv\.) ?`;
 const RANGE_END = String.raw`(?:[-–/]| ?(?:->|→) ?)\d{2,3}(?![\d/])`;
-/** Regular expression source for "96", "92,5", "~96" or "96-100". */
-export const TEMPO_SOURCE = `(?:${APPROXIMATION})?${NUMBER}(?:${RANGE_END})?`;
+/** Regular expression source for "96", "92,5", "~96", "96ish" or "96-100". */
+export const TEMPO_SOURCE = `(?:${APPROXIMATION})?${NUMBER}(?:${RANGE_END}|-?ish)?`;
 
 const UNIT = String.raw`(?:b\.?p\.?m|ppm)\b\.?`;
 const WORD_LABEL = String.raw`\b(?:bpm|ppm|ti?empo|click?|claqueta|m[eé]tr[oó]nom[eo])`;

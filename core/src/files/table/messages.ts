@@ -32,6 +32,7 @@ const STOCK_PHRASE = createWordPattern(
   'fatemi sapere|ecco (?:la|le|i)|vi (?:mando|giro)|ricordate(?:vi)?|portate|per favore',
   'me avis[ae]n|avisad(?:me)?|decidme|(?:os|les) (?:paso|mando|dejo)|aqui (?:van?|teneis)|traed|por ?fa(?:vor)?',
   "dites-moi|voici l[ae]s?|je vous envoie|n['’]oubliez pas|pensez a|cordialement|s[vt]p",
+  '^(?:thanks|cheers|grazie|saluti|gracias|saludos|un abrazo|merci|bises)(?: x+)?$',
 );
 /** A mail's header or footer, a detail of the gig, or a phone number. */
 const NEVER_A_SONG = new RegExp(

@@ -13,7 +13,7 @@ const TEMPO_LABEL =
   /b\.?p\.?m\.?|ppm|ti?empo|^(?:q\.?|negra|noire|semiminima)(?= ?=)|^ ?(?:at|à|click?)\b|[♩♪]\.?|[=@]/gi;
 // Excludes digits that belong to a time, a date, a negative number, "bar 32" or "80s".
 const STANDALONE_NUMBER =
-  /(?<![\w:/-]|\d[.,'’′]|\d ?min |\b(?:bar|battuta|comp[aá]s|mesure) )\d+(?:[.,]\d+)?(?![\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/gi;
+  /(?<![\w:/-]|\d[.,'’′]|\d ?min |\b(?:bar|battuta|comp[aá]s|mesure) )\d+(?:[.,]\d+)?(?!(?!ish)[\w'’′%]|[:.,]\d|[-/]\d+[-/]\d)/gi;
 const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
 /** Regular expression source for the units that make a number a length and not a tempo. */
 export const LENGTH_UNIT_SOURCE = String.raw`(?:m?s|secs?|second[eis]*|segundos|mins?|minut[eios]+|bars?|battute|compases|mesures)\b`;

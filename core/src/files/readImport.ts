@@ -1,7 +1,7 @@
 import { MAX_SONGS_PER_SETLIST } from '../setlist/records';
 import { isChordChart } from './chart/isChordChart';
 import { readChart } from './chart/readChart';
-import { detectDelimiter } from './csv/detectDelimiter';
+import { detectDelimiter, isSingleColumn } from './csv/detectDelimiter';
 import type { TextOrigin } from './csv/isHeaderlessTable';
 import { readCsv } from './csv/readCsv';
 import { getTitleFromFileName } from './fileName';
@@ -53,7 +53,8 @@ function readText(rawText: string, fileName: string, origin: TextOrigin): Import
     return readTable(readChart(text, fileName), fileName);
   }
   if (csv) return readTable(readCsv(text, csv.delimiter), fileName);
-  if (origin === 'list') return readTable(readList(text), fileName);
+  const isList = origin === 'list' || (origin === 'spreadsheet' && isSingleColumn(text));
+  if (isList) return readTable(readList(text), fileName);
   return { ...createFailure('plainText'), text };
 }
 

@@ -1,7 +1,7 @@
 import { getHeaderTopic, isKnownHeader, type HeaderTopic } from '../table/headers';
 import { findHeaderRow } from './headerRow';
-import { isHeaderlessTable, type TextOrigin } from './isHeaderlessTable';
-import { getFilledCells, parseRows } from './parseRows';
+import { isHeaderlessTable, isMostlyProse, type TextOrigin } from './isHeaderlessTable';
+import { getFilledCells, parseRows, type CsvRow } from './parseRows';
 
 /** In order of precedence: a comma is the most likely to be part of a name or a decimal. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -28,11 +28,22 @@ function describesSongs(headers: readonly string[], origin: TextOrigin): boolean
   return headers.some((header) => MUSIC_TOPICS.has(getHeaderTopic(header)));
 }
 
+function parseSample(text: string, delimiter: string): CsvRow[] {
+  return parseRows(text.replace(/^\n+/, '').slice(0, SAMPLE_LENGTH), delimiter, SAMPLE_ROW_COUNT);
+}
+
+/** True for a sheet with one column of short texts, which is saved without any delimiter. */
+export function isSingleColumn(text: string): boolean {
+  const rows = parseSample(text, ',');
+  const hasOneCell = ({ cells }: CsvRow): boolean =>
+    cells.length === 1 && !/[;|\t]/.test(cells[0]!);
+  return rows.length > 1 && rows.every(hasOneCell) && !isMostlyProse(rows);
+}
+
 /** Returns `null` when `text` is not a table of songs. */
 export function detectDelimiter(text: string, origin: TextOrigin): DelimiterMatch | null {
-  const sample = text.replace(/^\n+/, '').slice(0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => {
-    const rows = parseRows(sample, delimiter, SAMPLE_ROW_COUNT);
+    const rows = parseSample(text, delimiter);
     const { index, score } = findHeaderRow(rows);
     return { delimiter, rows, score, header: rows[index] };
   });

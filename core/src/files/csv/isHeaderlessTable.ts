@@ -27,6 +27,10 @@ function isProse({ cells }: CsvRow): boolean {
   return isSentence || cells.some((cell) => countWords(cell) > MAX_CELL_WORD_COUNT);
 }
 
+export function isMostlyProse(rows: readonly CsvRow[]): boolean {
+  return getFraction(rows, isProse) >= 0.5;
+}
+
 /** Drops headings, and the title rows above the first row with several cells. */
 function getBodyRows(rows: readonly CsvRow[]): CsvRow[] {
   const firstIndex = rows.findIndex((row) => row.cells.length > 1);
@@ -81,8 +85,7 @@ export function isHeaderlessTable(
   );
   const kinds = columnValues.map(getColumnKind);
   const hasValueColumn = kinds.some((kind) => kind !== 'text' && kind !== 'empty');
-  const isMostlyProse = getFraction(rows, isProse) >= 0.5;
-  if (origin === 'spreadsheet') return hasValueColumn || !isMostlyProse;
+  if (origin === 'spreadsheet') return hasValueColumn || !isMostlyProse(rows);
   if (isTypedList(rows, kinds)) return false;
 
   // The list reader handles "Salt, Sand, Sea, 140" without splitting the name.
@@ -92,5 +95,5 @@ export function isHeaderlessTable(
   const hasMusicColumn =
     kinds.some((kind) => kind === 'tempo' || kind === 'signature') ||
     columnValues.some((values) => getFraction(values, isPlausibleTempo) > 0.5);
-  return hasMusicColumn && kinds.includes('text') && !hasTypedCommas && !isMostlyProse;
+  return hasMusicColumn && kinds.includes('text') && !hasTypedCommas && !isMostlyProse(rows);
 }

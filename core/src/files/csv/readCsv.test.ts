@@ -196,6 +196,14 @@ describe('rows', () => {
     ]);
   });
 
+  test('a count of the songs is not a song', () => {
+    expect(getNames(readFile('Song,BPM\nKite,96\nAmber,120\n2 songs,'))).toEqual(['Kite', 'Amber']);
+  });
+
+  test('one column without a header is a list of songs', () => {
+    expect(getNames(readFile('Kite\n"Red, Gold"\nAmber'))).toEqual(['Kite', 'Red, Gold', 'Amber']);
+  });
+
   test('songs named like headers are not taken for a header row', () => {
     const result = readFile('Intro,The Owls\nTime,Drifters\nSong,East\nName,West');
     expect(getNames(result)).toEqual(['Intro', 'Time', 'Song', 'Name']);

@@ -30,6 +30,12 @@ const NAMED_SET = `(?:${SET_STYLE}) set|set(?: (?:${SET_STYLE}))?`;
 const SET_HEADING = new RegExp(String.raw`^(?:${NUMBERED_PART}|${NAMED_SET})(?:$| ?[:(–—-]| \d)`);
 const OTHER_HEADING = new RegExp(`^(?:${ENCORE}|${INTERMISSION}|${LIST_WORD})${TIME_SUFFIX}$`);
 const ENCORE_HEADING = new RegExp(`^(?:${ENCORE})(?: \\d)?$`);
+const TOTAL_LABEL = new RegExp(
+  [
+    String.raw`^((grand|durata|duracion|duree|ti?empo|temps) |sub)?total[es]{0,2}( (time|songs|length|set \d))?$`,
+    String.raw`^\d+ (songs|brani|canzoni|canciones|temas|morceaux|titres)$`,
+  ].join('|'),
+);
 
 /** Regular expression source for the days of the week. */
 export const WEEKDAY_SOURCE = [
@@ -78,9 +84,7 @@ export function isEncoreHeading(text: string): boolean {
 
 /** True for the label of a spreadsheet's summary row. */
 export function isTotalLabel(text: string): boolean {
-  return /^((grand|durata|duracion|duree|tempo|tiempo|temps) |sub)?total[es]{0,2}( (time|songs|length|set \d))?$/.test(
-    normalizeHeading(text),
-  );
+  return TOTAL_LABEL.test(normalizeHeading(text));
 }
 
 /** True when `text` has a word or a date that suggests the name of a setlist. */

@@ -184,6 +184,11 @@ describe('rows', () => {
     );
   });
 
+  test('a title and a subtitle above a table without a header are not songs', () => {
+    const result = readFile('The Owls,,\nSpring 2027,,\nKite,Am,96\nAmber,D,120');
+    expect([result.name, getNames(result)]).toEqual(['The Owls', ['Kite', 'Amber']]);
+  });
+
   test('without a title, the file names the setlist', () => {
     expect(readFile('Song,BPM\nKite,96', 'summer_tour.csv').name).toBe('summer tour');
   });

@@ -17,8 +17,9 @@ function countTitleRows(rows: readonly CsvRow[]): number {
   if (count <= 0 || count > MAX_TITLE_ROW_COUNT) return 0;
   const hasFullRows = getFraction(rows.slice(count), (row) => getFilledCells(row).length > 2) > 0.8;
   const hasGap = isSetApart(rows, count - 1);
-  if (!isTitleText(rows[0]!.cells.join(' '), [hasGap, hasFullRows])) return 0;
-  return hasGap ? count : 1;
+  const titleRowCount = hasGap || hasFullRows ? count : 1;
+  const text = rows.slice(0, titleRowCount).flatMap(getFilledCells).join(' ');
+  return isTitleText(text, [hasGap, hasFullRows]) ? titleRowCount : 0;
 }
 
 function countColumns(header: CsvRow | undefined, rows: readonly CsvRow[]): number {

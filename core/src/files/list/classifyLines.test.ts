@@ -50,6 +50,22 @@ test.each(['4. See you tomorrow!', 'See you tomorrow! (96)'])('%j is a song', (l
   expect(getNames(readLines(LISTS.numbering, line))).toEqual([...NAMES, 'See you tomorrow!']);
 });
 
+test.each(['Is everyone free?', 'Bring your own stands.'])(
+  '%j after a numbered list is a message',
+  (line) => {
+    expect(getNames(readLines(LISTS.numbering, line))).toEqual(NAMES);
+  },
+);
+
+test('a trailing comma on every line does not make a greeting', () => {
+  expect(getNames(readLines('Kite,', 'hey sailor,', 'Jig'))).toEqual(['Kite', 'hey sailor', 'Jig']);
+});
+
+test('names above bulleted details are songs', () => {
+  const result = readLines('KITE', '- 96 bpm', '- Key: G', '', 'AMBER', '- Key: A', '- 120 bpm');
+  expect(getNames(result)).toEqual(['KITE', 'AMBER']);
+});
+
 test('an encore that reads like a sentence is a song', () => {
   const name = 'will you wait for the boat tonight';
   expect(getNames(readLines(LISTS.numbering, 'Encore', name))).toEqual([...NAMES, name]);

@@ -40,10 +40,16 @@ function isHeading({ text, marker, style }: ParsedLine, listStyle: ListStyle): b
 }
 
 /** "DINNER" above a paragraph of songs. Shorter words in capitals are often titles, as "SOS" is. */
-function isCapitalizedHeading(lines: readonly ParsedLine[], index: number): boolean {
+function isCapitalizedHeading(
+  lines: readonly ParsedLine[],
+  index: number,
+  listStyle: ListStyle,
+): boolean {
   const [line, nextLine] = [lines[index]!, lines[index + 1]];
   if (!nextLine || line.marker !== null || !/^[A-ZÀ-Ý ]{5,}$/.test(line.text)) return false;
-  return hasGapAfter(lines, index - 1) && hasSongForm(nextLine) && /[a-z]/.test(nextLine.song.name);
+  const startsParagraph = hasGapAfter(lines, index - 1) && !hasGapAfter(lines, index);
+  const precedesSong = hasSongForm(nextLine) && !isDetail(nextLine, line, listStyle);
+  return startsParagraph && precedesSong && /[a-z]/.test(nextLine.song.name);
 }
 
 function isDetail(line: ParsedLine, songLine: ParsedLine, listStyle: ListStyle): boolean {
@@ -102,7 +108,7 @@ export function classifyLines(lines: readonly ParsedLine[]): LineRole[] {
     if (!songLine && isTitle(lines, index, listStyle)) return hasTitle ? 'skipped' : 'title';
     if (!hasTempo(line) && isHeading(line, listStyle)) return 'skipped';
     if (songLine && isDetail(line, songLine, listStyle)) return 'detail';
-    if (line.song.name === '' || isCapitalizedHeading(lines, index)) return 'skipped';
+    if (line.song.name === '' || isCapitalizedHeading(lines, index, listStyle)) return 'skipped';
     return isMessageAt(index) || isSenderLine(line, index) ? 'skipped' : 'song';
   }
 

@@ -27,9 +27,13 @@ export interface ListStyle {
 /** A greeting or a sign-off takes at most this many lines at each end of a list. */
 export const EDGE_LINE_COUNT = 3;
 
-/** A list marker or a tempo, which can still be a bare number at the end of the name. */
-export function hasSongForm({ marker, song, text }: ParsedLine): boolean {
-  return marker !== null || song.tempo !== '' || isPlausibleTempo(text.split(' ').at(-1)!);
+/** Includes a bare number at the end of the name, which is resolved later. */
+function mayHaveTempo({ song, text }: ParsedLine): boolean {
+  return song.tempo !== '' || isPlausibleTempo(text.slice(text.lastIndexOf(' ') + 1));
+}
+
+export function hasSongForm(line: ParsedLine): boolean {
+  return line.marker !== null || mayHaveTempo(line);
 }
 
 /** Returns the lines from the first to the last that satisfies `predicate`, if most of them do. */
@@ -47,10 +51,11 @@ export function getListStyle(allLines: readonly ParsedLine[]): ListStyle {
   const lines = allLines.filter(({ text, marker }) => marker === 'number' || !isSetHeading(text));
   const commonStyle = getMode(lines.map(({ style }) => style)) ?? null;
   const firstNumbering = findBlock(lines, ({ marker }) => marker === 'number')[0]?.numbering;
+  const isMarked = findBlock(lines, ({ marker }) => marker !== null).length > 0;
   return {
-    isMarked: findBlock(lines, ({ marker }) => marker !== null).length > 0,
+    isMarked,
     isNumberedFromOne: /^\D*0?1(?!\d)|^[a①]/.test(firstNumbering ?? ''),
-    songBlock: new Set(findBlock(lines, hasSongForm)),
+    songBlock: new Set(findBlock(lines, isMarked ? hasSongForm : mayHaveTempo)),
     songStyle: getFraction(lines, ({ style }) => style === commonStyle) > 0.7 ? commonStyle : null,
     hasTempoLines:
       lines.length > 3 && getFraction(lines, ({ text }) => isPlausibleTempo(text)) > 0.3,
@@ -63,7 +68,9 @@ export function getPosition(
   { isMarked, songBlock }: ListStyle,
 ): LinePosition {
   const line = lines[index]!;
-  if (line.song.tempo !== '') return 'inside';
+  const endsWithComma = (offset: number): boolean => !!lines[index + offset]?.text.endsWith(',');
+  const isInCommaList = endsWithComma(0) && (endsWithComma(-1) || endsWithComma(1));
+  if (line.song.tempo !== '' || isInCommaList) return 'inside';
   if (isMarked && line.marker === null) return 'outside';
   if (songBlock.size > 0) return songBlock.has(line) ? 'inside' : 'outside';
   const isLast = index === lines.length - 1;

@@ -10,10 +10,10 @@ function createWordPattern(...sources: string[]): RegExp {
 }
 
 const COURTESY = createWordPattern(
-  'hi(?:ya)?|hey|hello|dear|^(?:good )?(?:morning|evening)|thanks|thank you|thx|cheers|see (?:you|ya|u)|ok(?:ay)?',
+  'hi(?:ya)?|hey|hello|dear|^(?:good )?(?:morning|evening)|thanks|thank you|thx|cheers|best(?: wishes|(?=,))|see (?:you|ya|u)|ok(?:ay)?',
   'ciao|buongiorno|buonasera|buona (?:serata|giornata)|grazie|saluti|abbraccio|ci (?:vediamo|sentiamo|si vede)',
   'hola|buen[ao]s(?: dias| tardes| noches)?|gracias|saludos?|abrazos?|besos|nos vemos|hasta',
-  'salut|bonjour|bonsoir|coucou|bonne (?:soiree|journee)|merci|bises|bisous|on se voit',
+  'salut|bonjour|bonsoir|coucou|bonne (?:soiree|journee)|bon week-?end|merci|bises|bisous|on se voit',
   `a (?:presto|dopo|domani|stasera|bientot|plus|demain|ce soir|${WEEKDAY_SOURCE})`,
 );
 const ADDRESSEE = createWordPattern(
@@ -22,13 +22,15 @@ const ADDRESSEE = createWordPattern(
 );
 const APPOINTMENT = createWordPattern(
   WEEKDAY_SOURCE,
-  'tomorrow|tonight|soon|later|there|domani|stasera|manana|luego|pronto|demain|ce soir',
+  'tomorrow|tonight|soon|later|domani|stasera|manana|luego|pronto|demain|ce soir',
   String.raw`(?:at|alle|las) \d+|\d+ ?(?:[ap]m|h\d*)`,
 );
-const FILLER = createWordPattern('a|e|y|et|and|el|un|so|all|x+|many|mille|muchas|beaucoup');
+const FILLER = createWordPattern(
+  'a|e|y|et|and|el|un|so|all|then|there|x+|many|mille|muchas|beaucoup',
+);
 /** Rare in a title, so each of these is enough on its own. */
 const STOCK_PHRASE = createWordPattern(
-  "let (?:me|us) know|here(?:['’]?s| is| are) (?:the|an?|my|our|what)|here you go|(?:can|shall) we (?:do|add|play|try)|sounds good|regards|pls|(?<!^)please(?=\\W*$)",
+  "let (?:me|us) know|here(?:['’]?s| is| are) (?:the|an?|my|our|what)|here you go|(?:can|shall) we (?:do|add|play|try)|sounds good|what do you think|regards|pls|(?<!^)please(?=\\W*$)",
   'fatemi sapere|ecco (?:la|le|i)|vi (?:mando|giro)|ricordate(?:vi)?|portate|per favore',
   'me avis[ae]n|avisad(?:me)?|decidme|(?:os|les) (?:paso|mando|dejo)|aqui (?:van?|teneis)|traed|por ?fa(?:vor)?',
   "dites-moi|voici l[ae]s?|je vous envoie|n['’]oubliez pas|pensez a|cordialement|s[vt]p",
@@ -43,7 +45,8 @@ const NEVER_A_SONG = new RegExp(
     String.raw`\w@[a-z][\w-]*\.[a-z]|^[+0][\d .]{9,}$`,
   ].join('|'),
 );
-const MIN_SENTENCE_WORD_COUNT = 7;
+const MIN_SENTENCE_WORD_COUNT = 4;
+const MIN_UNPUNCTUATED_WORD_COUNT = 7;
 const MIN_SIGNAL_COUNTS = { outside: 2, edge: 3 };
 
 /** True for "Thanks", "See you all tomorrow" or "Hi band,", but not for "Thanks for the Ride". */
@@ -54,7 +57,7 @@ function isSalutation(foldedText: string): boolean {
     (text, pattern) => text.split(pattern).join(''),
     foldedText,
   );
-  return remainder.endsWith(',') || !/[a-z]/.test(remainder);
+  return /[,:]$/.test(remainder) || !/[a-z]/.test(remainder);
 }
 
 function isTitleCase(words: readonly string[]): boolean {
@@ -64,11 +67,12 @@ function isTitleCase(words: readonly string[]): boolean {
 }
 
 function countSignals(foldedText: string, wordCount: number): number {
+  const endsSentence = /(?:!|[^.]{2}\.)$/.test(foldedText);
   return [
     ...[COURTESY, ADDRESSEE, APPOINTMENT].map((pattern) => pattern.test(foldedText)),
     isSalutation(foldedText),
-    /(?:[!,]|[^.]{2}\.)$/.test(foldedText),
-    wordCount >= MIN_SENTENCE_WORD_COUNT,
+    endsSentence || /! |[?,]$/.test(foldedText),
+    wordCount >= (endsSentence ? MIN_SENTENCE_WORD_COUNT : MIN_UNPUNCTUATED_WORD_COUNT),
   ].filter(Boolean).length;
 }
 

@@ -53,6 +53,7 @@ export function parseTags(line: string): ChartTag[] {
       value: value.replace(/^\s*:/, '').trim(),
     }));
   }
+  if (!/:| - /.test(line)) return [];
   const parts = line.split(TAG_SEPARATOR);
   const tags = parts.flatMap((part) => parseLabelledValue(part.replace(/^(\w+) - /, '$1: ')));
   return parts.length > 1 && tags.length === parts.length ? tags : parseLabelledValue(line);

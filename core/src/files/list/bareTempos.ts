@@ -33,8 +33,9 @@ interface NumberSplit {
 }
 
 function splitAtNumber(text: string, pattern: RegExp): NumberSplit | null {
+  if (!/\d\d/.test(text)) return null;
   const [, head = '', tempo = '', tail] = pattern.exec(text) ?? [];
-  if (isPartOfName(head, tempo) || !canBeTempo(tempo, tail)) return null;
+  if (!canBeTempo(tempo, tail) || isPartOfName(head, tempo)) return null;
   return { head, tempo, tail: tail ? [tail] : [] };
 }
 

@@ -61,7 +61,7 @@ function createListColumns(isNameGuessed: boolean): TableColumn[] {
   ];
 }
 
-function toTableRow({ lineNumber, notices, ...song }: ListedSong): TableRow {
+function toTableRow(song: ListedSong): TableRow {
   const [firstDetail = '', ...otherDetails] = song.details;
   const segue = song.hasSegue ? SEGUE_SYMBOL : '';
   const cells = [
@@ -72,7 +72,7 @@ function toTableRow({ lineNumber, notices, ...song }: ListedSong): TableRow {
     song.signature,
     segue,
   ];
-  return { lineNumber, cells, isSkipped: false, notices };
+  return { lineNumber: song.lineNumber, cells, isSkipped: false, notices: song.notices };
 }
 
 /** Reads a list as people type it. Returns `null` when it has more than `MAX_ROW_COUNT` lines. */

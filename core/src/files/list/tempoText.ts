@@ -21,10 +21,13 @@ const LABELLED_TEMPOS = [
   // "BPM 96", but not "click 32 bars"
   String.raw`${WORD_LABEL} ?(?=\d\d)${TEMPO_SOURCE}(?![\w:/]| ${LENGTH_UNIT_SOURCE})`,
 ].map((source) => new RegExp(source, 'i'));
+/** One cheap test that spares most lines the three above. */
+const ANY_LABEL = new RegExp(`${UNIT}|${WORD_LABEL}|[♩♪=@]`, 'i');
 const TEMPO_FIELD = new RegExp(String.raw`^(?:(${KEY_SOURCE}) )?(${TEMPO_SOURCE}\??)(?: (.+))?$`);
 
 /** Returns the pattern that matches a tempo with a label or a unit in `text`, if there is one. */
 export function findLabelledTempoPattern(text: string): RegExp | undefined {
+  if (!ANY_LABEL.test(text)) return undefined;
   return LABELLED_TEMPOS.find((pattern) => pattern.test(text));
 }
 

@@ -1,5 +1,13 @@
+import type { Signature } from '../../rhythm/signature';
+import type { TempoUnit } from '../../rhythm/tempo';
 import { MAX_SETLIST_NAME_LENGTH } from '../../setlist/records';
-import { createSongContent, MAX_NOTES_LENGTH, MAX_SONG_NAME_LENGTH } from '../../setlist/song';
+import {
+  createSongContent,
+  DEFAULT_SONG_CONTENT,
+  MAX_NOTES_LENGTH,
+  MAX_SONG_NAME_LENGTH,
+  type SongContent,
+} from '../../setlist/song';
 import {
   sanitizeMultilineText,
   sanitizeSingleLineText,
@@ -27,6 +35,13 @@ interface BuiltRow {
   notices: ImportNotice[];
 }
 
+const blankSongs: Record<string, SongContent> = {};
+
+/** Cached, because fitting a song's fields to its signature costs more than parsing its row. */
+function getBlankSong(signature: Signature, tempoUnit: TempoUnit): SongContent {
+  return (blankSongs[`${signature} ${tempoUnit}`] ??= createSongContent({ signature, tempoUnit }));
+}
+
 /** "G" needs its header to be understood in the notes; an artist or a comment does not. */
 function getNotePrefix({ header }: TableColumn): string {
   const topic = getHeaderTopic(header);
@@ -39,10 +54,11 @@ function checkLength(field: 'name' | 'notes', text: string, maxLength: number): 
 }
 
 function buildRow(
-  { cells, lineNumber, ...tableRow }: TableRow,
+  tableRow: TableRow,
   roles: readonly ColumnRole[],
   notePrefixes: readonly string[],
 ): BuiltRow {
+  const { cells, lineNumber } = tableRow;
   const getCell = (role: ColumnRole): string => cells[roles.indexOf(role)] ?? '';
   const toName = (text: string): string => sanitizeSingleLineText(text, MAX_SONG_NAME_LENGTH);
   const name = toName(getCell('name'));
@@ -57,14 +73,14 @@ function buildRow(
     .filter(Boolean)
     .join(NOTE_SEPARATOR);
 
-  const song = createSongContent({
+  const song: SongContent = {
+    ...getBlankSong(meter.signature, tempoUnit ?? 'beat'),
     name: name || toName(rowText) || `#${lineNumber}`,
-    ...(tempo.bpm === null ? { tempoNotSet: true } : { bpm: tempo.bpm }),
-    signature: meter.signature,
-    tempoUnit: tempoUnit ?? 'beat',
+    bpm: tempo.bpm ?? DEFAULT_SONG_CONTENT.bpm,
+    tempoNotSet: tempo.bpm === null,
     segue: AFFIRMATIVE.test(getCell('segue')),
     notes: sanitizeMultilineText(notes, MAX_NOTES_LENGTH),
-  });
+  };
 
   const row = { song, isSkipped, needsTempoUnit: song.signature === '6/8' && tempoUnit === null };
   if (isSkipped) return { row, notices: [{ kind: 'skippedLine', lineNumber, original: rowText }] };

@@ -64,6 +64,9 @@ function guessSignature(text: string): Signature | undefined {
 }
 
 export function parseSignatureCell(text: string): SignatureCell {
+  const plainSignature = text === '' ? DEFAULT_SIGNATURE : findSignature(text);
+  if (plainSignature) return { signature: plainSignature, remark: '', notices: [] };
+
   // NFKC expands "¾" to "3⁄4". The prefixes ' and =" stop a spreadsheet from making a date.
   const normalizedText = foldText(text.slice(0, MAX_PARSED_TEXT_LENGTH).normalize('NFKC'))
     .replace(/^['=]|"/g, '')

@@ -58,6 +58,10 @@ function findTempoNumber(text: string): string | undefined {
 
 /** Reads "96", "92,5 bpm", "♩. = 60", "96-100" or "88, faster at the end". */
 export function parseTempoCell(text: string): TempoCell {
+  // Most cells are a plain tempo, which needs none of the patterns below.
+  const integerBpm = Number(/^(\d+)(?: ?bpm)?$/i.exec(text)?.[1] ?? 0);
+  if (integerBpm === clampBpm(integerBpm)) return { bpm: integerBpm, remark: '', notices: [] };
+
   const unlabelledText = text
     .slice(0, MAX_PARSED_TEXT_LENGTH)
     .normalize('NFKC')

@@ -66,6 +66,11 @@ test('names above bulleted details are songs', () => {
   expect(getNames(result)).toEqual(['KITE', 'AMBER']);
 });
 
+test('plain names above numbered encores are songs', () => {
+  const result = readLines(LISTS['plain names'], 'Encore', '1. Far Shore', '2. Low Sun');
+  expect(getNames(result)).toEqual([...NAMES, 'Far Shore', 'Low Sun']);
+});
+
 test('an encore that reads like a sentence is a song', () => {
   const name = 'will you wait for the boat tonight';
   expect(getNames(readLines(LISTS.numbering, 'Encore', name))).toEqual([...NAMES, name]);

@@ -50,12 +50,16 @@ function findBlock(
 export function getListStyle(allLines: readonly ParsedLine[]): ListStyle {
   const lines = allLines.filter(({ text, marker }) => marker === 'number' || !isSetHeading(text));
   const commonStyle = getMode(lines.map(({ style }) => style)) ?? null;
-  const firstNumbering = findBlock(lines, ({ marker }) => marker === 'number')[0]?.numbering;
-  const isMarked = findBlock(lines, ({ marker }) => marker !== null).length > 0;
+  const hasMarker = ({ marker }: ParsedLine): boolean => marker !== null;
+  const isMarked = lines.length > 2 && getFraction(lines, hasMarker) >= 0.5;
+  const numberings = lines.flatMap(({ numbering }) => numbering ?? []);
+  const isNumbered = isMarked && numberings.length >= lines.length / 2;
+  // An emoji before a greeting is parsed as a bullet, so scattered markers do not count.
+  const hasMarkedBlock = findBlock(lines, hasMarker).length > 0;
   return {
     isMarked,
-    isNumberedFromOne: /^\D*0?1(?!\d)|^[a①]/.test(firstNumbering ?? ''),
-    songBlock: new Set(findBlock(lines, isMarked ? hasSongForm : mayHaveTempo)),
+    isNumberedFromOne: isNumbered && /^\D*0?1(?!\d)|^[a①]/.test(numberings[0]!),
+    songBlock: new Set(findBlock(lines, hasMarkedBlock ? hasSongForm : mayHaveTempo)),
     songStyle: getFraction(lines, ({ style }) => style === commonStyle) > 0.7 ? commonStyle : null,
     hasTempoLines:
       lines.length > 3 && getFraction(lines, ({ text }) => isPlausibleTempo(text)) > 0.3,
@@ -70,7 +74,7 @@ export function getPosition(
   const line = lines[index]!;
   const endsWithComma = (offset: number): boolean => !!lines[index + offset]?.text.endsWith(',');
   const isInCommaList = endsWithComma(0) && (endsWithComma(-1) || endsWithComma(1));
-  if (line.song.tempo !== '' || isInCommaList) return 'inside';
+  if (mayHaveTempo(line) || isInCommaList) return 'inside';
   if (isMarked && line.marker === null) return 'outside';
   if (songBlock.size > 0) return songBlock.has(line) ? 'inside' : 'outside';
   const isLast = index === lines.length - 1;

@@ -20,6 +20,7 @@ describe.each(Object.entries(LISTS))('around a list with %s', (_, list) => {
     ['Ecco la scaletta:', 'PS: serve un leggio'],
     ['¡Hola a todos!', 'Nos vemos el sábado'],
     ['Hola chicos', 'Saludos'],
+    ['Bonjour,', 'Cordialement,\nBatteur\n06 39 98 00 78'],
     ['Salut les gars', 'À samedi !'],
   ])('%j and %j are neither songs nor the title', (greeting, signOff) => {
     const result = readLines(greeting, list, signOff);

@@ -27,9 +27,10 @@ export interface ListStyle {
 /** A greeting or a sign-off takes at most this many lines at each end of a list. */
 export const EDGE_LINE_COUNT = 3;
 
-/** Includes a bare number at the end of the name, which is resolved later. */
+/** Includes a bare number after a name, but not the last digits of a phone number. */
 function mayHaveTempo({ song, text }: ParsedLine): boolean {
-  return song.tempo !== '' || isPlausibleTempo(text.slice(text.lastIndexOf(' ') + 1));
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  return song.tempo !== '' || (isPlausibleTempo(lastWord) && /[^\d +.]/.test(text));
 }
 
 export function hasSongForm(line: ParsedLine): boolean {

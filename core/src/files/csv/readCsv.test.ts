@@ -189,6 +189,11 @@ describe('rows', () => {
     expect([result.name, getNames(result)]).toEqual(['The Owls', ['Kite', 'Amber']]);
   });
 
+  test('a lone cell above complete rows is the title, whatever its words', () => {
+    const result = readFile('Dog & Duck\nKite,Am,96\nAmber,D,120');
+    expect([result.name, getNames(result)]).toEqual(['Dog & Duck', ['Kite', 'Amber']]);
+  });
+
   test('without a title, the file names the setlist', () => {
     expect(readFile('Song,BPM\nKite,96', 'summer_tour.csv').name).toBe('summer tour');
   });

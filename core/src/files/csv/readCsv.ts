@@ -15,11 +15,12 @@ import { stackHeaderBlocks, stackSetBlocks } from './stackBlocks';
 function countTitleRows(rows: readonly CsvRow[]): number {
   const count = rows.findIndex((row) => getFilledCells(row).length > 1);
   if (count <= 0 || count > MAX_TITLE_ROW_COUNT) return 0;
-  const hasFullRows = getFraction(rows.slice(count), (row) => getFilledCells(row).length > 2) > 0.8;
-  const hasGap = isSetApart(rows, count - 1);
-  const titleRowCount = hasGap || hasFullRows ? count : 1;
+  const fullRowFraction = getFraction(rows.slice(count), (row) => getFilledCells(row).length > 2);
+  if (fullRowFraction === 1 || isSetApart(rows, count - 1)) return count;
+  const hasFullRows = fullRowFraction > 0.8;
+  const titleRowCount = hasFullRows ? count : 1;
   const text = rows.slice(0, titleRowCount).flatMap(getFilledCells).join(' ');
-  return isTitleText(text, [hasGap, hasFullRows]) ? titleRowCount : 0;
+  return isTitleText(text, [hasFullRows]) ? titleRowCount : 0;
 }
 
 function countColumns(header: CsvRow | undefined, rows: readonly CsvRow[]): number {

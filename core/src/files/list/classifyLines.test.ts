@@ -81,6 +81,8 @@ describe('a first line', () => {
   test.each([
     ['above numbering from 1', 'The Owls', LISTS.numbering],
     ['above a blank line and bullets', 'The Owls', `\n${LISTS.bullets}`],
+    ['above a blank line and tempos', 'The Owls', `\n${LISTS.tempos}`],
+    ['above a blank line and pasted cells', 'The Owls', `\n${LISTS['pasted cells']}`],
     ['with a venue, above a blank line', 'Town Hall', `\n${LISTS['plain names']}`],
     ['with an occasion, above bullets', 'Boda en el puerto', LISTS.bullets],
     ['with a date in digits', 'Porto 12/06/2027', LISTS['plain names']],
@@ -94,11 +96,10 @@ describe('a first line', () => {
   test.each([
     ['like the other lines', LISTS['plain names']],
     ['above a blank line', `\n${LISTS['plain names']}`],
-    ['above a blank line and tempos', `\n${LISTS.tempos}`],
+    ['above tempos', LISTS.tempos],
     ['above bullets', LISTS.bullets],
     ['above numbering from 2', '2. Kite\n3. Amber\n4. Jig'],
     ['above pasted cells', LISTS['pasted cells']],
-    ['above a blank line and pasted cells', `\n${LISTS['pasted cells']}`],
   ])('%s is a song', (_, list) => {
     const result = readLines('Far Shore', list);
     expect([result.name, getNames(result)]).toEqual(['', ['Far Shore', ...NAMES]]);

@@ -72,6 +72,7 @@ function isTitle(lines: readonly ParsedLine[], index: number, listStyle: ListSty
   if (!nextLine || line.marker === 'number' || line.isSplit || line.song.tempo !== '') return false;
   if (isSetHeading(line.text) || isKnownHeader(line.text)) return false;
   if (line.style === null && isMessage(line.text, 'outside')) return false;
+  if (index === 0 && isSetApart(lines, 0) && listStyle.hasTemposAfterFirstLine) return true;
   const precedesFirstSet =
     isSetHeading(nextLine.text) && /\b(1(?!\d)|i\b|one|first|pr[ie]m)/i.test(nextLine.text);
   const layoutSignals = [

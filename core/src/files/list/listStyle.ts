@@ -16,6 +16,8 @@ export interface ParsedLine extends Line {
 export interface ListStyle {
   isMarked: boolean;
   isNumberedFromOne: boolean;
+  /** Every line but the first has a tempo. */
+  hasTemposAfterFirstLine: boolean;
   /** From the first line with a marker or a tempo to the last. Empty in a list of plain names. */
   songBlock: ReadonlySet<ParsedLine>;
   /** A style that most lines share marks songs, not headings. */
@@ -60,6 +62,7 @@ export function getListStyle(allLines: readonly ParsedLine[]): ListStyle {
   return {
     isMarked,
     isNumberedFromOne: isNumbered && /^\D*0?1(?!\d)|^[a①]/.test(numberings[0]!),
+    hasTemposAfterFirstLine: lines.every((line, index) => mayHaveTempo(line) === index > 0),
     songBlock: new Set(findBlock(lines, hasMarkedBlock ? hasSongForm : mayHaveTempo)),
     songStyle: getFraction(lines, ({ style }) => style === commonStyle) > 0.7 ? commonStyle : null,
     hasTempoLines:

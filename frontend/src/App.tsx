@@ -1,3 +1,4 @@
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -26,6 +27,8 @@ const FONTS = {
   [FONT_FAMILIES.display]: displayFont,
   [FONT_FAMILIES.wordmark]: wordmarkFont,
   [FONT_FAMILIES.notation]: notationFont,
+  // The icon library would load its font only after the first render, leaving Play blank.
+  Ionicons: iconFont,
 };
 
 interface AppInstance {

@@ -1,8 +1,9 @@
-import { createContext, use } from 'react';
-import { useStore, type ExtractState } from 'zustand';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
 
 import type { DeviceServices } from '../services/device/types';
 import type { Stores } from '../store/createStores';
+import { requestRender } from './deferredRenders';
 
 interface AppContextValue {
   stores: Stores;
@@ -26,19 +27,23 @@ export function useDevice(): DeviceServices {
   return useAppContext().device;
 }
 
-function createStoreHook<Name extends keyof Stores>(name: Name) {
-  return function useSelectedState<Selection>(
-    selector: (state: ExtractState<Stores[Name]>) => Selection,
-  ): Selection {
-    return useStore(useStores()[name], selector);
+/** As zustand's `useStore`, except that a touch-down can defer the render. */
+function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
+  return function useSelectedState<Selection>(selector: (state: State) => Selection): Selection {
+    const store = getStore(useStores());
+    const subscribe = useCallback(
+      (listener: () => void) => store.subscribe(() => requestRender(listener)),
+      [store],
+    );
+    return useSyncExternalStore(subscribe, () => selector(store.getState()));
   };
 }
 
-export const useAccountStore = createStoreHook('account');
-export const useFilesStore = createStoreHook('files');
-export const useLibraryStore = createStoreHook('library');
-export const usePlaybackStore = createStoreHook('playback');
-export const useRowDraftStore = createStoreHook('rowDraft');
-export const useSettingsStore = createStoreHook('settings');
-export const useStageStore = createStoreHook('stage');
-export const useStorageStore = createStoreHook('storage');
+export const useAccountStore = createStoreHook((stores) => stores.account);
+export const useFilesStore = createStoreHook((stores) => stores.files);
+export const useLibraryStore = createStoreHook((stores) => stores.library);
+export const usePlaybackStore = createStoreHook((stores) => stores.playback);
+export const useRowDraftStore = createStoreHook((stores) => stores.rowDraft);
+export const useSettingsStore = createStoreHook((stores) => stores.settings);
+export const useStageStore = createStoreHook((stores) => stores.stage);
+export const useStorageStore = createStoreHook((stores) => stores.storage);

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
+import { flushDeferredRenders, runWithDeferredRenders } from '../../hooks/deferredRenders';
 import { Touchable, type TouchableProps } from './Touchable';
 
 // react-native-web delays onPressIn by 50 ms unless it gets this prop.
@@ -18,12 +19,15 @@ export function InstantTouchable({ onActivate, ...props }: InstantTouchableProps
 
   function handlePressIn(event: GestureResponderEvent): void {
     hasActivatedRef.current = true;
-    onActivate(event);
+    // The sound starts now, and the pressed look does not wait for the rest of the screen.
+    runWithDeferredRenders(() => onActivate(event));
   }
 
   function handlePress(event: GestureResponderEvent): void {
     if (!hasActivatedRef.current) onActivate(event);
     hasActivatedRef.current = false;
+    // A touch that is shorter than a frame has no pressed look to wait for.
+    flushDeferredRenders();
   }
 
   function handleTouchCancel(): void {

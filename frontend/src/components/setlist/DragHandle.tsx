@@ -1,10 +1,10 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import type { DragController } from './useSongDrag';
 
 interface DragHandleProps {
@@ -17,19 +17,15 @@ export const DragHandle = memo(function DragHandle({
   songId,
   controller: { translation, startDrag, endDrag },
 }: DragHandleProps): ReactElement {
-  const [isPressed, setIsPressed] = useState(false);
   // The gesture's own `translationY` omits the movement that activated it.
   const pressY = useSharedValue(0);
   const gesture = useMemo(
     () =>
       Gesture.Pan()
         .withTestId(`song-drag-${songId}`)
-        // Activates before the scroll view can claim the touch.
-        .minDistance(0)
-        .onBegin(({ absoluteY }) => {
-          pressY.set(absoluteY);
-          scheduleOnRN(setIsPressed, true);
-        })
+        // Activates on the first movement, before the scroll view can claim the touch.
+        .minDistance(1)
+        .onBegin(({ absoluteY }) => pressY.set(absoluteY))
         .onStart(({ absoluteY }) => {
           translation.set(absoluteY - pressY.get());
           scheduleOnRN(startDrag, songId);
@@ -41,19 +37,21 @@ export const DragHandle = memo(function DragHandle({
         })
         .onEnd((_, isCompleted) =>
           scheduleOnRN(endDrag, songId, isCompleted ? translation.get() : null),
-        )
-        .onFinalize(() => scheduleOnRN(setIsPressed, false)),
+        ),
     [songId, pressY, translation, startDrag, endDrag],
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View
+      <Touchable
         testID="song-drag-handle"
+        role="none"
         aria-hidden
+        accessible={false}
+        tabIndex={-1}
         className="w-12 items-center justify-center web:cursor-grab"
       >
-        <Icon name="menu-outline" color={isPressed ? 'accent' : 'secondary'} />
-      </View>
+        <Icon name="menu-outline" color="secondary" />
+      </Touchable>
     </GestureDetector>
   );
 });

@@ -1,13 +1,15 @@
 import { DEGREES_PER_DETENT, DETENTS_PER_TURN } from '@steady-set/core/stage/dial';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { COLORS } from '../../constants/tokens';
 
 const RADIUS = 100;
 const TICK_OUTER_RADIUS = 95;
 const DETENTS_PER_LONG_TICK = 5;
+const IDLE_TICK_OPACITY = 0.3;
 
 const TICKS_PATH = Array.from({ length: DETENTS_PER_TURN }, (_, index) => {
   const angle = (index / DETENTS_PER_TURN) * 2 * Math.PI;
@@ -20,27 +22,30 @@ const TICKS_PATH = Array.from({ length: DETENTS_PER_TURN }, (_, index) => {
 interface DialFaceProps {
   size: number;
   bpm: number;
-  isPressed: boolean;
+  isPressed: SharedValue<boolean>;
 }
 
 const Ticks = memo(function Ticks({ size, isPressed }: Omit<DialFaceProps, 'bpm'>): ReactElement {
+  const pressedStyle = useAnimatedStyle(() => ({
+    opacity: isPressed.get() ? 1 : IDLE_TICK_OPACITY,
+  }));
   return (
-    <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
-      <Circle r={RADIUS} fill={COLORS.card} />
-      <Path
-        d={TICKS_PATH}
-        stroke={isPressed ? COLORS.primary : COLORS.decoration}
-        strokeWidth={1.75}
-        strokeLinecap="round"
-      />
-    </Svg>
+    <Animated.View testID="stage-dial-ticks" style={pressedStyle}>
+      <Svg width={size} height={size} viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}>
+        <Path d={TICKS_PATH} stroke={COLORS.primary} strokeWidth={1.75} strokeLinecap="round" />
+      </Svg>
+    </Animated.View>
   );
 });
 
 /** The marker moves one tick for each BPM, so it follows the finger that turns the dial. */
 export function DialFace({ size, bpm, isPressed }: DialFaceProps): ReactElement {
   return (
-    <View aria-hidden className="overflow-hidden" style={{ pointerEvents: 'none' }}>
+    <View
+      aria-hidden
+      className="overflow-hidden rounded-full bg-card"
+      style={{ pointerEvents: 'none' }}
+    >
       <Ticks size={size} isPressed={isPressed} />
       <View
         className="absolute inset-0 items-center"

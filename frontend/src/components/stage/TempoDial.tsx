@@ -1,9 +1,10 @@
 import { BPM_RANGE } from '@steady-set/core/rhythm/tempo';
 import { createDialTracker } from '@steady-set/core/stage/dial';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useDevice, useStageStore } from '../../hooks/useStores';
 import { formatTempo } from '../../hooks/useTempoText';
@@ -15,10 +16,10 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface TurnGestureOptions {
   radius: number;
   onTurn: (detentCount: number) => void;
-  onPressedChange: (isPressed: boolean) => void;
+  isPressed: SharedValue<boolean>;
 }
 
-function createTurnGesture({ radius, onTurn, onPressedChange }: TurnGestureOptions): PanGesture {
+function createTurnGesture({ radius, onTurn, isPressed }: TurnGestureOptions): PanGesture {
   // The worklets compiler copies captured variables into each callback, so they share an object.
   const drag = { trackPointer: createDialTracker() };
   return Gesture.Pan()
@@ -29,16 +30,21 @@ function createTurnGesture({ radius, onTurn, onPressedChange }: TurnGestureOptio
     .onBegin(({ x, y }) => {
       drag.trackPointer = createDialTracker();
       drag.trackPointer(x - radius, y - radius);
-      onPressedChange(true);
+      isPressed.set(true);
     })
     .onUpdate(({ x, y }) => {
       const detentCount = drag.trackPointer(x - radius, y - radius);
       if (detentCount !== 0) onTurn(detentCount);
     })
-    .onFinalize(() => onPressedChange(false));
+    .onFinalize(() => isPressed.set(false));
 }
 
-function DialSlider({ size, isPressed }: { size: number; isPressed: boolean }): ReactElement {
+interface DialSliderProps {
+  size: number;
+  isPressed: SharedValue<boolean>;
+}
+
+function DialSlider({ size, isPressed }: DialSliderProps): ReactElement {
   const { t } = useTranslation();
   const song = useStageStore((state) => state.workingSong);
   const nudgeBpm = useStageStore((state) => state.nudgeBpm);
@@ -67,19 +73,19 @@ function DialSlider({ size, isPressed }: { size: number; isPressed: boolean }): 
 export function TempoDial({ size }: { size: number }): ReactElement {
   const { haptics } = useDevice();
   const nudgeBpm = useStageStore((state) => state.nudgeBpm);
-  const [isPressed, setIsPressed] = useState(false);
+  const isPressed = useSharedValue(false);
 
   const turnGesture = useMemo(
     () =>
       createTurnGesture({
         radius: size / 2,
-        onPressedChange: setIsPressed,
+        isPressed,
         onTurn(detentCount) {
           nudgeBpm(detentCount);
           haptics.trigger('detent');
         },
       }),
-    [size, nudgeBpm, haptics],
+    [size, isPressed, nudgeBpm, haptics],
   );
 
   return (

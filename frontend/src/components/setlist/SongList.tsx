@@ -20,6 +20,8 @@ import { useSongListScroll } from './useSongListScroll';
 const INITIAL_ROW_COUNT = 14;
 /** In viewports: the visible one, three above and three below. */
 const IDLE_WINDOW_SIZE = 7;
+/** A browser hit-tests every unclipped row on each touch. The path is list > content > cell. */
+const CLIP_CELLS_CLASS = 'web:[&>*>*>*]:overflow-hidden';
 
 interface SongListProps {
   setlist: Setlist;
@@ -132,7 +134,8 @@ function SongRows({
   }
 
   return (
-    <View className="flex-1 overflow-hidden">
+    // A drag slides rows out of their cells.
+    <View className={`flex-1 overflow-hidden ${drag ? '' : CLIP_CELLS_CLASS}`}>
       <FlatList
         {...listProps}
         ref={listRef}

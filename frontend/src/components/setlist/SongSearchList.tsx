@@ -127,7 +127,8 @@ export function SongSearchList({
             isSelected={selectedSongIds?.includes(item.song.id)}
           />
         )}
-        windowSize={3}
+        // Each keystroke renders every mounted row.
+        windowSize={2}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         ListEmptyComponent={

@@ -48,3 +48,15 @@ export function getBarHits({ content, timing, hasClick, hasDrums }: Segment, lay
   }
   return hasClick ? getClickHits(content, timing, content.clickSound) : [];
 }
+
+/** True when both segments repeat the same hits at the same tempo, from the same song object. */
+export function hasSameBar(left: Segment, right: Segment): boolean {
+  return (
+    left.cursor.song === right.cursor.song &&
+    left.cursor.sectionIndex === right.cursor.sectionIndex &&
+    left.hasClick === right.hasClick &&
+    left.hasDrums === right.hasDrums &&
+    left.timing.isCountIn === right.timing.isCountIn &&
+    left.timing.barSeconds === right.timing.barSeconds
+  );
+}

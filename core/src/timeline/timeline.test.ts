@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createRequest } from '../../test/requests';
 import { getBarStatus } from './barStatus';
 import { changeRequest, exitVamp, hasSameTimeline, restartBar } from './edits';
-import { getBarHits } from './hits';
+import { getBarHits, hasSameBar } from './hits';
 import { getPosition } from './position';
 import { createTimeline, extendTimeline, getTimelinePosition, hasEnded } from './timeline';
 
@@ -180,5 +180,31 @@ describe('edits', () => {
     const timeline = completeEdit(restartBar(compile(), time));
 
     expect(getBarStatus(timeline, time + 1.9).barNumber).toBe(barNumber);
+  });
+});
+
+describe('hasSameBar', () => {
+  it('is true for one song at two start times', () => {
+    const request = createRequest();
+    const [first, second] = [0, 5].map((time) => createTimeline(request, time).segments[0]);
+    expect(hasSameBar(first, second)).toBe(true);
+  });
+
+  const speedTrainer = { startBpm: 60, targetBpm: 70, stepBpm: 1, barsPerStep: 1 };
+  const sectionsOfEqualLength = [{ bars: 1 }, { bars: 1, bpm: 90, signature: '3/4' }];
+  it.each([
+    ['a count-in', { countInBars: 1, sections: [{ bars: 1, drums: false }] }],
+    ['the drums', { drumBars: 1 }],
+    ['the click', { clickBars: 1, clickEnding: 'silent' }],
+    ['a section', { sections: sectionsOfEqualLength }],
+    ['a trainer step', {}, { speedTrainer }],
+  ])('is false across the end of %s', (_, song, practice) => {
+    const [first, second] = compile(song, practice).segments;
+    expect(hasSameBar(first, second)).toBe(false);
+  });
+
+  it('is false for an edited song', () => {
+    const [first, second] = [1, 2].map((subdivision) => compile({ subdivision }).segments[0]);
+    expect(hasSameBar(first, second)).toBe(false);
   });
 });

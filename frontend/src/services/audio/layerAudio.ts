@@ -9,7 +9,7 @@ import {
 } from '@steady-set/core/sound/loop';
 import { createSoundBank } from '@steady-set/core/sound/soundBank';
 import { LAYERS, type Hit, type Layer } from '@steady-set/core/sound/types';
-import { getBarHits } from '@steady-set/core/timeline/hits';
+import { getBarHits, hasSameBar } from '@steady-set/core/timeline/hits';
 import type { Segment } from '@steady-set/core/timeline/types';
 
 import { createBufferCache } from './bufferCache';
@@ -81,9 +81,15 @@ export function createSegmentRenderer(context: GraphContext): (segment: Segment)
     };
   }
 
-  return (segment) =>
-    LAYERS.flatMap((layer) => {
+  // Play and each edit ask for one bar several times, the last time under a deadline.
+  let previous: { segment: Segment; layers: LayerAudio[] } | null = null;
+  return (segment) => {
+    if (previous && hasSameBar(previous.segment, segment)) return previous.layers;
+    const layers = LAYERS.flatMap((layer) => {
       const hits = getBarHits(segment, layer);
       return hits.length > 0 ? [renderLayer(layer, hits, segment.timing.barSeconds)] : [];
     });
+    previous = { segment, layers };
+    return layers;
+  };
 }

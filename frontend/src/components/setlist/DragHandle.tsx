@@ -19,27 +19,40 @@ export const DragHandle = memo(function DragHandle({
 }: DragHandleProps): ReactElement {
   // The gesture's own `translationY` omits the movement that activated it.
   const pressY = useSharedValue(0);
-  const gesture = useMemo(
-    () =>
+  const canStartDrag = useSharedValue(false);
+
+  const gesture = useMemo(() => {
+    /** The drag starts with the first movement, so the pressed look does not wait for the list. */
+    function followPointer({ absoluteY }: { absoluteY: number }): void {
+      'worklet';
+      translation.set(absoluteY - pressY.get());
+      if (!canStartDrag.get() || absoluteY === pressY.get()) return;
+      canStartDrag.set(false);
+      scheduleOnRN(startDrag, songId);
+    }
+
+    return (
       Gesture.Pan()
         .withTestId(`song-drag-${songId}`)
-        // Activates on the first movement, before the scroll view can claim the touch.
-        .minDistance(1)
-        .onBegin(({ absoluteY }) => pressY.set(absoluteY))
-        .onStart(({ absoluteY }) => {
-          translation.set(absoluteY - pressY.get());
-          scheduleOnRN(startDrag, songId);
+        // Activates before the scroll view can claim the touch.
+        .minDistance(0)
+        .onBegin(({ absoluteY }) => {
+          pressY.set(absoluteY);
+          canStartDrag.set(true);
         })
-        .onUpdate(({ absoluteY }) => translation.set(absoluteY - pressY.get()))
+        .onStart(followPointer)
+        .onUpdate(followPointer)
         // The last update can precede the pointer's last movement.
         .onTouchesUp(({ changedTouches: [touch] }) => {
-          if (touch) translation.set(touch.absoluteY - pressY.get());
+          if (touch) followPointer(touch);
         })
-        .onEnd((_, isCompleted) =>
-          scheduleOnRN(endDrag, songId, isCompleted ? translation.get() : null),
-        ),
-    [songId, pressY, translation, startDrag, endDrag],
-  );
+        .onFinalize((_, isCompleted) => {
+          canStartDrag.set(false);
+          scheduleOnRN(endDrag, songId, isCompleted ? translation.get() : null);
+        })
+    );
+  }, [songId, pressY, canStartDrag, translation, startDrag, endDrag]);
+
   return (
     <GestureDetector gesture={gesture}>
       <Touchable

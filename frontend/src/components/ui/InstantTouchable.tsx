@@ -14,7 +14,11 @@ interface InstantTouchableProps extends Omit<TouchableProps, 'onPress' | 'onPres
 }
 
 /** Activates on touch-down. Screen readers send a press without one, which activates it too. */
-export function InstantTouchable({ onActivate, ...props }: InstantTouchableProps): ReactElement {
+export function InstantTouchable({
+  onActivate,
+  className = '',
+  ...props
+}: InstantTouchableProps): ReactElement {
   const hasActivatedRef = useRef(false);
 
   function handlePressIn(event: GestureResponderEvent): void {
@@ -38,6 +42,8 @@ export function InstantTouchable({ onActivate, ...props }: InstantTouchableProps
     <Touchable
       {...NO_PRESS_DELAY}
       {...props}
+      // A browser then draws the pressed look without rebuilding the screen's layers.
+      className={`web:will-change-[opacity] ${className}`}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={handlePressIn}
       onPress={handlePress}

@@ -28,6 +28,9 @@ export function installNativeContext() {
     async suspend() {
       context.state = 'suspended';
     },
+    async close() {
+      context.state = 'closed';
+    },
     createGain: () => createNode({ gain: createParameter(1) }),
     createStereoPanner: () => createNode({ pan: createParameter(0) }),
     createBufferSource() {

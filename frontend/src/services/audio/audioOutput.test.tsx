@@ -9,6 +9,7 @@ import { createAudioEngine } from './audioEngine';
 import { createAudioOutput } from './audioOutput';
 
 let context;
+let output;
 let engine;
 let eventTypes;
 
@@ -16,7 +17,8 @@ beforeEach(() => {
   NativeModules.AudioAPIModule.getDevicePreferredSampleRate = () => 48000;
   nativeState.subscriptions = [];
   context = installNativeContext();
-  engine = createAudioEngine(createAudioOutput());
+  output = createAudioOutput();
+  engine = createAudioEngine(output);
   eventTypes = [];
   engine.subscribe(({ type }) => eventTypes.push(type));
 });
@@ -34,6 +36,10 @@ async function playSong(song) {
 function advanceAudioClock(durationSeconds) {
   context.currentTime += durationSeconds;
   emitNativeEvent('positionChanged', { value: 0 });
+}
+
+function rejectResume() {
+  return Promise.reject(new Error('Failed to resume audio context.'));
 }
 
 it('loops the whole bar buffer', async () => {
@@ -83,10 +89,34 @@ it('adds one native listener for any number of songs', async () => {
   expect(nativeState.subscriptions).toHaveLength(1);
 });
 
-it('fails when the context cannot resume', async () => {
-  context.resume = () => Promise.reject(new Error('Failed to resume audio context.'));
+it('fails when no context can resume', async () => {
+  context.resume = rejectResume;
 
   engine.start(createRequest(), Promise.resolve());
 
   await waitFor(() => expect(eventTypes).toEqual(['failed']));
+});
+
+describe('after the stream is disconnected between songs', () => {
+  let disconnectedContext;
+
+  beforeEach(async () => {
+    await playSong();
+    engine.stop();
+    advanceAudioClock(0.25);
+    disconnectedContext = Object.assign(context, { resume: rejectResume });
+    context = installNativeContext();
+  });
+
+  it('closes the disconnected context', async () => {
+    await output.open(jest.fn());
+
+    expect(disconnectedContext.state).toBe('closed');
+  });
+
+  it('runs the heartbeat on a new context', async () => {
+    await output.open(jest.fn());
+
+    expect(context).toMatchObject({ state: 'running', sources: [{ loop: true }] });
+  });
 });

@@ -38,14 +38,29 @@ export function createAudioOutput(): AudioOutput {
     return source;
   }
 
+  async function resumeContext(): Promise<void> {
+    const context = getContext();
+    await context.resume();
+    heartbeatSource ??= createHeartbeatSource(context);
+  }
+
+  /**
+   * A change of output can disconnect Android's stream without the library reopening it. That
+   * context never resumes again, and only a new one opens another stream.
+   */
+  async function replaceContext(): Promise<void> {
+    await audioContext?.close();
+    audioContext = null;
+    heartbeatSource = null;
+    await resumeContext();
+  }
+
   return {
     getContext,
     isRunning: () => heartbeatListener !== null && audioContext?.state === 'running',
-    async open(onHeartbeat) {
-      const context = getContext();
+    open(onHeartbeat) {
       heartbeatListener = onHeartbeat;
-      await queueStateChange(() => context.resume());
-      heartbeatSource ??= createHeartbeatSource(context);
+      return queueStateChange(() => resumeContext().catch(replaceContext));
     },
     close() {
       if (!heartbeatListener) return;

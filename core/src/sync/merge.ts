@@ -43,20 +43,30 @@ function isLaterPlacement(candidate: Song, stored: Song): boolean {
   return candidate.position > stored.position;
 }
 
+function createDefaultSong(id: string, setlistId: string): Song {
+  return {
+    id,
+    setlistId,
+    position: 0,
+    positionUpdatedAt: MIN_TIMESTAMP,
+    updatedAt: MIN_TIMESTAMP,
+    deleted: false,
+    ...DEFAULT_SONG_CONTENT,
+  };
+}
+
 function completeSong(stored: Song | undefined, update: SongUpdate): Song {
   const { id, setlistId, position, positionUpdatedAt, updatedAt, deleted, ...patch } = update;
-  const content = stored ?? DEFAULT_SONG_CONTENT;
+  // A stored song keeps its `setlistId`; moving a song creates a new id.
+  const song = stored ?? createDefaultSong(id, setlistId);
   // An update that repeats the stored `bpm` does not set the tempo.
-  const tempoNotSet = content.tempoNotSet && (patch.bpm ?? content.bpm) === content.bpm;
+  const tempoNotSet = song.tempoNotSet && (patch.bpm ?? song.bpm) === song.bpm;
   return {
-    ...applySongPatch(content, { tempoNotSet, ...patch }),
-    id,
-    // A song never changes setlist; moving one creates a new id.
-    setlistId: stored?.setlistId ?? setlistId,
-    position: position ?? stored?.position ?? 0,
+    ...applySongPatch(song, { tempoNotSet, ...patch }),
+    position: position ?? song.position,
     positionUpdatedAt: position === undefined ? MIN_TIMESTAMP : (positionUpdatedAt ?? updatedAt),
     updatedAt,
-    deleted: deleted ?? stored?.deleted ?? false,
+    deleted: deleted ?? song.deleted,
   };
 }
 

@@ -67,11 +67,12 @@ const songRecordSchema = recordSchema.extend({
   positionUpdatedAt: timestampSchema.nullable().exactOptional(),
 });
 
-const songUpdateSchema: z.ZodType<SongUpdate> = songRecordSchema.and(songPatchSchema);
+// An intersection adds the right side's fields one by one, so the side with more is on the left.
+const songUpdateSchema: z.ZodType<SongUpdate> = songPatchSchema.and(songRecordSchema);
 
-export const songUploadSchema: z.ZodType<SongUpload> = songRecordSchema
-  .extend({ setlistId: idSchema.exactOptional() })
-  .and(songPatchSchema);
+export const songUploadSchema: z.ZodType<SongUpload> = songPatchSchema.and(
+  songRecordSchema.extend({ setlistId: idSchema.exactOptional() }),
+);
 
 /** An unreadable `since` becomes `null`, which skips no change. A number is in milliseconds. */
 const sinceSchema = z.union(

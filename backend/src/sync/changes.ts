@@ -77,7 +77,7 @@ export function planChanges(
     if (!stored) recordCount += 1;
     lastChangedAt = new Date(Math.max(now, lastChangedAt.getTime() + 1));
     const deletedAt = getDeletionTime(merged, stored, now);
-    changes.set(key, { ...merged, changedAt: lastChangedAt, deletedAt });
+    changes.set(key, { changedAt: lastChangedAt, deletedAt, ...merged });
   }
 
   for (const update of request.setlists) {

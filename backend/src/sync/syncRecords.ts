@@ -23,12 +23,12 @@ async function attemptSync(
   });
 
   const { changes, state } = planChanges(request, indexEntries(storedEntries), user, now);
-  if (changes.length === 0) return createReply(newerEntries, user.lastChangedAt);
-  if (!(await writeChanges(database, user, changes, state))) return null;
-
-  // Unread entries may lie between a full page and the changes, so that page is read again.
-  if (newerEntries.length > MAX_RECORDS_PER_PAGE) {
-    return attemptSync(database, token, { ...request, setlists: [], songs: [] }, now);
+  if (changes.length > 0) {
+    if (!(await writeChanges(database, user, changes, state))) return null;
+    // Unread entries may lie between a full page and the changes, so that page is read again.
+    if (newerEntries.length > MAX_RECORDS_PER_PAGE) {
+      return attemptSync(database, token, { ...request, setlists: [], songs: [] }, now);
+    }
   }
   const entries = indexEntries([...newerEntries, ...changes]);
   return createReply(listEntriesSince(entries, since), state.lastChangedAt);

@@ -1,6 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { createNextTimestamp, normalizeTimestamp } from './timestamp';
+
+afterEach(() => void vi.restoreAllMocks());
 
 describe('normalizeTimestamp', () => {
   test.each([
@@ -20,6 +22,18 @@ describe('normalizeTimestamp', () => {
   });
 
   test.each(['2025-13-45T10:00:00Z', '5 January 2025', ''])('%j is not a timestamp', (text) => {
+    expect(normalizeTimestamp(text)).toBeNull();
+  });
+
+  test.each([
+    '2025-13-05T10:00:00Z',
+    '2025-01-32T10:00:00Z',
+    '2025-01-05T25:00:00Z',
+    '2025-01-05T10:60:00Z',
+    '2025-01-05T10:00:60Z',
+  ])('%j is rejected even if Date.parse accepts it, as on Hermes', (text) => {
+    vi.spyOn(Date, 'parse').mockReturnValue(0);
+
     expect(normalizeTimestamp(text)).toBeNull();
   });
 });

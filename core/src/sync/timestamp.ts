@@ -7,9 +7,15 @@ export const MIN_TIMESTAMP: Timestamp = new Date(0).toISOString();
 const FAR_FUTURE_TIME = Date.UTC(9000, 0, 1);
 const OVERFLOW_TIME = Date.UTC(9500, 0, 1);
 
+// The date and time patterns check ranges, because Hermes's Date.parse accepts a month 13.
+const ISO_DATE = /(?:\d{4}|[+-]\d{6})-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/;
+const ISO_TIME = /(?:[01]\d|2[0-4]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?/;
+const ISO_OFFSET = /Z|([+-]\d\d)(?::?(\d\d))?/;
 /** Captures the date, the time, and the offset's hours and minutes. */
-const ISO_DATE_TIME =
-  /^((?:\d{4}|[+-]\d{6})-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?)(?:Z|([+-]\d\d)(?::?(\d\d))?)?)?$/i;
+const ISO_DATE_TIME = new RegExp(
+  `^(${ISO_DATE.source})(?:[T ](${ISO_TIME.source})(?:${ISO_OFFSET.source})?)?$`,
+  'i',
+);
 
 /** Results have one length, so comparing them as strings compares the instants. */
 export function formatTimestamp(time: number): Timestamp {

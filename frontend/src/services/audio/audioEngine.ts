@@ -29,7 +29,8 @@ export function createAudioEngine(output: AudioOutput): AudioEngine {
   }
 
   function getGraph(): AudioGraph {
-    graph ??= createAudioGraph(output, () => monitorSettings);
+    if (graph?.context !== output.getContext())
+      graph = createAudioGraph(output, () => monitorSettings);
     return graph;
   }
 

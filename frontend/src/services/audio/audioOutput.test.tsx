@@ -119,4 +119,12 @@ describe('after the stream is disconnected between songs', () => {
 
     expect(context).toMatchObject({ state: 'running', sources: [{ loop: true }] });
   });
+
+  it('plays the next song on the new context', async () => {
+    await playSong({ clickBars: 1 });
+
+    advanceAudioClock(2.1);
+
+    expect(eventTypes).toContain('ended');
+  });
 });

@@ -44,7 +44,7 @@ export interface AudioOutput {
   /** Creates the context on first use. Throws if the system has no audio output. */
   getContext(): GraphContext;
   isRunning(): boolean;
-  /** Resumes the context, then calls `onHeartbeat` on events from the audio thread. */
+  /** Resumes or replaces the context, then calls `onHeartbeat` on events from the audio thread. */
   open(onHeartbeat: () => void): Promise<void>;
   /** Ends the heartbeat. Call when nothing is sounding. */
   close(): void;

@@ -80,3 +80,49 @@ test('holding the lock unlocks it', async ({ page }) => {
   await tapScreenCentre(page);
   await expect(page.getByTestId('focus-song-name')).toHaveText('Waltz');
 });
+
+test.describe('the lock with a keyboard', () => {
+  const HOLD_MS = 1000;
+
+  async function holdEnter(page, durationMs) {
+    await page.keyboard.down('Enter');
+    await page.clock.runFor(durationMs);
+    await page.keyboard.up('Enter');
+  }
+
+  test.beforeEach(({ page }) => page.clock.pauseAt(Date.now() + 60_000));
+
+  test('holding Enter unlocks it', async ({ page }) => {
+    const lock = page.getByTestId('focus-lock');
+    await lock.press('Enter');
+    await expect(lock).toBeChecked();
+    await holdEnter(page, HOLD_MS);
+    await expect(lock).not.toBeChecked();
+  });
+
+  test('a shorter press does not unlock it', async ({ page }) => {
+    const lock = page.getByTestId('focus-lock');
+    await lock.press('Enter');
+    await holdEnter(page, HOLD_MS / 2);
+    await page.clock.runFor(HOLD_MS);
+    await expect(lock).toBeChecked();
+  });
+
+  test('a pedal that holds Enter does not unlock it after a tap', async ({ page }) => {
+    const lock = page.getByTestId('focus-lock');
+    await lock.tap();
+    await expect(lock).toBeFocused();
+    await holdEnter(page, 2 * HOLD_MS);
+    await expect(lock).toBeChecked();
+  });
+
+  test('holding Enter unlocks it after a tap, once Tab has reached it', async ({ page }) => {
+    const lock = page.getByTestId('focus-lock');
+    await lock.tap();
+    await expect(lock).toBeChecked();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Shift+Tab');
+    await holdEnter(page, HOLD_MS);
+    await expect(lock).not.toBeChecked();
+  });
+});

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
@@ -12,8 +12,7 @@ import Animated, {
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const UNLOCK_HOLD_MS = 1000;
+import { UNLOCK_HOLD_MS, useLockPress } from './useLockPress';
 
 /** Fills its parent from the left over the duration of the hold. */
 function HoldProgress(): ReactElement {
@@ -29,7 +28,7 @@ function HoldProgress(): ReactElement {
   }, [progress]);
   const style = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
   return (
-    <View className="absolute inset-0" style={{ pointerEvents: 'none' }}>
+    <View className="absolute inset-0">
       <Animated.View style={[{ flex: 1, transformOrigin: 'left' }, style]}>
         <View className="flex-1 bg-accent/30" />
       </Animated.View>
@@ -42,10 +41,10 @@ interface LockButtonProps {
   onChange: (isLocked: boolean) => void;
 }
 
-/** A tap locks; only a hold unlocks. One element does both, so releasing a hold cannot relock. */
+/** One element both locks and unlocks, so releasing a hold cannot relock. */
 export function LockButton({ isLocked, onChange }: LockButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isHeld, setIsHeld] = useState(false);
+  const { isUnlocking, pressProps } = useLockPress(isLocked, onChange);
   return (
     <Touchable
       testID="focus-lock"
@@ -54,29 +53,25 @@ export function LockButton({ isLocked, onChange }: LockButtonProps): ReactElemen
       aria-label={isLocked ? t('focus.holdToUnlock') : t('focus.lock')}
       accessibilityActions={isLocked ? [{ name: 'unlock', label: t('focus.unlock') }] : []}
       onAccessibilityAction={() => onChange(false)}
-      delayLongPress={UNLOCK_HOLD_MS}
-      onPress={() => onChange(true)}
-      onLongPress={() => onChange(!isLocked)}
-      onPressIn={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
-      className={`h-touch min-w-touch flex-row items-center justify-center gap-1.5 overflow-hidden rounded-sheet ${isLocked ? 'mr-2.5 bg-accent/15 px-3' : ''}`}
+      {...pressProps}
+      className="h-touch min-w-touch justify-center"
     >
-      {isLocked && isHeld && <HoldProgress />}
-      {isLocked && (
-        <Text
-          variant="control"
-          tone="accent"
-          allowFontScaling={false}
-          style={{ pointerEvents: 'none' }}
-        >
-          {t('focus.holdToUnlock')}
-        </Text>
-      )}
-      <Icon
-        name={isLocked ? 'lock-closed' : 'lock-open-outline'}
-        size={isLocked ? 20 : 24}
-        color={isLocked ? 'accent' : 'primary'}
-      />
+      <View
+        className={`h-9 flex-row items-center justify-center gap-1.5 overflow-hidden rounded-sheet ${isLocked ? 'mr-2.5 bg-accent/15 px-3' : ''}`}
+        style={{ pointerEvents: 'none' }}
+      >
+        {isUnlocking && <HoldProgress />}
+        {isLocked && (
+          <Text variant="control" tone="accent" allowFontScaling={false}>
+            {t('focus.holdToUnlock')}
+          </Text>
+        )}
+        <Icon
+          name={isLocked ? 'lock-closed' : 'lock-open-outline'}
+          size={isLocked ? 20 : 24}
+          color={isLocked ? 'accent' : 'primary'}
+        />
+      </View>
     </Touchable>
   );
 }

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { fitSegments, SEGMENT_GAP } from './fitSegments';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useLabelWidths } from './useLabelWidths';
-
-const GAP = 6;
-/** A segment's borders and its smallest padding. */
-const MIN_FRAME_WIDTH = 6;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -28,7 +23,6 @@ interface SegmentsProps<Value> {
   testID?: string;
 }
 
-/** The segments have equal widths, unless a label then would not fit. */
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -37,17 +31,21 @@ export function Segments<Value extends string | number>({
   testID,
 }: SegmentsProps<Value>): ReactElement {
   const { width, onLayout } = useMeasuredWidth();
-  const labelWidths = useLabelWidths(options.map((option) => option.label));
-  const equalWidth = (width + GAP) / options.length - GAP;
-  const widthClasses =
-    Math.max(...labelWidths) + MIN_FRAME_WIDTH <= equalWidth ? 'basis-0' : 'px-1.5';
+  const { fontScale } = useWindowDimensions();
+  const labels = options.map((option) => option.label);
+  const { layout, maxFontScale } = fitSegments(labels, width, fontScale);
+  const widthClasses = {
+    equal: 'min-w-touch basis-0',
+    natural: 'min-w-touch px-0.5',
+    twoRows: options.length > 4 ? 'min-w-[30%] px-0.5' : 'min-w-[48%] px-0.5',
+  }[layout];
   return (
     <View
       role="radiogroup"
       aria-label={label}
       onLayout={onLayout}
       className="flex-row flex-wrap"
-      style={{ gap: GAP }}
+      style={{ gap: SEGMENT_GAP }}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -60,12 +58,12 @@ export function Segments<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-touch min-w-touch grow items-center justify-center rounded-input border ${widthClasses} ${isSelected ? 'border-accent bg-accent' : 'border-raised bg-card'}`}
+            className={`min-h-touch grow items-center justify-center rounded-input border ${widthClasses} ${isSelected ? 'border-accent bg-accent' : 'border-raised bg-card'}`}
           >
             <Text
               variant="control"
               tone={isSelected ? 'screen' : 'primary'}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {option.label}
             </Text>

@@ -10,6 +10,8 @@ import { OptionBadges } from './OptionBadges';
 import { SectionLine } from './SectionLine';
 import { ToolButton } from './ToolButton';
 
+const LARGE_NOTICE_MIN_FONT_SIZE = 26;
+
 interface StatusRowProps {
   testIDPrefix: 'stage' | 'focus';
   /** The size of the section line. The row is three times as high. */
@@ -59,18 +61,15 @@ export function StatusRow({
   );
   const style = { height: fontSize * 3 };
 
-  if (stopReason) {
+  if (stopReason || showsStorageNotice) {
+    const isLarge = fontSize >= LARGE_NOTICE_MIN_FONT_SIZE;
     return (
-      <View style={style}>
-        <StopNotice testIDPrefix={testIDPrefix} isCompact isLocked={isLocked} />
-      </View>
-    );
-  }
-
-  if (showsStorageNotice) {
-    return (
-      <View style={style}>
-        <StorageNotice isCompact />
+      <View className="justify-center" style={style}>
+        {stopReason ? (
+          <StopNotice testIDPrefix={testIDPrefix} isCompact isLarge={isLarge} isLocked={isLocked} />
+        ) : (
+          <StorageNotice isCompact isLarge={isLarge} />
+        )}
       </View>
     );
   }

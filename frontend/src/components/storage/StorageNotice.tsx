@@ -5,12 +5,9 @@ import { View } from 'react-native';
 import { useStorageStore } from '../../hooks/useStores';
 import { SETLIST_KEY_PREFIX } from '../../store/library/libraryStore';
 import type { StorageState } from '../../store/storage/types';
-import { IconButton } from '../ui/IconButton';
-import { Notice } from '../ui/Notice';
+import { Notice, type NoticeSizeProps } from '../ui/Notice';
 
-interface StorageNoticeProps {
-  /** Shows only the first sentence. */
-  isCompact?: boolean;
+interface StorageNoticeProps extends NoticeSizeProps {
   /** Applied only while there is a notice, so that margins take no space otherwise. */
   className?: string;
 }
@@ -25,31 +22,29 @@ export function useHasStorageNotice(): boolean {
 
 /** Reports a failed save, or else unreadable data. Renders nothing when there is neither. */
 export function StorageNotice({
-  isCompact = false,
   className,
+  ...sizeProps
 }: StorageNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const storage = useStorageStore((state) => state);
-  const formatMessage = (summary: string, hint: string): string =>
-    isCompact ? summary : `${summary} ${hint}`;
 
   if (storage.hasFailedWrite) {
-    const message = formatMessage(t('storage.saveFailed'), t('storage.saveFailedHint'));
     return (
       <View className={className}>
         <Notice
-          status="danger"
-          isCompact={isCompact}
-          message={message}
+          {...sizeProps}
           testID="storage-save-failed"
-        >
-          <IconButton
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={storage.retryWrites}
-            testID="storage-retry"
-          />
-        </Notice>
+          status="danger"
+          message={t('storage.saveFailed')}
+          hint={t('storage.saveFailedHint')}
+          action={{
+            testID: 'storage-retry',
+            icon: 'refresh',
+            color: 'primary',
+            label: t('common.retry'),
+            onPress: storage.retryWrites,
+          }}
+        />
       </View>
     );
   }
@@ -66,18 +61,18 @@ export function StorageNotice({
   return (
     <View className={className}>
       <Notice
-        status="warning"
-        isCompact={isCompact}
-        message={formatMessage(summary, t('storage.unreadableHint'))}
+        {...sizeProps}
         testID="storage-unreadable"
-      >
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          onPress={storage.dismissUnreadableKeys}
-          testID="storage-dismiss"
-        />
-      </Notice>
+        status="warning"
+        message={summary}
+        hint={t('storage.unreadableHint')}
+        action={{
+          testID: 'storage-dismiss',
+          icon: 'close',
+          label: t('common.close'),
+          onPress: storage.dismissUnreadableKeys,
+        }}
+      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const STATUS_ICONS = {
@@ -13,27 +14,37 @@ const STATUS_ICONS = {
 
 export type NoticeStatus = keyof typeof STATUS_ICONS;
 
-interface NoticeProps {
-  status: NoticeStatus;
-  message: string;
+export interface NoticeSizeProps {
   /** Set it in a slot of fixed height, where the text cannot follow the system text size. */
   isCompact?: boolean;
+  /** Set it beside display type, which is read from a distance. */
+  isLarge?: boolean;
+}
+
+interface NoticeProps extends NoticeSizeProps {
+  status: NoticeStatus;
+  message: string;
+  /** Follows the message in a lighter weight. A compact notice leaves it out. */
+  hint?: string;
   testID?: string;
-  /** Trailing actions. */
-  children?: ReactNode;
+  action?: ComponentProps<typeof IconButton>;
 }
 
 export function Notice({
   status,
   message,
+  hint,
   isCompact = false,
+  isLarge = false,
   testID,
-  children,
+  action,
 }: NoticeProps): ReactElement {
+  const hintText = hint && !isCompact ? ` ${hint}` : '';
+
   // VoiceOver and TalkBack do not announce the alert role by themselves.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    AccessibilityInfo.announceForAccessibility(message + hintText);
+  }, [message, hintText]);
 
   return (
     <View
@@ -43,14 +54,24 @@ export function Notice({
       <Icon name={STATUS_ICONS[status]} size={20} color={status} />
       <Text
         role="alert"
-        variant="notice"
+        variant={isLarge ? 'large' : 'notice'}
+        numberOfLines={isCompact ? 2 : undefined}
         allowFontScaling={!isCompact}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        className="shrink grow py-1.5"
+        className={`shrink grow ${isCompact ? 'my-1.5' : 'my-2.5'}`}
       >
         {message}
+        {hintText !== '' && (
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="font-normal"
+          >
+            {hintText}
+          </Text>
+        )}
       </Text>
-      {children}
+      {action && <IconButton size={20} color="secondary" className="-mx-3" {...action} />}
     </View>
   );
 }

@@ -25,9 +25,9 @@ for (const delayMs of [150, 450]) {
     await page.getByTestId('calibration-toggle').click();
     await recordFor(page, 1.5);
 
-    for (let tapCount = 1; tapCount <= 16; tapCount++) {
-      await tapAfterLatestBeat(page, delayMs);
+    for (let tapCount = 0; tapCount < 16; tapCount++) {
       await expect(page.getByTestId('calibration-tap')).toContainText(`${tapCount} / 16`);
+      await tapAfterLatestBeat(page, delayMs);
     }
 
     const resultText = await page.getByText(/^Visual delay set to/).textContent();

@@ -15,15 +15,26 @@ import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
 import { useCalibration } from '../hooks/useCalibration';
+import { useLayout } from '../hooks/useLayout';
 import { useSettingsStore } from '../hooks/useStores';
 
-const BEAT_BAR_HEIGHT = 88;
+const BEAT_BAR_HEIGHTS = { phone: 88, tablet: 180 } as const;
 
 export function CalibrationScreen(): ReactElement {
   const { t } = useTranslation();
   const { song, status, isPlaying, tapCount, togglePlayback, recordTap } = useCalibration();
   const delayMs = useSettingsStore((state) => state.settings.visualDelayMs);
+  const { isTablet } = useLayout();
+  const beatBarHeight = BEAT_BAR_HEIGHTS[isTablet ? 'tablet' : 'phone'];
   const isMeasuring = status === 'measuring';
+
+  const result = (status === 'saved' || status === 'uneven') && (
+    <Notice
+      testID="calibration-result"
+      status={status === 'saved' ? 'success' : 'warning'}
+      message={t(`settings.calibration.${status}`, { delayMs })}
+    />
+  );
 
   const measureStep = (
     <SettingsGroup title={t('settings.calibration.measureTitle')}>
@@ -37,22 +48,13 @@ export function CalibrationScreen(): ReactElement {
         label={isPlaying ? t('common.stop') : t('settings.calibration.start')}
         onPress={togglePlayback}
       />
-      <CalibrationPad isEnabled={isMeasuring} tapCount={tapCount} onTap={recordTap} />
       <StopNotice testIDPrefix="calibration" />
-      {status === 'saved' && (
-        <Notice
-          testID="calibration-result"
-          status="success"
-          message={t('settings.calibration.saved', { delayMs })}
-        />
-      )}
-      {status === 'uneven' && (
-        <Notice
-          testID="calibration-result"
-          status="warning"
-          message={t('settings.calibration.uneven')}
-        />
-      )}
+      <CalibrationPad
+        isEnabled={isMeasuring}
+        tapCount={tapCount}
+        onTap={recordTap}
+        result={result}
+      />
     </SettingsGroup>
   );
 
@@ -62,13 +64,13 @@ export function CalibrationScreen(): ReactElement {
         {t('settings.calibration.checkHint')}
       </Text>
       {isMeasuring ? (
-        <Card className="justify-center" style={{ minHeight: BEAT_BAR_HEIGHT }}>
+        <Card className="justify-center" style={{ minHeight: beatBarHeight }}>
           <Text variant="small" tone="secondary" className="text-center">
             {t('settings.calibration.beatBarHidden')}
           </Text>
         </Card>
       ) : (
-        <BeatBar song={song} source="preview" height={BEAT_BAR_HEIGHT} />
+        <BeatBar song={song} source="preview" height={beatBarHeight} />
       )}
       <VisualDelaySlider testID="calibration-visual-delay" />
     </SettingsGroup>

@@ -2,6 +2,7 @@ import { findSetlist } from '@steady-set/core/setlist/lookup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StopNotice } from '../components/controls/StopNotice';
 import { TempoEntry } from '../components/files/TempoEntry';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -32,6 +33,7 @@ export function MissingTemposScreen({
     <Screen testID="missing-tempos-screen">
       <Header title={t('files.tempos.title')} />
       <ScrollContent>
+        <StopNotice testIDPrefix="tempos" />
         {song ? (
           <TempoEntry
             key={song.id}
@@ -45,7 +47,11 @@ export function MissingTemposScreen({
           />
         ) : (
           <EmptyState
-            icon={setlist ? 'checkmark-circle-outline' : 'help-circle-outline'}
+            icon={
+              setlist && songsWithoutTempo.length === 0
+                ? 'checkmark-circle-outline'
+                : 'help-circle-outline'
+            }
             title={getEndTitle()}
           >
             <Button testID="tempos-done" label={t('common.done')} onPress={navigation.goBack} />

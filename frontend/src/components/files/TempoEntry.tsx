@@ -55,18 +55,31 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
   return (
     <View className={`grow justify-center gap-6 ${isLandscape ? 'flex-row items-center' : ''}`}>
       <View className={`items-center gap-2 ${isLandscape ? 'flex-1' : ''}`}>
-        <Text testID="tempos-progress" variant="control" tone="accent">
+        <Text
+          testID="tempos-progress"
+          variant="control"
+          tone="accent"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {progress}
         </Text>
         <Text
           testID="tempos-song-name"
           role="heading"
           variant="large"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="max-w-full text-center"
         >
           {song.name}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={2} className="text-center">
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center"
+        >
           {joinSummary([song.signature, song.notes])}
         </Text>
         <View className="flex-row items-center gap-3 pl-14 pt-2">
@@ -94,12 +107,17 @@ export function TempoEntry({ song, progress, isLast, onNext }: TempoEntryProps):
             className="rounded-full bg-raised"
           />
         </View>
-        <Text variant="label" tone="secondary" className="text-center">
+        <Text
+          variant="label"
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center"
+        >
           {t('files.tempos.hint', { unit })}
         </Text>
       </View>
       <View className={`gap-3 ${isLandscape ? 'flex-1' : ''}`}>
-        <TapButton testID="tempos-tap" onTap={recordTap} className={isTablet ? 'h-80' : 'h-44'} />
+        <TapButton testID="tempos-tap" onTap={recordTap} className={isTablet ? 'h-80' : 'h-36'} />
         <View className="flex-row gap-3">
           <Button
             testID="tempos-skip"

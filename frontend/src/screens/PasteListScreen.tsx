@@ -1,3 +1,4 @@
+import type { ImportFailure } from '@steady-set/core/files/importResult';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -19,27 +20,32 @@ export function PasteListScreen({ navigation }: ScreenProps<'PasteList'>): React
   const { setPastedText, pasteFromClipboard, readPastedText } = useStores().files.getState();
   const getFailureText = useFailureText();
   const text = useFilesStore((state) => state.pastedText);
-  const [error, setError] = useState<string>();
+  const [failure, setFailure] = useState<ImportFailure | 'emptyClipboard' | null>(null);
   const isEmpty = text.trim() === '';
   // On a phone on its side, the keyboard leaves no room for a button under the field.
   const isButtonBesideField = isLandscape && !isTablet;
 
+  function getErrorText(): string | undefined {
+    if (!failure) return undefined;
+    return failure === 'emptyClipboard' ? t('files.paste.emptyClipboard') : getFailureText(failure);
+  }
+
   function changeText(newText: string): void {
     setPastedText(newText);
-    setError(undefined);
+    setFailure(null);
   }
 
   function showPreview(): void {
-    const failure = readPastedText();
-    setError(failure ? getFailureText(failure) : undefined);
-    if (failure) return;
+    const readFailure = readPastedText();
+    setFailure(readFailure);
+    if (readFailure) return;
     Keyboard.dismiss();
     navigation.navigate('ImportPreview');
   }
 
   async function pasteAndShowPreview(): Promise<void> {
     if (await pasteFromClipboard()) showPreview();
-    else setError(t('files.paste.emptyClipboard'));
+    else setFailure('emptyClipboard');
   }
 
   return (
@@ -61,7 +67,7 @@ export function PasteListScreen({ navigation }: ScreenProps<'PasteList'>): React
         <View
           className={`w-full max-w-[760px] flex-1 gap-3 self-center px-4 py-2 ${isButtonBesideField ? 'flex-row' : ''}`}
         >
-          <Field label={t('files.paste.label')} error={error} className="flex-1">
+          <Field label={t('files.paste.label')} error={getErrorText()} className="flex-1">
             <Input
               multiline
               testID="paste-text"

@@ -11,6 +11,7 @@ import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Text } from '../components/ui/Text';
+import { MAX_CONTROL_FONT_SCALE } from '../constants/tokens';
 import { useFileActions } from '../hooks/useFileActions';
 import { useShowToast } from '../hooks/useShowToast';
 import { useFilesStore, useStores } from '../hooks/useStores';
@@ -72,7 +73,13 @@ export function ImportPreviewScreen({ navigation }: ScreenProps<'ImportPreview'>
         title={t(current?.result.kind === 'backup' ? 'files.backup.title' : 'files.preview.title')}
       />
       {hasWaitingImports && (
-        <Text testID="import-waiting" variant="control" tone="accent" className="px-4 text-center">
+        <Text
+          testID="import-waiting"
+          variant="control"
+          tone="accent"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="px-4 pb-2 text-center"
+        >
           {t('files.preview.waitingCount', { count: waitingImports.length })}
         </Text>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_BUTTON_FONT_SCALE, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
@@ -16,18 +17,29 @@ export function AccountLayout({ children }: { children: ReactNode }): ReactEleme
   const columnClasses = `max-w-[420px] ${isLandscape ? 'flex-1' : 'w-full'}`;
   const directionClasses = isLandscape ? 'flex-row justify-center' : '';
   const spacingClasses = isTablet ? 'grow justify-center gap-12 pb-40' : 'gap-6 pt-2';
+  // Centred beside a form that scrolls, the wordmark would start below a phone's bottom edge.
+  const alignmentClasses = isLandscape && !isTablet ? 'items-start' : 'items-center';
 
   return (
     <ScrollContent>
-      <View className={`items-center ${directionClasses} ${spacingClasses}`}>
+      <View className={`${alignmentClasses} ${directionClasses} ${spacingClasses}`}>
         <View className={`items-center gap-2 ${columnClasses}`}>
           <View className="py-3">
             <Wordmark fontSize={WORDMARK_FONT_SIZES[isTablet ? 'tablet' : 'phone']} />
           </View>
-          <Text variant="title" className="text-center">
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="text-center"
+          >
             {t('account.tagline')}
           </Text>
-          <Text variant="small" tone="secondary" className="max-w-[320px] text-center">
+          <Text
+            variant="small"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            className="max-w-[320px] text-center"
+          >
             {t('account.introduction')}
           </Text>
         </View>

@@ -2,6 +2,7 @@ import type { ImportFailure } from '@steady-set/core/files/importResult';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useFileActions } from '../../hooks/useFileActions';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../ui/Button';
@@ -34,7 +35,12 @@ export function ImportFailureView({
         hint={getFailureText(failure)}
       >
         {fileName !== '' && (
-          <Text variant="control" numberOfLines={2} className="mb-2 text-center">
+          <Text
+            variant="control"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="mb-2 text-center"
+          >
             {fileName}
           </Text>
         )}

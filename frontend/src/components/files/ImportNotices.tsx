@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -57,7 +58,12 @@ export function ImportNotices({
     <Card testID="import-notices">
       <View className="flex-row items-center gap-2">
         <Icon name="warning" size={20} color="warning" />
-        <Text role="heading" variant="notice" className="flex-1">
+        <Text
+          role="heading"
+          variant="notice"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="flex-1"
+        >
           {t('files.preview.noticeCount', { count: notices.length })}
         </Text>
         {hasOverflow && (

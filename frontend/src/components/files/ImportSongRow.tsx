@@ -54,6 +54,7 @@ function SongFields({ row, index, edit, tempoUnit, onEdit }: ImportSongRowProps)
           label={t('files.preview.nameOf', { name: song.name })}
           value={name}
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           returnKeyType="done"
           onChangeText={(text) => onEdit(index, { name: text })}
           className="flex-1"
@@ -87,7 +88,7 @@ function SongFields({ row, index, edit, tempoUnit, onEdit }: ImportSongRowProps)
           className="px-3.5"
         >
           {bpmText === '' && (
-            <Text variant="caption" tone="warning">
+            <Text variant="caption" tone="warning" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {`${t('common.tempoNotSet')} · `}
             </Text>
           )}
@@ -125,10 +126,16 @@ export const ImportSongRow = memo(function ImportSongRow(props: ImportSongRowPro
         <SongFields {...props} />
       ) : (
         <View className="min-h-touch flex-1 flex-row items-center gap-2 pl-3.5">
-          <Text variant="small" tone="secondary" numberOfLines={1} className="flex-1">
+          <Text
+            variant="small"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="flex-1"
+          >
             {name || row.song.name}
           </Text>
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {t('files.preview.leftOut')}
           </Text>
         </View>

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import type { PlaybackSource } from '../../store/playback/types';
 import { Text } from '../ui/Text';
 import { Staff } from './Staff';
@@ -37,9 +38,17 @@ export function PatternNotation({ song, source, hasPlayhead }: PatternNotationPr
   return (
     <View className="gap-1 py-2">
       <View className="min-h-5 flex-row flex-wrap gap-x-4">
-        {grouping.length > 0 && <Text variant="notice">({grouping.join('+')})</Text>}
+        {grouping.length > 0 && (
+          <Text variant="notice" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            ({grouping.join('+')})
+          </Text>
+        )}
         {swing > SWING_RANGE.min && (
-          <Text testID="staff-swing" variant="notice">
+          <Text
+            testID="staff-swing"
+            variant="notice"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {t(`pattern.swingMarks.${getSwingUnit(song)}`, { swing })}
           </Text>
         )}

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { useEditFeedback } from '../../hooks/useEditFeedback';
 import { useStores } from '../../hooks/useStores';
 import { getDraftValues, hasDraftChanges, type RowDraft } from '../../store/rowDraftStore';
@@ -54,6 +55,7 @@ export function SongRowEditor({ draft, onFocusField, children }: SongRowEditorPr
           control={control}
           name="name"
           label={t('setlists.name')}
+          maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
           isOnCard
           returnKeyType="done"
           onChangeText={(name) => changeDraft({ name })}
@@ -65,6 +67,7 @@ export function SongRowEditor({ draft, onFocusField, children }: SongRowEditorPr
           control={control}
           name="bpmText"
           label={t('setlists.bpm')}
+          maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
           isOnCard
           inputMode="numeric"
           returnKeyType="done"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -45,7 +46,9 @@ export function PedalActionRow({
                   onPress={() => onRemoveKey(keyCode)}
                   className="min-h-touch min-w-touch flex-row items-center gap-1 rounded-input bg-raised px-2.5"
                 >
-                  <Text variant="control">{getKeyLabel(keyCode, t)}</Text>
+                  <Text variant="control" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                    {getKeyLabel(keyCode, t)}
+                  </Text>
                   <Icon name="close" size={14} color="secondary" />
                 </Touchable>
               ))}

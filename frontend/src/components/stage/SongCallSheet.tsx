@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { useStageStore } from '../../hooks/useStores';
 import type { CallTiming } from '../../store/stage/types';
 import { SongSearchList } from '../setlist/SongSearchList';
@@ -19,7 +20,12 @@ function NextCallRow(): ReactElement | null {
   if (!calledSong) return null;
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="notice" numberOfLines={1} className="flex-1">
+      <Text
+        variant="notice"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="flex-1"
+      >
         {t('stage.nextUp', { name: calledSong.name })}
       </Text>
       <Button

@@ -2,12 +2,15 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { Button } from './Button';
 import { Overlay, type OverlayProps } from './Overlay';
 import { OverlayScrollView } from './OverlayScrollView';
 import { Text } from './Text';
+import { useScaledWidth } from './useScaledWidth';
 
 const MIN_MARGIN = 24;
+const MAX_WIDTH = 420;
 
 interface DialogProps extends OverlayProps {
   message?: string;
@@ -23,16 +26,22 @@ export function Dialog({
   ...overlayProps
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const maxWidth = useScaledWidth(MAX_WIDTH);
 
   return (
     <Overlay {...overlayProps} className="justify-center">
       <View
         testID={testID}
-        className="w-[85%] max-w-[420px] shrink rounded-card bg-card"
-        style={{ marginVertical: Math.max(MIN_MARGIN, insets.top, insets.bottom) }}
+        className="w-[85%] shrink rounded-card bg-card"
+        style={{ maxWidth, marginVertical: Math.max(MIN_MARGIN, insets.top, insets.bottom) }}
       >
         <OverlayScrollView contentClassName="gap-4 p-6">
-          <Text role="heading" variant="heading" className="text-center">
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            className="text-center"
+          >
             {overlayProps.title}
           </Text>
           {message ? (

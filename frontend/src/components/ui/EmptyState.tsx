@@ -3,6 +3,9 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useScaledWidth } from './useScaledWidth';
+
+const MAX_WIDTH = 400;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -13,8 +16,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  const maxWidth = useScaledWidth(MAX_WIDTH);
   return (
-    <View className="w-full max-w-[400px] grow items-center justify-center gap-2 self-center p-6">
+    <View
+      className="w-full grow items-center justify-center gap-2 self-center px-6 py-3"
+      style={{ maxWidth }}
+    >
       <Icon name={icon} size={48} color="secondary" />
       <Text role="heading" variant="button" className="text-center">
         {title}

@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
+import { MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
 import { useIntegerInput } from '../../hooks/useIntegerInput';
 import { IconButton } from './IconButton';
 import { Input } from './TextField';
@@ -45,6 +46,7 @@ export function Stepper({
         testID={testID}
         label={label}
         isOnCard={isOnCard}
+        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
         className="w-12 grow"
         style={{ textAlign: 'center', paddingLeft: 0, paddingRight: 0 }}
       />

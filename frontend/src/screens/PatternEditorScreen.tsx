@@ -72,7 +72,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
           />
         }
       />
-      <View className="px-4">
+      <View className="w-full max-w-[1040px] self-center px-4">
         <StopNotice testIDPrefix="pattern" />
       </View>
       <View className={`flex-1 ${hasSideTransport ? 'flex-row' : ''}`}>
@@ -97,7 +97,7 @@ export function PatternEditorScreen({ navigation }: ScreenProps<'PatternEditor'>
           </ScrollContent>
         </View>
         <View
-          className={`items-center justify-center gap-2.5 py-3 ${hasSideTransport ? 'w-28 pr-4' : 'px-4'}`}
+          className={`items-center justify-center gap-2 py-2 ${hasSideTransport ? 'w-28 pr-4' : 'border-t border-divider px-4'}`}
         >
           <Text
             variant="label"

@@ -81,7 +81,9 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactEl
             )
           }
         />
-        {!hasSidePanel && <View className="px-4 py-3">{newSetlistActions}</View>}
+        {!hasSidePanel && (
+          <View className="border-t border-divider px-4 py-3">{newSetlistActions}</View>
+        )}
       </ListLayout>
       <NewSetlistDialog isVisible={isCreating} onClose={() => setIsCreating(false)} />
       {menuSetlist && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { PositionBadge } from '../stage/PositionBadge';
 import { IconButton } from '../ui/IconButton';
 import { LockButton } from './LockButton';
@@ -23,8 +24,10 @@ export function FocusHeader({
 }: FocusHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Equal sides centre the position, except when the wider unlock button needs the space.
-  const sideClasses = children || isLocked ? '' : 'flex-1';
+  const { isTablet } = useLayout();
+  // Equal sides centre the position, except when a phone needs the space for the unlock button.
+  const isCentered = !children && (isTablet || !isLocked);
+  const sideClasses = isCentered ? 'flex-1' : '';
   return (
     <View className="min-h-12 flex-row items-center gap-2 px-1.5">
       <View className={`flex-row ${sideClasses}`}>
@@ -37,7 +40,7 @@ export function FocusHeader({
         />
       </View>
       <PositionBadge testID="focus-position" />
-      {(children || isLocked) && <View className="flex-1 py-1">{children}</View>}
+      {!isCentered && <View className="flex-1 py-1">{children}</View>}
       <View className={`flex-row justify-end ${sideClasses}`}>
         {!isLocked && (
           <IconButton

@@ -43,7 +43,7 @@ export function SongTempo({ scale }: ScaledProps): ReactElement {
         testID="focus-bpm"
         tone={tempo.tempoNotSet ? 'warning' : 'accent'}
         fontSize={(tempo.tempoNotSet ? 32 : 116) * scale}
-        className={tempo.tempoNotSet ? 'shrink py-4' : ''}
+        className={tempo.tempoNotSet ? 'my-2 shrink' : ''}
       >
         {tempo.tempoNotSet ? text : number}
       </DisplayText>

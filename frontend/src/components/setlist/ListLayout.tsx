@@ -23,10 +23,10 @@ export function ListLayout({ sidePanel, children }: ListLayoutProps): ReactEleme
       <View className="flex-1 flex-row">
         <View className="flex-1">{children}</View>
         {sidePanel ? (
-          <View className="w-[44%] max-w-[360px]">
+          <View className="w-[46%] max-w-[376px] border-l border-divider">
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 py-2 pr-4"
+              contentContainerClassName="gap-3 px-4 py-2"
             >
               {sidePanel}
             </ScrollView>

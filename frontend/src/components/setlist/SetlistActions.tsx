@@ -63,7 +63,7 @@ export function SetlistActions({
     {
       testID: 'setlist-rename',
       label: t('setlists.rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onSelect: () => setOverlay('rename'),
     },
     {

@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useStores } from '../../hooks/useStores';
@@ -26,6 +27,8 @@ import { useSaveSong } from './useSaveSong';
 import { useSongForm } from './useSongForm';
 import { VersionsGroup } from './VersionsGroup';
 
+const TALL_NOTES_STYLE = { minHeight: 320 };
+
 interface SongEditorProps {
   setlistId: string;
   /** The song as it was when the editor opened; `null` for a new one. */
@@ -37,6 +40,7 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
   const navigation = useNavigation();
   const { library } = useStores();
   const showToast = useShowToast();
+  const { isLandscape, isTablet } = useLayout();
   const { control, draft, hasChanges, changeDraft, replaceContent, validateContent } = useSongForm(
     initialSong ?? DEFAULT_SONG_CONTENT,
   );
@@ -88,6 +92,7 @@ export function SongEditor({ setlistId, initialSong }: SongEditorProps): ReactEl
         name="notes"
         label={t('setlists.notes')}
         placeholder={t('song.notesPlaceholder')}
+        style={isTablet && !isLandscape && TALL_NOTES_STYLE}
       />
     </>
   );

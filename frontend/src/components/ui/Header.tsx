@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
+import { MAX_CONTROL_FONT_SCALE, TOUCH_TARGETS } from '../../constants/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -17,9 +17,14 @@ interface HeaderProps {
 export function Header({ title, leading, trailing }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [leadingWidth, setLeadingWidth] = useState<number>(TOUCH_TARGETS.touch);
+  const [trailingWidth, setTrailingWidth] = useState<number>(TOUCH_TARGETS.touch);
   return (
     <View className="min-h-[52px] flex-row items-center gap-2 px-4">
-      <View className="min-w-touch flex-row">
+      <View
+        className="min-w-touch flex-row"
+        onLayout={({ nativeEvent }) => setLeadingWidth(nativeEvent.layout.width)}
+      >
         {leading ?? (
           <IconButton
             testID="header-back"
@@ -30,16 +35,26 @@ export function Header({ title, leading, trailing }: HeaderProps): ReactElement 
           />
         )}
       </View>
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        className="flex-1 text-center"
+      {/* The spacers centre the title between unequal sides, and shrink when it needs the width. */}
+      <View className="flex-1 flex-row justify-center">
+        <View className="shrink" style={{ width: Math.max(0, trailingWidth - leadingWidth) }} />
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="my-1 max-w-full shrink-0 text-center"
+        >
+          {title}
+        </Text>
+        <View className="shrink" style={{ width: Math.max(0, leadingWidth - trailingWidth) }} />
+      </View>
+      <View
+        className="min-w-touch flex-row justify-end"
+        onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
       >
-        {title}
-      </Text>
-      <View className="min-w-touch flex-row justify-end">{trailing}</View>
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -35,7 +35,7 @@ function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>):
           variant="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          className="flex-1 py-1.5"
+          className="my-1.5 flex-1"
         >
           {title}
         </Text>

@@ -17,6 +17,8 @@ for (const [expectedFault, selector, declaration] of [
   ['"stage-tap" is too small to tap', TAP, 'min-height: 43px'],
   ['"stage-tap" overlaps "stage-play"', TAP, 'margin-right: -40px'],
   ['"Metronome" is truncated', TITLE, 'width: 40px'],
+  ['"Metronome" shows part of a line', TITLE, 'padding-bottom: 4px; height: 8px'],
+  ['"stage-bpm" clips its content', '[data-testid=stage-bpm]', 'width: 50px'],
   ['"Tap" breaks inside a word', `${TAP} [dir=auto]`, 'width: 20px'],
   ['"stage-options" is too short to scroll', '[data-testid=stage-options]', 'height: 20px'],
 ]) {
@@ -49,5 +51,6 @@ test('the emulated font scale follows the limit of each text', async ({ page }) 
   await page.getByText('Keep screen on').waitFor();
   await page.evaluate(applyFontScale, 2);
   await expect(page.getByText('Keep screen on')).toHaveCSS('font-size', '32px');
-  await expect(page.getByText('Italiano')).toHaveCSS('font-size', '16.9px');
+  await expect(page.getByText('Mixed')).toHaveCSS('font-size', '16.9px');
+  await expect(page.getByText('Italiano')).toHaveCSS('font-size', '14.3px');
 });

@@ -48,13 +48,30 @@ export function findLayoutFaults({ userTexts }) {
     });
   }
 
+  function hasHiddenLine(text) {
+    return text.scrollHeight > text.clientHeight + parseFloat(getComputedStyle(text).fontSize) / 2;
+  }
+
   /** Only names and notes may end in an ellipsis. */
   function isTruncated(text) {
     if (hasUserText(text.textContent)) return false;
-    const fontSize = parseFloat(getComputedStyle(text).fontSize);
-    return (
-      text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + fontSize / 2
+    return text.scrollWidth > text.clientWidth || hasHiddenLine(text);
+  }
+
+  /** The line after an ellipsis is still drawn, inside the text's bottom padding. */
+  function showsPartialLine(text) {
+    return parseFloat(getComputedStyle(text).paddingBottom) > 0 && hasHiddenLine(text);
+  }
+
+  /** A typed name can scroll inside its field, but a placeholder or a number must fit. */
+  function clipsContent(input) {
+    const { fontWeight, fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.font = `${fontWeight} ${fontSize} ${fontFamily}`;
+    const { width } = context.measureText(
+      /^\d+$/.test(input.value) ? input.value : input.placeholder,
     );
+    return width > input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
   }
 
   function hasBrokenWord(text) {
@@ -124,9 +141,12 @@ export function findLayoutFaults({ userTexts }) {
   );
   const texts = elements.filter(isText);
   const controls = elements.filter(isControl);
+  const inputs = controls.filter((control) => control.matches('input'));
   return [
     ...describeFaults([...texts, ...controls], overflowsAncestor, 'overflows its container'),
     ...describeFaults(texts, isTruncated, 'is truncated'),
+    ...describeFaults(texts, showsPartialLine, 'shows part of a line'),
+    ...describeFaults(inputs, clipsContent, 'clips its content'),
     ...describeFaults(texts, hasBrokenWord, 'breaks inside a word'),
     ...describeFaults(controls, isTooSmall, 'is too small to tap'),
     ...describeFaults(elements.filter(isScrollView), isCollapsed, 'is too short to scroll'),

@@ -5,10 +5,17 @@ export const FONT_SCALE_EDIT = ['fontScale:1,', 'fontScale:window.emulatedFontSc
 
 /** Runs in the page. Call it again after a render that mounts text. */
 export async function applyFontScale(fontScale) {
+  /** React keeps two fibers for an element, and the element can point at the previous one. */
+  function getCurrentFiber(element) {
+    const readProperty = (prefix) =>
+      element[Object.keys(element).find((key) => key.startsWith(prefix))];
+    const fiber = readProperty('__reactFiber$');
+    return fiber.memoizedProps === readProperty('__reactProps$') ? fiber : fiber.alternate;
+  }
+
   /** The scaling props never reach the DOM, so they are read from the element's React owners. */
   function getTextScale(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+    for (let fiber = getCurrentFiber(element); fiber; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);

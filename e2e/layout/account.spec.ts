@@ -29,6 +29,12 @@ async function signIn(page) {
   await page.getByTestId('account-last-sync').getByText(/\d{4}/).waitFor();
 }
 
+function acceptCode(page, userId) {
+  return page.route(`${API_URL}/auth/verify`, (route) =>
+    route.fulfill({ json: { token: 'token', userId } }),
+  );
+}
+
 function refuseRequests(page, status, error) {
   return page.route(`${API_URL}/**`, (route) =>
     route.fulfill({ status, json: { error, message: error } }),
@@ -39,9 +45,7 @@ test.use({ expectedConsoleError: /Failed to load resource/ });
 
 test.beforeEach(async ({ page }) => {
   await page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 204 }));
-  await page.route(`${API_URL}/auth/verify`, (route) =>
-    route.fulfill({ json: { token: 'token', userId: 'user' } }),
-  );
+  await acceptCode(page, 'user');
   await page.route(`${API_URL}/sync`, replyWithLaterEdits);
 });
 
@@ -59,8 +63,22 @@ test('a signed-in account whose sync is refused', async ({ page, checkState }) =
   await refuseRequests(page, 413, 'accountFull');
   await pressControls(page, 'account-sync-now');
   await checkState('account-error');
-  await pressControls(page, 'account-delete');
+  await refuseRequests(page, 500, 'serverError');
+  await pressControls(page, 'account-delete', 'dialog-confirm');
+  await page.getByTestId('account-delete-dialog').getByTestId('account-error').waitFor();
   await checkState('account-delete-dialog');
+});
+
+test('setlists of another account', async ({ page, checkState }) => {
+  await openApp(page);
+  await loadSetlist(page, UNBROKEN_SETLIST);
+  await signIn(page);
+  await pressControls(page, 'account-sign-out');
+  await page.getByTestId('account-email').waitFor();
+  await acceptCode(page, 'second-user');
+  await signIn(page);
+  await page.getByText(/belongs to another account/).waitFor();
+  await checkState('account-sync-now');
 });
 
 test('an expired sign-in', async ({ page, checkState }) => {

@@ -2,7 +2,7 @@ import { loadSetlist, openApp } from '../support/app';
 import { importSetlist } from '../support/songList';
 import { pressControls } from './actions';
 import { test } from './test';
-import { createSetlist, LONGEST_SONG, UNBROKEN_SONG } from './userData';
+import { createSetlist, LONGEST_SONG, TYPICAL_SONG, UNBROKEN_SONG } from './userData';
 
 async function openSongEditor(page, song) {
   await page.goto('/setlists');
@@ -30,6 +30,15 @@ test('the Song editor with a new song', async ({ page, checkState }) => {
   await importSetlist(page, createSetlist(LONGEST_SONG));
   await pressControls(page, 'add-song');
   await checkState('song-name');
+});
+
+test('the Song editor with an error and a swung pattern', async ({ page, checkState }) => {
+  await openSongEditor(page, { ...TYPICAL_SONG, swing: 66, swingUnit: 'sixteenth' });
+  await page.getByTestId('song-name').fill('');
+  await pressControls(page, 'song-save', 'song-group-swing', 'song-group-pattern');
+  await pressControls(page, 'pattern-view-notation');
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
+  await checkState('song-swing-unit-sixteenth');
 });
 
 test('the Song editor with its groups unfolded', async ({ page, checkState }) => {

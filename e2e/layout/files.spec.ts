@@ -1,4 +1,4 @@
-import { loadSetlist, openApp, pickFiles } from '../support/app';
+import { createSetlistFile, loadSetlist, openApp, pickFiles } from '../support/app';
 import { pressControls } from './actions';
 import { test } from './test';
 import { FULL_SETLIST, LONG_NAME, UNBROKEN_NAME, UNBROKEN_SETLIST } from './userData';
@@ -31,6 +31,8 @@ async function createBackup(page) {
 
 test('Paste a list', async ({ page, checkState }) => {
   await page.goto('/paste');
+  await pressControls(page, 'paste-clipboard');
+  await page.getByText(/^There is no text to paste/).waitFor();
   await checkState('paste-clipboard');
   await page.getByTestId('paste-text').fill(`Set 1\n${LONG_NAME} (96)\nSet 2\nSeven Stairs`);
   await checkState('paste-preview');
@@ -46,6 +48,14 @@ test('the preview of a spreadsheet', async ({ page, checkState }) => {
   await checkState('import-notices-sheet');
   await pressControls(page, 'sheet-close', 'import-columns');
   await checkState('import-columns-sheet');
+});
+
+test('the preview of two files, with an invalid row', async ({ page, checkState }) => {
+  await page.goto('/setlists');
+  await pickFiles(page, [FULL_SETLIST, UNBROKEN_SETLIST].map(createSetlistFile));
+  await pressControls(page, 'import-include');
+  await page.getByTestId('import-song-name').first().fill('');
+  await checkState('import-waiting');
 });
 
 test('import failures', async ({ page, checkState }) => {
@@ -64,7 +74,12 @@ test('Import preview without a file', async ({ page, checkState }) => {
 });
 
 test('the preview of a backup', async ({ page, checkState }) => {
-  await pickFiles(page, await createBackup(page));
+  const backupPath = await createBackup(page);
+  await pickFiles(page, backupPath);
+  await checkState('restore-row');
+  await pressControls(page, 'import-confirm');
+  await pickFiles(page, backupPath);
+  await page.getByTestId('toast').waitFor({ state: 'detached' });
   await checkState('restore-row');
 });
 

@@ -1,7 +1,7 @@
 import { loadSetlist, openApp } from '../support/app';
 import { pressControls } from './actions';
 import { test } from './test';
-import { FULL_SETLIST } from './userData';
+import { createSetlist, FULL_SETLIST, TYPICAL_SONG } from './userData';
 
 test('audio that fails to start', async ({ page, checkState }) => {
   await openApp(page);
@@ -17,6 +17,31 @@ test('audio that fails to start', async ({ page, checkState }) => {
   await checkState('pattern-stop-notice');
   await pressControls(page, 'header-back', 'open-setlists', 'setlist-row', 'add-song', 'song-play');
   await checkState('song-stop-notice');
+  await pressControls(page, 'song-cancel', 'setlist-missing-tempos');
+  await page.getByTestId('tempos-bpm').fill('288');
+  await pressControls(page, 'tempos-preview');
+  await checkState('tempos-stop-notice');
+});
+
+test.describe(() => {
+  // Only a phone reports a lost output or an interruption, so this exposes the session's listener.
+  test.use({
+    bundleEdits: {
+      'subscribe:()=>()=>{}': 'subscribe:(listener)=>{window.emitAudioLoss=listener}',
+    },
+  });
+
+  for (const reason of ['interruption', 'outputLost']) {
+    test(`playback stopped by ${reason}`, async ({ page, checkState }) => {
+      await openApp(page);
+      await loadSetlist(page, createSetlist(TYPICAL_SONG));
+      await pressControls(page, 'stage-play');
+      await page.evaluate((value) => window.emitAudioLoss(value), reason);
+      await checkState('stage-stop-notice');
+      await pressControls(page, 'open-focus', 'focus-lock');
+      await checkState('focus-stop-notice');
+    });
+  }
 });
 
 test('a failed save', async ({ page, checkState }) => {
@@ -37,5 +62,7 @@ test('an unreadable setlist', async ({ page, checkState }) => {
   await openApp(page);
   await checkState('storage-unreadable');
   await pressControls(page, 'open-setlists');
+  await checkState('storage-unreadable');
+  await pressControls(page, 'header-back', 'open-settings');
   await checkState('storage-unreadable');
 });

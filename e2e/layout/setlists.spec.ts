@@ -1,8 +1,16 @@
 import { getVisible, loadSetlist, openApp } from '../support/app';
 import { importSetlist } from '../support/songList';
-import { pressControls } from './actions';
+import { dropLongTimeouts, pressControls } from './actions';
+import { LANGUAGES, setSystemLanguage } from './language';
 import { test } from './test';
-import { FULL_SETLIST, UNBROKEN_SETLIST } from './userData';
+import {
+  createSetlist,
+  FULL_SETLIST,
+  LONG_NAME,
+  SONG_WITHOUT_TEMPO,
+  TYPICAL_SONG,
+  UNBROKEN_SETLIST,
+} from './userData';
 
 test('an empty library and a new setlist', async ({ page, checkState }) => {
   await page.goto('/setlists');
@@ -24,6 +32,10 @@ test('Setlists and the actions on a setlist', async ({ page, checkState }) => {
   await checkState('setlist-rename');
   await pressControls(page, 'setlist-export');
   await checkState('export-sheet');
+  await pressControls(page, 'sheet-close', 'setlist-options', 'setlist-rename');
+  await page.getByTestId('setlist-name').fill(LONG_NAME);
+  await pressControls(page, 'dialog-confirm');
+  await checkState('setlist-name');
 });
 
 test('Setlist detail and an edited row', async ({ page, checkState }) => {
@@ -43,20 +55,30 @@ test('Setlist detail and an edited row', async ({ page, checkState }) => {
 test('adding songs from other setlists', async ({ page, checkState }) => {
   await page.goto('/setlists');
   await importSetlist(page, FULL_SETLIST);
-  await checkState('copy-songs-sheet', { openWith: ['copy-songs'] });
+  await checkState('copy-songs-sheet', { openWith: ['copy-songs', 'song-search-result'] });
 });
 
 test('a toast', async ({ page, checkState }) => {
   await page.goto('/setlists');
   await importSetlist(page, UNBROKEN_SETLIST);
-  // Dropping long timeouts keeps the toast on screen.
-  await page.evaluate(() => {
-    const { setTimeout } = window;
-    window.setTimeout = (handler, delayMs) => (delayMs > 1000 ? 0 : setTimeout(handler, delayMs));
-  });
+  await dropLongTimeouts(page);
   await pressControls(page, 'setlist-menu', 'setlist-duplicate');
   // A toast keeps the language that it was shown in.
   await checkState('toast', { languages: ['en'] });
+});
+
+test('the toast of a full setlist', async ({ page, checkState }) => {
+  await page.goto('/setlists');
+  await importSetlist(
+    page,
+    createSetlist(...Array(1000).fill({ name: TYPICAL_SONG.name, bpm: 96 })),
+  );
+  await dropLongTimeouts(page);
+  for (const language of LANGUAGES) {
+    await setSystemLanguage(page, language);
+    await pressControls(page, 'add-song');
+    await checkState('toast', { deviceNames: ['smallPhone'], languages: [language] });
+  }
 });
 
 test('deleting and Recently deleted', async ({ page, checkState }) => {
@@ -77,10 +99,11 @@ test('deleting and Recently deleted', async ({ page, checkState }) => {
 
 test('Missing tempos', async ({ page, checkState }) => {
   await page.goto('/setlists');
-  await importSetlist(page, FULL_SETLIST);
+  await importSetlist(page, createSetlist(SONG_WITHOUT_TEMPO, SONG_WITHOUT_TEMPO));
   await pressControls(page, 'setlist-missing-tempos');
+  await page.getByTestId('tempos-bpm').fill('288');
   await checkState('tempos-bpm');
-  await pressControls(page, 'tempos-skip');
+  await pressControls(page, 'tempos-save', 'tempos-skip');
   await checkState('tempos-done');
 });
 

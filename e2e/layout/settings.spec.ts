@@ -1,5 +1,25 @@
+import { expect } from '../support/test';
 import { pressControls } from './actions';
 import { test } from './test';
+
+/** Taps until there is a result. Each tap's event time is `driftMs` later in its beat than the last. */
+async function tapCalibrationPad(page, driftMs) {
+  await expect(async () => {
+    await page.getByTestId('calibration-tap').evaluate(async (pad, stepMs) => {
+      const BEAT_MS = 750;
+      const beatTimestampMs = Math.ceil(performance.now() / BEAT_MS) * BEAT_MS;
+      for (let tapIndex = 0; tapIndex < 16; tapIndex++) {
+        const timeStamp = { value: beatTimestampMs + tapIndex * stepMs };
+        for (const type of ['mousedown', 'mouseup', 'click']) {
+          const event = new MouseEvent(type, { bubbles: true });
+          pad.dispatchEvent(Object.defineProperty(event, 'timeStamp', timeStamp));
+        }
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+    }, driftMs);
+    expect(await page.getByTestId('calibration-result').isVisible()).toBe(true);
+  }).toPass();
+}
 
 test('Settings and Your data', async ({ page, checkState }) => {
   await page.goto('/settings');
@@ -22,4 +42,11 @@ test('Calibration', async ({ page, checkState }) => {
   await checkState('calibration-screen');
   await pressControls(page, 'calibration-toggle');
   await checkState('calibration-tap');
+  await tapCalibrationPad(page, 60);
+  await page.getByText(/^The taps were too uneven/).waitFor();
+  await checkState('calibration-result');
+  await pressControls(page, 'calibration-toggle');
+  await tapCalibrationPad(page, 0);
+  await page.getByText(/^Visual delay set to/).waitFor();
+  await checkState('calibration-result');
 });

@@ -1,17 +1,30 @@
 import { loadSetlist, openApp } from '../support/app';
 import { expect } from '../support/test';
-import { pressControls } from './actions';
+import { dropLongTimeouts, pressControls } from './actions';
 import { test } from './test';
 import {
   createSetlist,
   FULL_SETLIST,
+  LONGEST_SONG,
   SONG_WITHOUT_TEMPO,
   TYPICAL_SONG,
+  UNBROKEN_SETLIST,
   UNBROKEN_SONG,
   VAMP_SONG,
 } from './userData';
 
 const PHONES = { deviceNames: ['landscapePhone', 'smallPhone', 'phone'] };
+const TABLETS = { deviceNames: ['tablet', 'portraitTablet'] };
+
+/** Holds a `song` that starts below 60 BPM on its first beat: no beat timer or heartbeat fires. */
+async function playFirstBeat(page, song) {
+  await loadSetlist(page, createSetlist(song, LONGEST_SONG));
+  await dropLongTimeouts(page);
+  await page.evaluate(() => {
+    ConstantSourceNode.prototype.stop = () => {};
+  });
+  await pressControls(page, 'stage-play');
+}
 
 test.beforeEach(({ page }) => openApp(page));
 
@@ -42,6 +55,38 @@ test('Stage and a locked Focus during a vamp', async ({ page, checkState }) => {
   await checkState('stage-section');
   await pressControls(page, 'open-focus', 'focus-lock');
   await checkState('focus-section');
+});
+
+test('Stage and Focus with a segue queued in a last bar', async ({ page, checkState }) => {
+  const sections = [{ bars: 1, bpm: 20 }, ...VAMP_SONG.sections];
+  await playFirstBeat(page, { ...VAMP_SONG, sections, segue: true });
+  await pressControls(page, 'stage-next');
+  await checkState('stage-section');
+  await pressControls(page, 'open-focus');
+  await checkState('focus-section');
+  await expect(page.getByTestId('focus-next-caption')).toHaveText('Starts on the next bar');
+});
+
+test('Stage during a count-in', async ({ page, checkState }) => {
+  await playFirstBeat(page, { ...TYPICAL_SONG, bpm: 20 });
+  await checkState('beat-bar-counter');
+  await expect(page.getByTestId('beat-bar-counter')).toHaveText('Count-in 1 of 2');
+});
+
+test('Stage with an empty setlist', async ({ page, checkState }) => {
+  await pressControls(page, 'open-setlists', 'setlists-create');
+  await page.getByTestId('setlist-name').fill(FULL_SETLIST.name);
+  await pressControls(page, 'dialog-confirm');
+  await page.getByTestId('setlist-detail-screen').waitFor();
+  await pressControls(page, 'header-back', 'header-back');
+  await expect(page.getByTestId('stage-next-song')).toHaveText(/^No songs yet/);
+  await checkState('stage-next-song');
+});
+
+test('a row edited on Stage', async ({ page, checkState }) => {
+  await loadSetlist(page, createSetlist(TYPICAL_SONG, UNBROKEN_SONG));
+  await checkState('row-editor', { ...TABLETS, openWith: ['song-expand'] });
+  await checkState('row-editor', { ...PHONES, openWith: ['stage-sheet-toggle'] });
 });
 
 test('segments have equal widths when their labels allow it', async ({ page }) => {
@@ -82,6 +127,18 @@ test('the setlist sheet and its dialog', async ({ page, checkState }) => {
     ...PHONES,
     openWith: ['stage-sheet-toggle', 'stage-save-as-song'],
   });
+  await checkState('stage-new-song-name', { ...TABLETS, openWith: ['stage-save-as-song'] });
+});
+
+test('a toast with the longest name stays above the beat bar', async ({ page }) => {
+  await loadSetlist(page, UNBROKEN_SETLIST);
+  await dropLongTimeouts(page);
+  await pressControls(page, 'stage-sheet-toggle', 'stage-save-as-song');
+  await page.getByTestId('stage-new-song-name').fill(TYPICAL_SONG.name);
+  await pressControls(page, 'dialog-confirm');
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  const beatBarBox = await page.getByLabel(/^Beat bar/).boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(beatBarBox.y);
 });
 
 test('called songs', async ({ page, checkState }) => {

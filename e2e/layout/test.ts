@@ -62,6 +62,7 @@ export const test = base.extend({
    * `openWith` lists the controls that lead to the state, since a change of layout can close it.
    */
   checkState: async ({ page }, provide) => {
+    base.slow(Boolean(process.env.ALL_LANGUAGES));
     const emulateDevice = await createDeviceEmulator(page);
     await provide(async (testId, { deviceNames = DEVICE_NAMES, languages, openWith = [] } = {}) => {
       const marker = getVisible(page, testId).first();

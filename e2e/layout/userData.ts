@@ -73,6 +73,7 @@ export const UNBROKEN_SONG = {
   signature: '6/8',
   tempoUnit: 'dottedQuarter',
   clickBars: 999,
+  clickEnding: 'silent',
 };
 
 export const VAMP_SONG = {

@@ -175,7 +175,7 @@ export const SongList = memo(function SongList({
     <View className="flex-1">
       <SongRows key={props.setlist.id} {...props} />
       {hasActions && (
-        <View className="px-4 py-2">
+        <View className="border-t border-divider px-4 py-2">
           <SongListActions setlist={props.setlist} />
         </View>
       )}

@@ -5,14 +5,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { FONT_SIZES, MAX_BUTTON_FONT_SCALE } from '../../constants/tokens';
+import { FONT_SIZES, MAX_BUTTON_FONT_SCALE, MAX_CONTROL_FONT_SCALE } from '../../constants/tokens';
 import { formatTempo } from '../../hooks/useTempoText';
 import { TempoUnit } from '../controls/TempoUnit';
 import { Text } from '../ui/Text';
 
 const ROW_PADDING = 18;
 const ROW_TEXT_HEIGHT = 38;
-const FONT_SCALE_RANGE = { min: 1, max: 2 };
+const FONT_SCALE_RANGE = { min: 1, max: MAX_BUTTON_FONT_SCALE };
+const CAPTION_PROPS = {
+  variant: 'caption',
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+} as const;
 
 /** Rows have one height, so that a list can scroll to any index without measuring. */
 export function useSongRowHeight(): number {
@@ -42,13 +46,20 @@ export function SongSummary({ song, detail, isActive = false }: SongSummaryProps
   return (
     <>
       <View className="flex-1 gap-0.5">
-        <Text testID="song-row-name" variant="row" numberOfLines={1}>
+        <Text
+          testID="song-row-name"
+          variant="row"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+        >
           {song.name}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={1}>
-          {song.tempoNotSet && <Text variant="caption" tone="warning">{`${tempo.text} · `}</Text>}
+        <Text {...CAPTION_PROPS} tone="secondary" numberOfLines={1}>
+          {song.tempoNotSet && <Text {...CAPTION_PROPS} tone="warning">{`${tempo.text} · `}</Text>}
           {song.signature}
-          {song.segue && <Text variant="caption" tone="accent">{` · ${t('setlists.segue')}`}</Text>}
+          {song.segue && (
+            <Text {...CAPTION_PROPS} tone="accent">{` · ${t('setlists.segue')}`}</Text>
+          )}
           {detail ? ` · ${detail}` : ''}
         </Text>
       </View>

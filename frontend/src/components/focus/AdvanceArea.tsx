@@ -17,6 +17,8 @@ export function AdvanceArea({
   ...props
 }: AdvanceAreaProps): ReactElement {
   const exitVampOrGoToNextSong = useStageStore((state) => state.exitVampOrGoToNextSong);
+  const hasNextSong = useStageStore((state) => state.nextSong !== null);
+  const pressedClass = hasNextSong && !isLocked ? 'active:opacity-60' : 'active:opacity-100';
   const startPointRef = useRef({ pageX: 0, pageY: 0 });
 
   /** Observes the touch without capturing it. */
@@ -37,7 +39,7 @@ export function AdvanceArea({
       tabIndex={-1}
       onStartShouldSetResponderCapture={recordStartPoint}
       onPress={handlePress}
-      className={`select-none outline-none ${className}`}
+      className={`select-none outline-none ${pressedClass} ${className}`}
       {...props}
     />
   );

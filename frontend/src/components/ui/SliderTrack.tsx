@@ -91,7 +91,7 @@ export function SliderTrack({
       aria-valuemax={range.max}
       aria-valuenow={value}
       aria-valuetext={valueText}
-      className="active:opacity-60"
+      className="select-none active:opacity-60"
     >
       <View aria-hidden>
         <NativeSlider {...sliderProps} />

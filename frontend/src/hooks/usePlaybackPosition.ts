@@ -10,6 +10,7 @@ import {
 } from 'react-native-reanimated';
 
 import type { PlaybackSource, PlaybackState } from '../store/playback/types';
+import { requestRender } from './deferredRenders';
 import { useStores } from './useStores';
 
 /** A longer interval is a dropped frame, not the display's refresh rate. */
@@ -44,12 +45,18 @@ export function usePlaybackPosition(source: PlaybackSource): SharedValue<Positio
         if (!isActive) position.set(null);
       }
 
+      function updateActiveState(): void {
+        const state = playback.getState();
+        setActive(state.source === source && state.visualOffsetSeconds !== null);
+      }
+
       function copyState(state: PlaybackState, previousState?: PlaybackState): void {
         if (state.timeline !== previousState?.timeline) {
           timings.set(state.timeline?.segments.map(({ timing }) => timing) ?? []);
         }
         if (state.visualOffsetSeconds !== null) offsetSeconds.set(state.visualOffsetSeconds);
-        setActive(state.source === source && state.visualOffsetSeconds !== null);
+        // The first beat is heard several frames after Play, so the animation can wait for one.
+        requestRender(updateActiveState);
       }
 
       copyState(playback.getState());

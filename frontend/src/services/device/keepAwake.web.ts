@@ -2,6 +2,8 @@ import type { KeepAwake } from './types';
 
 /** Resolves to `null` when the browser refuses: a hidden page, plain HTTP or battery saving. */
 async function requestWakeLock(): Promise<WakeLockSentinel | null> {
+  // The request is slow enough to delay the frame that shows Play as pressed.
+  await new Promise((resolve) => setTimeout(resolve));
   try {
     return await navigator.wakeLock.request('screen');
   } catch {
